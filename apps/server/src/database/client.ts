@@ -1,0 +1,15 @@
+import { PrismaPg } from '@prisma/adapter-pg';
+
+import { PrismaClient, type Prisma } from '../generated/client';
+
+/** The Prisma client, or the handle of one of its transactions. */
+export type Db = Prisma.TransactionClient;
+
+export function createPrismaClient(databaseUrl: string): PrismaClient {
+  const adapter = new PrismaPg({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 20_000,
+    options: '-c timezone=UTC -c jit=off',
+  });
+  return new PrismaClient({ adapter, transactionOptions: { maxWait: 20_000, timeout: 60_000 } });
+}

@@ -1,0 +1,11 @@
+/** A plain-text message. There is no HTML part, so users' text needs no escaping. */
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Rejects when the mail server does not accept the message. */
+  send(message: MailMessage): Promise<void>;
+}
