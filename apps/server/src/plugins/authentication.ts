@@ -25,7 +25,9 @@ export const authenticationPlugin = createPlugin<{ jwtSecret: string }>(async (s
   await server.register(jwt, { secret: options.jwtSecret });
   server.decorateRequest('caller');
   server.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
+    // A CORS preflight carries no credentials.
+    if (request.is404 || request.method === 'OPTIONS' || request.routeOptions.config.isPublic)
+      return;
 
     const signInId = verifyAccessToken(server, extractAccessToken(request));
     const signIn = await server.prisma.signIn.findUnique({

@@ -1,7 +1,7 @@
 import { inspect, isDeepStrictEqual } from 'node:util';
 
 /** The key in `WriteTimes` that applies to every field without a key of its own. */
-export const OTHER_FIELDS = '*';
+const OTHER_FIELDS = '*';
 
 /** The time of each field's last write, in epoch milliseconds. A field never written has 0. */
 export type WriteTimes = Record<string, number>;

@@ -1,0 +1,41 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+];
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+/** Screens run under both platforms. So do device adapters, which import native modules. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.tsx', '**/platform/adapters/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper,
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeModules.ts', '<rootDir>/test/cleanup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/src'],
+      testMatch: ['**/*.test.ts', '!**/platform/adapters/**'],
+      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/cleanup.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,51 @@
+import type { FocusSession } from '@longarc/core/rows/focusSession';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+
+import { translate } from '@/i18n/translate';
+
+import type { ReadContext, TableName } from '../db/localStore';
+import { focusSessions, goals, lifeAreas, presets, projects, tasks } from '../db/syncedTables';
+import { EFFECTIVE_LIFE_AREA_ID } from './taskSummaries';
+
+/** A session with the names that are shown beside it. */
+export interface SessionSummary extends FocusSession {
+  /** The title of its task, else of its goal, else the name of its preset. */
+  name: string;
+  goalTitle: string | null;
+  color: string | null;
+}
+
+export const SESSION_SUMMARY_TABLES: TableName[] = [
+  'focusSession',
+  'task',
+  'goal',
+  'project',
+  'preset',
+  'lifeArea',
+];
+
+/** Selects the undeleted sessions that match `condition`, the latest first. */
+export function selectSessionSummaries({ db }: ReadContext, condition: SQL | undefined) {
+  const fallbackName = translate('common.focusSession');
+  return db
+    .select({
+      ...getTableColumns(focusSessions),
+      name: sql<string>`coalesce(${tasks.title}, ${goals.title}, ${presets.name}, ${fallbackName})`,
+      goalTitle: goals.title,
+      color: lifeAreas.color,
+    })
+    .from(focusSessions)
+    .leftJoin(tasks, eq(tasks.id, focusSessions.taskId))
+    .leftJoin(goals, and(eq(goals.id, focusSessions.resolvedGoalId), eq(goals.deleted, false)))
+    .leftJoin(projects, eq(projects.id, tasks.projectId))
+    .leftJoin(presets, eq(presets.id, focusSessions.presetId))
+    .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
+    .where(and(eq(focusSessions.deleted, false), condition))
+    .orderBy(desc(focusSessions.startedAt));
+}
+
+/** Returns the running or paused session. Until a sync settles two of them, it is the later one. */
+export async function findActiveSession(context: ReadContext): Promise<SessionSummary | null> {
+  const isActive = inArray(focusSessions.state, ['running', 'paused']);
+  return (await selectSessionSummaries(context, isActive).get()) ?? null;
+}

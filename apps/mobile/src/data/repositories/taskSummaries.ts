@@ -1,0 +1,57 @@
+import type { Task } from '@longarc/core/rows/task';
+import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import type { ReadContext, TableName } from '../db/localStore';
+import { focusSessions, goals, lifeAreas, projects, tasks, teamMembers } from '../db/syncedTables';
+import { selectFocusedSec } from './focusTotals';
+
+/** A task with everything that a list row shows. */
+export interface TaskSummary extends Omit<Task, 'notes'> {
+  goalTitle: string | null;
+  projectName: string | null;
+  /** The colour of its goal's life area, else of its own, else of its project's. */
+  color: string | null;
+  focusedSec: number;
+  /** Null when the user is the assignee. */
+  assigneeName: string | null;
+  /** Null when the user made the assignment. */
+  assignerName: string | null;
+}
+
+export const TASK_SUMMARY_TABLES: TableName[] = [
+  'task',
+  'goal',
+  'project',
+  'lifeArea',
+  'focusSession',
+  'teamMember',
+];
+
+/** Selects the undeleted tasks that match `condition`. The caller adds the order and the limit. */
+export function selectTaskSummaries({ db, userId }: ReadContext, condition: SQL | undefined) {
+  const { notes, searchText, ...taskColumns } = getTableColumns(tasks);
+  const selectTeammateName = (teammateId: SQLWrapper) => sql<string | null>`(
+    SELECT ${teamMembers.displayName} FROM ${teamMembers}
+    WHERE ${and(eq(teamMembers.userId, teammateId), ne(teamMembers.userId, userId))})`;
+
+  return db
+    .select({
+      ...taskColumns,
+      goalTitle: goals.title,
+      projectName: projects.name,
+      color: lifeAreas.color,
+      focusedSec: selectFocusedSec(eq(focusSessions.taskId, tasks.id)),
+      assigneeName: selectTeammateName(tasks.assigneeId),
+      assignerName: selectTeammateName(tasks.assignedById),
+    })
+    .from(tasks)
+    .leftJoin(goals, and(eq(goals.id, tasks.goalId), eq(goals.deleted, false)))
+    .leftJoin(projects, and(eq(projects.id, tasks.projectId), eq(projects.deleted, false)))
+    .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
+    .where(and(eq(tasks.deleted, false), condition));
+}
+
+/** The life area of a task or session, in a query that joins its goal, task and project. */
+export const EFFECTIVE_LIFE_AREA_ID = sql<
+  string | null
+>`coalesce(${goals.lifeAreaId}, ${tasks.lifeAreaId}, ${projects.lifeAreaId})`;

@@ -1,0 +1,55 @@
+import type { PullReply } from '@longarc/core/api/sync';
+import { groupBy } from '@longarc/core/collections';
+import { parseRow, type Row } from '@longarc/core/sync/tables';
+
+import { isAnyOf } from '../db/conditions';
+import type { Transaction } from '../db/localStore';
+import { outbox } from '../db/localTables';
+import { removeStoredRows, replaceStoredRows } from '../db/storedRows';
+import { readSetting, writeSetting } from '../repositories/settings';
+import type { OutboxEntry } from './outbox';
+import { CURSOR_SETTING, FIRST_PULL_COMPLETE_SETTING } from './syncSettings';
+
+/** Stores the rows of `page` together with its cursor. Pending local edits stay on top. */
+export async function applyPulledPage(transaction: Transaction, page: PullReply): Promise<void> {
+  for (const [table, changes] of groupBy(page.changes, (change) => change.table)) {
+    const rows = changes.map(({ row }) => parseRow(table, row));
+    const pendingEntries = await transaction.db
+      .select()
+      .from(outbox)
+      .where(
+        isAnyOf(
+          outbox.targetId,
+          rows.map(({ id }) => id),
+        ),
+      )
+      .orderBy(outbox.sequence);
+    const entriesById = groupBy(pendingEntries, ({ targetId }) => targetId);
+    await replaceStoredRows(
+      transaction,
+      table,
+      rows.map((row) => entriesById.get(row.id)?.reduce(applyPendingEdit, row) ?? row),
+    );
+  }
+
+  for (const [table, removals] of groupBy(page.removed, (removal) => removal.table)) {
+    await removeStoredRows(
+      transaction,
+      table,
+      removals.map(({ id }) => id),
+    );
+  }
+
+  await writeSetting(transaction, CURSOR_SETTING, page.cursor, { isSilent: true });
+  if (!page.hasMore && !(await readSetting(transaction, FIRST_PULL_COMPLETE_SETTING))) {
+    await writeSetting(transaction, FIRST_PULL_COMPLETE_SETTING, true);
+  }
+}
+
+function applyPendingEdit(row: Row, { row: editedRow, changedFields }: OutboxEntry): Row {
+  const editedValues = Object.entries(editedRow).filter(
+    ([field]) => changedFields?.includes(field) ?? true,
+  );
+  const updatedAt = editedRow.updatedAt > row.updatedAt ? editedRow.updatedAt : row.updatedAt;
+  return { ...row, ...Object.fromEntries(editedValues), updatedAt };
+}

@@ -1,0 +1,1 @@
+export const focus = { title: 'Focus', startOnTask: 'Start focus on %{title}' } as const;

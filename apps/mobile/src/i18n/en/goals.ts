@@ -1,0 +1,5 @@
+export const goals = {
+  pickerTitle: 'Goal',
+  noGoal: 'No goal',
+  progress: '%{focused} of %{target}',
+} as const;

@@ -1,0 +1,1 @@
+export const lifeAreas = { pickerTitle: 'Life area', none: 'No life area' } as const;

@@ -1,0 +1,28 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { randomUUID } from 'expo-crypto';
+
+import type { Dependencies } from '../dependencies';
+import type { NativeControls } from '../nativeControls';
+import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { deviceClock } from './deviceClock';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceNetwork } from './deviceNetwork';
+import { expoSqliteStorage } from './expoSqliteStorage';
+import { secureTokenStore } from './secureTokenStore';
+
+export function createDeviceDependencies(): Dependencies {
+  return {
+    appLifecycle: deviceAppLifecycle,
+    clock: deviceClock,
+    createId: randomUUID,
+    nativeControls: {
+      DateTimePicker: DeviceDateTimePicker,
+      // Its ref is a TextInput, which the library types as gesture-handler's wrapper of one.
+      SheetTextInput: BottomSheetTextInput as NativeControls['SheetTextInput'],
+    },
+    network: deviceNetwork,
+    reportError: console.error,
+    sqliteStorage: expoSqliteStorage,
+    tokenStore: secureTokenStore,
+  };
+}

@@ -1,0 +1,24 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqliteStorage, SqlValue } from '../sqliteStorage';
+
+export const expoSqliteStorage: SqliteStorage = {
+  async openDatabase(fileName) {
+    const database = await openDatabaseAsync(fileName);
+    return {
+      executeScript: (sql) => database.execAsync(sql),
+      async executeStatement(sql, parameters) {
+        const statement = await database.prepareAsync(sql);
+        try {
+          const result =
+            await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+          return await result.getAllAsync();
+        } finally {
+          await statement.finalizeAsync();
+        }
+      },
+      close: () => database.closeAsync(),
+    };
+  },
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
+};

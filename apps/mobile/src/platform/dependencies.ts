@@ -1,0 +1,20 @@
+import type { AppLifecycle } from './appLifecycle';
+import type { Clock } from './clock';
+import type { NativeControls } from './nativeControls';
+import type { Network } from './network';
+import type { SqliteStorage } from './sqliteStorage';
+import type { TokenStore } from './tokenStore';
+
+/** Everything outside the app that it uses. Each entry point passes in its own implementations. */
+export interface Dependencies {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  /** Returns a random UUID. */
+  createId: () => string;
+  nativeControls: NativeControls;
+  network: Network;
+  /** Receives the failures of background work, which no caller awaits. */
+  reportError: (error: unknown) => void;
+  sqliteStorage: SqliteStorage;
+  tokenStore: TokenStore;
+}

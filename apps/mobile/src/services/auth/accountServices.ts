@@ -1,0 +1,6 @@
+import { startSyncTriggers } from '../sync/syncTriggers';
+import type { Account, AccountService } from './account';
+
+export function startAccountServices(account: Account): AccountService[] {
+  return [startSyncTriggers(account)];
+}

@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+/** Runs the app's services, as several devices, against the real server. */
+export default defineConfig({
+  resolve: { alias: { '@': resolvePath('src'), '@test': resolvePath('test') } },
+  test: {
+    include: ['integration/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000 } },
+  },
+});
