@@ -1,0 +1,114 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { translate } from '@/i18n/translate';
+
+import { Text } from '../Text';
+import { SCRIM_COLOR } from '../theme/colors';
+import { createStyleHook, ThemeProvider, useTheme } from '../theme/ThemeProvider';
+import { CORNER_RADIUS, SPACE } from '../theme/tokens';
+import { confirmDiscard } from './dialogs';
+import { SheetHandle } from './SheetHandle';
+import { InsideSheetContext, useSheetRegistration } from './sheetStack';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps {
+  title: string;
+  /** Keeps `title` for screen readers only. */
+  isTitleHidden?: boolean;
+  /** Keeps the height fixed while the content changes, as during a search. */
+  isFullHeight?: boolean;
+  /** Makes dismissing ask first. */
+  hasUnsavedChanges?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted. Its children render in a portal, one
+ * commit after their parent, so the value of a text input must be state of a component inside it.
+ */
+export function Sheet({
+  title,
+  isTitleHidden = false,
+  isFullHeight = false,
+  hasUnsavedChanges = false,
+  onClose,
+  children,
+}: SheetProps) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCovered = useSheetRegistration();
+  const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose, theme) : onClose());
+  useBackButton(requestClose, !isCovered);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <ThemeProvider theme={theme}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          aria-modal={!isCovered}
+          aria-hidden={isCovered}
+          onAccessibilityEscape={requestClose}
+          entering={FadeIn.duration(160)}
+          exiting={FadeOut.duration(160)}
+          style={styles.scrim}
+        >
+          <Pressable
+            role="button"
+            aria-label={translate('common.actions.close')}
+            onPress={requestClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <BottomSheet
+            // The library's defaults would hide the content from screen readers behind one slider.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            enableDynamicSizing={!isFullHeight}
+            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            topInset={insets.top + SPACE.xl}
+            enablePanDownToClose={!hasUnsavedChanges}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            style={styles.sheet}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
+                {!isTitleHidden && (
+                  <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                    {title}
+                  </Text>
+                )}
+                <InsideSheetContext value>{children}</InsideSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Animated.View>
+      </ThemeProvider>
+    </Portal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: SCRIM_COLOR },
+  sheet: {
+    borderTopLeftRadius: CORNER_RADIUS.sheet,
+    borderTopRightRadius: CORNER_RADIUS.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.separator}`,
+  },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  title: { paddingHorizontal: SPACE.xs },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../Text';
+import { SPACE } from '../theme/tokens';
+
+export interface LargeHeaderProps {
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  /** Icon buttons. */
+  children?: ReactNode;
+}
+
+/** The header of a top-level screen. */
+export function LargeHeader({ title, overline, children }: LargeHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {overline !== undefined && (
+          <Text variant="subhead" weight="semibold" color="textSecondary" numberOfLines={1}>
+            {overline}
+          </Text>
+        )}
+        <Text role="heading" variant="largeTitle" numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: 72,
+    paddingLeft: 20,
+    paddingRight: 14,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+  titles: { flex: 1 },
+});
