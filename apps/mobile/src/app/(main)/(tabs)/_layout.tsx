@@ -1,0 +1,3 @@
+import { TabsLayout } from '@/features/navigation/TabsLayout';
+
+export default TabsLayout;

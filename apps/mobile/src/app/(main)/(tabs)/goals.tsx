@@ -1,0 +1,3 @@
+import { GoalsScreen } from '@/features/goals/GoalsScreen';
+
+export default GoalsScreen;

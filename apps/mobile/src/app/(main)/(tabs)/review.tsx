@@ -1,0 +1,3 @@
+import { ReviewTabScreen } from '@/features/review/ReviewTabScreen';
+
+export default ReviewTabScreen;

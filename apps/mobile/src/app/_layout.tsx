@@ -1,0 +1,5 @@
+import { RootLayout } from '@/features/navigation/RootLayout';
+
+export { CrashScreen as ErrorBoundary } from '@/features/navigation/CrashScreen';
+
+export default RootLayout;

@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { DEFAULT_MINIMUM_AGE, getMinimumAge } from '@longarc/core/accounts/minimumAge';
+import { signUpRequestSchema } from '@longarc/core/api/auth';
+import { getLocales } from 'expo-localization';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
+import { FormTextField } from '@/components/forms/TextField';
+import { NavigationBar } from '@/components/screen/NavigationBar';
+import { PageTitle } from '@/components/screen/PageTitle';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { translate } from '@/i18n/translate';
+import { useAuthService, useDependencies } from '@/state/AppContext';
+import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { AgeCheckbox } from './AgeCheckbox';
+import { AuthLink } from './AuthLink';
+import { CountryField } from './CountryField';
+
+export function SignUpScreen() {
+  const { clock } = useDependencies();
+  const form = useForm({
+    resolver: zodResolver(signUpRequestSchema),
+    defaultValues: {
+      email: '',
+      password: '',
+      country: getLocales()[0].regionCode ?? '',
+      ageConfirmed: false,
+      confirmedAge: DEFAULT_MINIMUM_AGE,
+      timezone: clock.getTimeZone(),
+    },
+  });
+  const { control } = form;
+  const submitForm = useFormSubmit(form, useAuthService().signUp);
+  const country = useController({ control, name: 'country' });
+  const ageConfirmed = useController({ control, name: 'ageConfirmed' });
+  const confirmedAge = useController({ control, name: 'confirmedAge' });
+  const minimumAge = getMinimumAge(country.field.value);
+
+  function selectCountry(countryCode: string) {
+    country.field.onChange(countryCode);
+    confirmedAge.field.onChange(DEFAULT_MINIMUM_AGE);
+  }
+
+  return (
+    <ScrollScreen
+      header={<NavigationBar />}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={translate('auth.signUp.submit')}
+            isBusy={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+          <AuthLink
+            question={translate('auth.signUp.hasAccount')}
+            label={translate('auth.signIn.submit')}
+            href="/sign-in"
+          />
+        </>
+      }
+    >
+      <PageTitle
+        title={translate('auth.signUp.title')}
+        description={translate('auth.signUp.description')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={translate('auth.email')}
+        {...EMAIL_INPUT_PROPS}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={translate('auth.password')}
+        hint={translate('auth.signUp.passwordHint')}
+        {...PASSWORD_INPUT_PROPS}
+        autoComplete="new-password"
+        enterKeyHint="done"
+      />
+      <CountryField
+        countryCode={country.field.value}
+        error={country.fieldState.error?.message}
+        onChange={selectCountry}
+      />
+      <AgeCheckbox
+        age={DEFAULT_MINIMUM_AGE}
+        isChecked={ageConfirmed.field.value}
+        error={ageConfirmed.fieldState.error?.message}
+        onChange={ageConfirmed.field.onChange}
+      />
+      {minimumAge > DEFAULT_MINIMUM_AGE && (
+        <AgeCheckbox
+          age={minimumAge}
+          isChecked={confirmedAge.field.value === minimumAge}
+          error={confirmedAge.fieldState.error?.message}
+          onChange={(isChecked) =>
+            confirmedAge.field.onChange(isChecked ? minimumAge : DEFAULT_MINIMUM_AGE)
+          }
+        />
+      )}
+    </ScrollScreen>
+  );
+}

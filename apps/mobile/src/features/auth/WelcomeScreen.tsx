@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { BrandMark } from '@/components/BrandMark';
+import { Button } from '@/components/Button';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme/tokens';
+import { translate } from '@/i18n/translate';
+import { useAuthState } from '@/state/AppContext';
+
+export function WelcomeScreen() {
+  const { isSignInExpired } = useAuthState();
+  return (
+    <ScrollScreen
+      appearance="gradient"
+      footer={
+        <>
+          <Button
+            label={translate('auth.welcome.createAccount')}
+            onPress={() => router.navigate('/sign-up')}
+          />
+          <Button
+            variant="secondary"
+            label={translate('auth.signIn.submit')}
+            onPress={() => router.navigate('/sign-in')}
+          />
+        </>
+      }
+    >
+      <View style={styles.brand}>
+        <BrandMark size={156} />
+        <Text role="heading" variant="display" style={styles.name}>
+          {translate('common.appName')}
+        </Text>
+        <Text color="textSecondary" align="center" style={styles.tagline}>
+          {translate('auth.welcome.tagline')}
+        </Text>
+      </View>
+      {isSignInExpired && <Banner message={translate('auth.welcome.expired')} />}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACE.xl },
+  name: { marginTop: 40, marginBottom: SPACE.sm },
+  tagline: { fontSize: 18, lineHeight: 27 },
+});

@@ -1,0 +1,35 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+
+import { useAuthState } from '@/state/AppContext';
+
+import { AccountProviders } from './AccountProviders';
+import { useSplashDismissal } from './useSplashDismissal';
+
+/** Slides up as an ordinary stack screen, so that sheets and toasts stay above it. */
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 300,
+  gestureDirection: 'vertical',
+};
+
+export function SignedInLayout() {
+  const { account } = useAuthState();
+  if (!account) return null;
+  return (
+    <AccountProviders key={account.userId} account={account}>
+      <MainStack />
+    </AccountProviders>
+  );
+}
+
+function MainStack() {
+  useSplashDismissal();
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        ...(route.name.startsWith('(modal)/') && MODAL_OPTIONS),
+      })}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { LargeHeader, type LargeHeaderProps } from '@/components/screen/LargeHeader';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+
+import { OfflineBadge } from '../sync/OfflineBadge';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+
+interface TabScreenProps extends Omit<LargeHeaderProps, 'children'> {
+  /** Icon buttons in the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab that scrolls as a whole. A tab with a virtualized list puts a `TabHeader` in a `Screen`. */
+export function TabScreen({ actions, children, ...headerProps }: TabScreenProps) {
+  const refreshControl = useSyncRefreshControl();
+  return (
+    <ScrollScreen
+      header={<TabHeader {...headerProps}>{actions}</TabHeader>}
+      refreshControl={refreshControl}
+    >
+      {children}
+    </ScrollScreen>
+  );
+}
+
+export function TabHeader({ children, ...props }: LargeHeaderProps) {
+  return (
+    <LargeHeader {...props}>
+      <OfflineBadge />
+      {children}
+    </LargeHeader>
+  );
+}

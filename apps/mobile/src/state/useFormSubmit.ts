@@ -1,0 +1,37 @@
+import { useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { getErrorMessage, isExpectedError } from '@/services/errorMessage';
+
+import { useDependencies } from './AppContext';
+
+/**
+ * Returns the submit handler of `form`. A failure of `saveValues` keeps what was typed and becomes
+ * the form's root error, which `FormError` shows. After a success further calls are ignored, so a
+ * double tap saves once, unless `isRepeatable`.
+ */
+export function useFormSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  saveValues: (values: Output) => Promise<unknown>,
+  { isRepeatable = false } = {},
+): () => Promise<void> {
+  const { reportError } = useDependencies();
+  const isLocked = useRef(false);
+
+  async function saveOnce(values: Output) {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    try {
+      await saveValues(values);
+      isLocked.current = !isRepeatable;
+    } catch (error) {
+      isLocked.current = false;
+      if (!isExpectedError(error)) reportError(error);
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  return async () => {
+    if (!isLocked.current) await form.handleSubmit(saveOnce)();
+  };
+}
