@@ -1,0 +1,22 @@
+import { TextInput } from 'react-native';
+
+import { expoSqliteStorage } from '@/platform/adapters/expoSqliteStorage';
+import type { Dependencies } from '@/platform/dependencies';
+
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { browserNetwork } from './standIns/browserNetwork';
+import { browserTokenStore } from './standIns/browserTokenStore';
+import { previewAppLifecycle, previewClock } from './standIns/previewClock';
+
+export function createPreviewDependencies(): Dependencies {
+  return {
+    appLifecycle: previewAppLifecycle,
+    clock: previewClock,
+    createId: () => crypto.randomUUID(),
+    nativeControls: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
+    network: browserNetwork,
+    reportError: console.error,
+    sqliteStorage: expoSqliteStorage,
+    tokenStore: browserTokenStore,
+  };
+}

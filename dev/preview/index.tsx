@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/createApp';
+
+import { createPreviewDependencies } from './createPreviewDependencies';
+import { PreviewFrame } from './panel/PreviewFrame';
+import { skipTime } from './standIns/previewClock';
+
+const { App, auth } = createApp(createPreviewDependencies);
+
+// The controls of the side panel, for end-to-end tests.
+Object.assign(window, { preview: { skipTime, signIn: auth.signIn } });
+
+registerRootComponent(function Preview() {
+  return (
+    <PreviewFrame auth={auth}>
+      <App />
+    </PreviewFrame>
+  );
+});

@@ -1,0 +1,48 @@
+.preview,
+.phone {
+  position: relative;
+  display: flex;
+  flex: 1;
+  min-width: 0;
+  overflow: clip;
+}
+.panel {
+  display: none;
+}
+
+@media (min-width: 760px) {
+  .preview {
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    background: #d9e0de;
+  }
+  .phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 32px);
+    border-radius: 32px;
+    box-shadow: 0 12px 40px #10211f29;
+  }
+  .panel {
+    display: block;
+    width: 300px;
+    height: min(844px, 100vh - 32px);
+    overflow-y: auto;
+    font:
+      13px/1.5 system-ui,
+      sans-serif;
+    color: #10211f;
+    overflow-wrap: anywhere;
+  }
+  .panel h2 {
+    margin: 16px 0 4px;
+    font-size: 13px;
+  }
+  .panel p {
+    margin: 4px 0;
+  }
+  .panel button {
+    margin: 0 4px 4px 0;
+  }
+}

@@ -1,0 +1,11 @@
+import type { Credentials, TokenStore } from '@/platform/tokenStore';
+
+const CREDENTIALS_KEY = 'credentials';
+
+export const browserTokenStore: TokenStore = {
+  loadCredentials: async () =>
+    JSON.parse(localStorage.getItem(CREDENTIALS_KEY) ?? 'null') as Credentials | null,
+  saveCredentials: async (credentials) =>
+    localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
+  deleteCredentials: async () => localStorage.removeItem(CREDENTIALS_KEY),
+};

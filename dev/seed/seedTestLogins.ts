@@ -1,0 +1,15 @@
+import { TEST_LOGINS } from '../testLogins';
+import { SeedRequestError, signUpSeedUser, type SeedOptions } from './seedClient';
+import { seedHistory } from './seedHistory';
+
+/** Creates the test logins, unless an earlier run has. */
+export async function seedTestLogins(options: SeedOptions): Promise<void> {
+  try {
+    await signUpSeedUser(options, TEST_LOGINS.empty);
+  } catch (error) {
+    if (error instanceof SeedRequestError && error.status === 409) return;
+    throw error;
+  }
+  const establishedUser = await signUpSeedUser(options, TEST_LOGINS.established);
+  await seedHistory(options, establishedUser);
+}

@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { pressButton, test } from '../support/fixtures';
+
+test('welcome', async ({ openDevice }) => {
+  const page = await openDevice();
+
+  await expect(page.getByRole('heading', { name: 'Longarc' })).toBeVisible();
+  await captureScreen(page, 'auth-welcome');
+});
+
+test('sign up', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressButton(page, 'Create an account');
+  await captureScreen(page, 'auth-sign-up');
+
+  await pressButton(page, 'Country, United Kingdom');
+  await page.getByRole('searchbox').fill('ger');
+  await captureScreen(page, 'auth-sign-up-country');
+
+  await page.getByRole('radio', { name: 'Germany' }).click();
+  await pressButton(page, 'Create account');
+  await expect(page.getByText('Confirm your age')).toBeVisible();
+  await captureScreen(page, 'auth-sign-up-errors');
+});
+
+test('sign in', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressButton(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('sam@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('wrong password');
+  await pressButton(page, 'Sign in');
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'auth-sign-in-refused');
+});
