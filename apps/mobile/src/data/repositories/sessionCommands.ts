@@ -9,6 +9,7 @@ import {
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { findStoredRows } from '../db/storedRows';
+import { endBreak } from './breaks';
 import { insertRow, updateRow } from './rows';
 
 const TRANSITIONS = { pause: pauseSession, resume: resumeSession, finish: finishSession };
@@ -18,11 +19,12 @@ export type SessionAction = keyof typeof TRANSITIONS;
 /** What a session is started with. */
 export type SessionSetup = Pick<FocusSession, 'plannedMin' | 'presetId' | 'taskId' | 'goalId'>;
 
-/** Inserts a session that starts at `transaction.now`. The caller checks for an active one first. */
+/** Starts a session at `transaction.now` and ends any break. The caller checks for an active one first. */
 export async function insertRunningSession(
   transaction: Transaction,
   values: SessionSetup & Pick<FocusSession, 'source'> & { id?: string },
 ): Promise<FocusSession> {
+  await endBreak(transaction);
   return insertRow(transaction, 'focusSession', {
     ...values,
     ...createRunningTiming(transaction.now),

@@ -24,6 +24,12 @@ export const SESSION_SUMMARY_TABLES: TableName[] = [
   'lifeArea',
 ];
 
+/** Matches the sessions that the history lists, whether or not they count. */
+export const IS_ENDED_SESSION = and(
+  eq(focusSessions.deleted, false),
+  inArray(focusSessions.state, ['finished', 'abandoned']),
+);
+
 /** Selects the undeleted sessions that match `condition`, the latest first. */
 export function selectSessionSummaries({ db }: ReadContext, condition: SQL | undefined) {
   const fallbackName = translate('common.focusSession');
@@ -48,4 +54,11 @@ export function selectSessionSummaries({ db }: ReadContext, condition: SQL | und
 export async function findActiveSession(context: ReadContext): Promise<SessionSummary | null> {
   const isActive = inArray(focusSessions.state, ['running', 'paused']);
   return (await selectSessionSummaries(context, isActive).get()) ?? null;
+}
+
+export async function findSessionSummary(
+  context: ReadContext,
+  id: string,
+): Promise<SessionSummary | null> {
+  return (await selectSessionSummaries(context, eq(focusSessions.id, id)).get()) ?? null;
 }

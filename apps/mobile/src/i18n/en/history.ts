@@ -1,1 +1,8 @@
-export const history = {} as const;
+export const history = {
+  timeRange: '%{start}–%{end}',
+  seconds: '%{seconds} s',
+  notCounted: 'Not counted',
+  overlaps: 'Overlaps another',
+  autoFinished: 'Finished for you',
+  longOvertime: 'Ran long',
+} as const;

@@ -1,1 +1,3 @@
-export const presets = {} as const;
+export const presets = {
+  builtInHint: 'Built-in presets can be edited and reset, but not deleted.',
+} as const;

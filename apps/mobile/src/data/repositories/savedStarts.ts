@@ -1,0 +1,97 @@
+import { choosePreset } from '@longarc/core/presets/choosePreset';
+import type { Preset } from '@longarc/core/rows/preset';
+import type { SavedStart } from '@longarc/core/rows/savedStart';
+import type { Task } from '@longarc/core/rows/task';
+import { and, eq, max, or } from 'drizzle-orm';
+
+import type { ReadContext, TableName, Transaction } from '../db/localStore';
+import { findStoredRows } from '../db/storedRows';
+import { savedStarts, tasks } from '../db/syncedTables';
+import { listPresets } from './presets';
+import { insertRow, updateRow, type NewRow } from './rows';
+import type { SessionSetup } from './sessionCommands';
+import { describeSessionLinks, type SessionLinkDetails } from './sessionLinks';
+import { toPresetSetup } from './sessionSetup';
+
+/** A Saved Start with what it would start now. */
+export interface SavedStartSummary extends SavedStart, SessionLinkDetails {
+  setup: SessionSetup;
+  presetName: string | null;
+}
+
+export const SAVED_START_TABLES: TableName[] = [
+  'savedStart',
+  'preset',
+  'task',
+  'goal',
+  'project',
+  'lifeArea',
+];
+
+export async function listSavedStarts(context: ReadContext): Promise<SavedStartSummary[]> {
+  const presets = await listPresets(context);
+  const rows = await context.db
+    .select()
+    .from(savedStarts)
+    .where(eq(savedStarts.deleted, false))
+    .orderBy(savedStarts.order, savedStarts.id);
+  const summaries: SavedStartSummary[] = [];
+  for (const row of rows) summaries.push(await summarizeSavedStart(context, row, presets));
+  return summaries;
+}
+
+/** Adds a Saved Start after the existing ones. */
+export async function createSavedStart(
+  transaction: Transaction,
+  values: NewRow<'savedStart'>,
+): Promise<SavedStart> {
+  const last = await transaction.db
+    .select({ order: max(savedStarts.order) })
+    .from(savedStarts)
+    .get();
+  return insertRow(transaction, 'savedStart', { ...values, order: (last?.order ?? -1) + 1 });
+}
+
+export async function reorderSavedStarts(transaction: Transaction, ids: string[]): Promise<void> {
+  for (const [order, id] of ids.entries()) {
+    await updateRow(transaction, 'savedStart', id, { order });
+  }
+}
+
+async function summarizeSavedStart(
+  context: ReadContext,
+  savedStart: SavedStart,
+  presets: Preset[],
+): Promise<SavedStartSummary> {
+  const preset = choosePreset(presets, { preferredPresetId: savedStart.presetId });
+  const [pinnedTask] = savedStart.taskId
+    ? await findStoredRows(context, 'task', [savedStart.taskId])
+    : [];
+  const taskId = pinnedTask ? await findOpenOccurrenceId(context, pinnedTask) : null;
+  // Once its task is done or deleted, a Saved Start keeps the goal that the task gave it.
+  const goalId = savedStart.goalId ?? (taskId ? null : (pinnedTask?.goalId ?? null));
+  const details = await describeSessionLinks(context, { taskId, goalId });
+  return {
+    ...savedStart,
+    ...details,
+    presetName: preset?.name ?? null,
+    setup: {
+      ...toPresetSetup(preset),
+      taskId,
+      goalId: goalId === details.resolvedGoalId ? goalId : null,
+    },
+  };
+}
+
+/** Returns the id of `task` while it is open, else that of the open occurrence of its series. */
+async function findOpenOccurrenceId({ db }: ReadContext, task: Task): Promise<string | null> {
+  if (task.status === 'open' && !task.deleted) return task.id;
+  const seriesId = task.seriesId ?? task.id;
+  const isOpen = and(eq(tasks.deleted, false), eq(tasks.status, 'open'));
+  const occurrence = await db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(or(and(eq(tasks.seriesId, seriesId), isOpen), and(eq(tasks.id, seriesId), isOpen)))
+    .get();
+  return occurrence?.id ?? null;
+}
