@@ -1,0 +1,62 @@
+import type { CalendarDate } from '@longarc/core/dates/calendarDate';
+import { buildPastSchedules } from '@longarc/core/habits/schedule';
+import type { Habit } from '@longarc/core/rows/habit';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { translate } from '@/i18n/translate';
+
+import type { ReadContext, TableName, Transaction } from '../db/localStore';
+import { habits } from '../db/syncedTables';
+import { UserError } from '../userError';
+import { insertRow, updateRow, type NewRow, type RowPatch } from './rows';
+
+export const HABIT_TABLES: TableName[] = ['habit', 'habitLog'];
+
+/** The stored start, moved back by an earlier manual check-in. Without one, the first log's date. */
+const EFFECTIVE_START_DATE = sql<CalendarDate | null>`coalesce(
+  (SELECT log.date FROM habitLog AS log
+    WHERE log.habitId = habit.id AND NOT log.deleted AND log.date < coalesce(habit.startDate, '9999')
+      AND (habit.startDate IS NULL OR (log.source = 'manual' AND NOT log.skipped))
+    ORDER BY log.date LIMIT 1),
+  habit.startDate)`;
+
+/** Lists the habits in the user's order, archived ones included. */
+export function listHabits(context: ReadContext): Promise<Habit[]> {
+  return selectHabits(context).orderBy(habits.order, habits.name);
+}
+
+export async function listActiveHabits(context: ReadContext): Promise<Habit[]> {
+  return (await listHabits(context)).filter(({ archived }) => !archived);
+}
+
+export async function findHabit(context: ReadContext, habitId: string): Promise<Habit | null> {
+  return (await selectHabits(context, eq(habits.id, habitId)).get()) ?? null;
+}
+
+/** Adds a habit at the end of the list. */
+export async function createHabit(
+  transaction: Transaction,
+  values: NewRow<'habit'>,
+): Promise<Habit> {
+  const lastHabit = (await listHabits(transaction)).at(-1);
+  return insertRow(transaction, 'habit', { ...values, order: (lastHabit?.order ?? 0) + 1 });
+}
+
+/** Applies `patch`. A new target or new weekdays apply from `today`. */
+export async function updateHabit(
+  transaction: Transaction,
+  { id, patch, today }: { id: string; patch: RowPatch<'habit'>; today: CalendarDate },
+): Promise<Habit> {
+  const habit = await findHabit(transaction, id);
+  if (!habit) throw new UserError(translate('common.errors.rowMissing'));
+
+  const pastSchedules = buildPastSchedules(habit, { ...habit, ...patch }, today);
+  return updateRow(transaction, 'habit', id, { ...patch, pastSchedules });
+}
+
+function selectHabits({ db }: ReadContext, condition?: SQL) {
+  return db
+    .select({ ...getTableColumns(habits), startDate: EFFECTIVE_START_DATE })
+    .from(habits)
+    .where(and(eq(habits.deleted, false), condition));
+}

@@ -1,0 +1,27 @@
+import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
+import type { Habit } from '../rows/habit';
+
+type Schedule = Pick<Habit, 'target' | 'weekdays'>;
+
+/** Returns the target and weekdays that apply on `date`. */
+export function getScheduleOnDate(habit: Habit, date: CalendarDate): Schedule {
+  return habit.pastSchedules.find(({ untilDate }) => date <= untilDate) ?? habit;
+}
+
+/** Returns the `pastSchedules` with which a change to `nextSchedule` applies from `today` only. */
+export function buildPastSchedules(
+  habit: Habit,
+  nextSchedule: Schedule,
+  today: CalendarDate,
+): Habit['pastSchedules'] {
+  const { target, weekdays, pastSchedules } = habit;
+  const untilDate = addCalendarDays(today, -1);
+  const isChanged =
+    nextSchedule.target !== target || nextSchedule.weekdays.join() !== weekdays.join();
+  const appliedYesterday =
+    (habit.startDate ?? today) < today && pastSchedules.every((past) => past.untilDate < untilDate);
+
+  return isChanged && appliedYesterday
+    ? [...pastSchedules, { untilDate, target, weekdays }]
+    : pastSchedules;
+}
