@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0C6B62' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

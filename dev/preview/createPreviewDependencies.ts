@@ -7,14 +7,17 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { previewAppLifecycle, previewClock } from './standIns/previewClock';
+import { previewNotifications } from './standIns/previewNotifications';
 
 export function createPreviewDependencies(): Dependencies {
   return {
     appLifecycle: previewAppLifecycle,
     clock: previewClock,
     createId: () => crypto.randomUUID(),
+    createPushService: previewNotifications.createPushService,
     nativeControls: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
     network: browserNetwork,
+    notificationPermissions: previewNotifications.permissions,
     reportError: console.error,
     sqliteStorage: expoSqliteStorage,
     tokenStore: browserTokenStore,

@@ -7,11 +7,14 @@ import { createApp } from '@/createApp';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { PreviewFrame } from './panel/PreviewFrame';
 import { skipTime } from './standIns/previewClock';
+import { previewNotifications } from './standIns/previewNotifications';
 
 const { App, auth } = createApp(createPreviewDependencies);
 
 // The controls of the side panel, for end-to-end tests.
-Object.assign(window, { preview: { skipTime, signIn: auth.signIn } });
+Object.assign(window, {
+  preview: { skipTime, signIn: auth.signIn, notifications: previewNotifications },
+});
 
 registerRootComponent(function Preview() {
   return (

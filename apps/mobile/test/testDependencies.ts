@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestClock } from '@longarc/core/test/testClock';
+import { createRecordingNotifications } from '@longarc/dev/standIns/recordingNotifications';
 import { createStore } from 'zustand/vanilla';
 
 import { createMemorySqliteStorage } from './memorySqliteStorage';
@@ -8,11 +9,16 @@ import { createMemorySqliteStorage } from './memorySqliteStorage';
 /** Creates fakes for one device. `transport` has the `apiUrl`, `fetch` and optional `openSocket` of a server. */
 export function createTestDependencies(transport, overrides = {}) {
   const reportedErrors = [];
+  const clock = overrides.clock ?? { ...createTestClock(), getTimeZone: () => 'UTC' };
+  const notifications = createRecordingNotifications(clock);
   return {
     appLifecycle: createTestAppLifecycle(),
-    clock: { ...createTestClock(), getTimeZone: () => 'UTC' },
+    clock,
     createId: randomUUID,
+    createPushService: notifications.createPushService,
     network: createTestNetwork(transport),
+    notificationPermissions: notifications.permissions,
+    notifications,
     reportedErrors,
     reportError: (error) => reportedErrors.push(error),
     sqliteStorage: createMemorySqliteStorage(),

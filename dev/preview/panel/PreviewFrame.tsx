@@ -6,6 +6,7 @@ import type { AuthService } from '@/services/auth/authService';
 
 import { DeviceSection } from './DeviceSection';
 import { LoginSection } from './LoginSection';
+import { NotificationSection } from './NotificationSection';
 
 /** In a wide window, shows the app at the size of a phone beside the development panel. */
 export function PreviewFrame({ auth, children }: { auth: AuthService; children: ReactNode }) {
@@ -15,6 +16,7 @@ export function PreviewFrame({ auth, children }: { auth: AuthService; children: 
       <aside className="panel" aria-label="Development panel">
         <LoginSection auth={auth} />
         <DeviceSection />
+        <NotificationSection />
       </aside>
     </div>
   );

@@ -2,6 +2,8 @@ import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
 import type { NativeControls } from './nativeControls';
 import type { Network } from './network';
+import type { NotificationPermissions } from './notificationPermissions';
+import type { PushServiceFactory } from './pushService';
 import type { SqliteStorage } from './sqliteStorage';
 import type { TokenStore } from './tokenStore';
 
@@ -11,8 +13,10 @@ export interface Dependencies {
   clock: Clock;
   /** Returns a random UUID. */
   createId: () => string;
+  createPushService: PushServiceFactory;
   nativeControls: NativeControls;
   network: Network;
+  notificationPermissions: NotificationPermissions;
   /** Receives the failures of background work, which no caller awaits. */
   reportError: (error: unknown) => void;
   sqliteStorage: SqliteStorage;

@@ -11,9 +11,11 @@ interface WeekdayPickerProps {
   /** ISO weekday numbers, 1 for Monday. */
   value: number[];
   onChange: (weekdays: number[]) => void;
+  /** Makes a press replace the selection. */
+  isSingleChoice?: boolean;
 }
 
-export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
+export function WeekdayPicker({ value, onChange, isSingleChoice }: WeekdayPickerProps) {
   function toggleWeekday(toggledWeekday: number) {
     const weekdays = value.includes(toggledWeekday)
       ? value.filter((weekday) => weekday !== toggledWeekday)
@@ -26,11 +28,11 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
       {WEEKDAYS.map((weekday) => (
         <ChoiceTile
           key={weekday}
-          role="checkbox"
+          role={isSingleChoice ? 'radio' : 'checkbox'}
           aria-label={formatWeekday(weekday, 'weekday')}
           isSelected={value.includes(weekday)}
           hitSlop={2}
-          onPress={() => toggleWeekday(weekday)}
+          onPress={() => (isSingleChoice ? onChange([weekday]) : toggleWeekday(weekday))}
           style={styles.tile}
         >
           <Text

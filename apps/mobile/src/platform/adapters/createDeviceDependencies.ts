@@ -7,6 +7,8 @@ import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceClock } from './deviceClock';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceNetwork } from './deviceNetwork';
+import { deviceNotificationPermissions } from './deviceNotificationPermissions';
+import { createExpoPushService } from './expoPushService';
 import { expoSqliteStorage } from './expoSqliteStorage';
 import { secureTokenStore } from './secureTokenStore';
 
@@ -15,12 +17,14 @@ export function createDeviceDependencies(): Dependencies {
     appLifecycle: deviceAppLifecycle,
     clock: deviceClock,
     createId: randomUUID,
+    createPushService: createExpoPushService,
     nativeControls: {
       DateTimePicker: DeviceDateTimePicker,
       // Its ref is a TextInput, which the library types as gesture-handler's wrapper of one.
       SheetTextInput: BottomSheetTextInput as NativeControls['SheetTextInput'],
     },
     network: deviceNetwork,
+    notificationPermissions: deviceNotificationPermissions,
     reportError: console.error,
     sqliteStorage: expoSqliteStorage,
     tokenStore: secureTokenStore,

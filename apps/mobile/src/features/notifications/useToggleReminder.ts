@@ -1,0 +1,13 @@
+import { useRequestNotificationAccess } from '@/queries/notificationAccess';
+import { useUpdateProfile } from '@/queries/profile';
+
+/** Returns a function that turns a kind of reminder on or off. Turning one on asks for permission. */
+export function useToggleReminder(field: 'habitRemindersEnabled' | 'weeklyReminderEnabled') {
+  const updateProfile = useUpdateProfile();
+  const requestAccess = useRequestNotificationAccess();
+
+  return function toggleReminder(isEnabled: boolean): void {
+    updateProfile.mutate({ [field]: isEnabled });
+    if (isEnabled) requestAccess.mutate();
+  };
+}
