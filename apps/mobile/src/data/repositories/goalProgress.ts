@@ -11,15 +11,20 @@ export interface GoalProgress extends Goal {
   color: string | null;
 }
 
+export const GOAL_PROGRESS_COLUMNS = {
+  ...getTableColumns(goals),
+  focusedSec: selectFocusedSec(eq(focusSessions.resolvedGoalId, goals.id)),
+  lifeAreaName: lifeAreas.name,
+  color: lifeAreas.color,
+};
+
+export const GOAL_ORDER = [lifeAreas.order, goals.createdAt, goals.title];
+
 export function listGoalProgress(
   context: ReadContext,
   status: Goal['status'],
 ): Promise<GoalProgress[]> {
-  return selectGoalProgress(context, eq(goals.status, status)).orderBy(
-    lifeAreas.order,
-    goals.createdAt,
-    goals.title,
-  );
+  return selectGoalProgress(context, eq(goals.status, status)).orderBy(...GOAL_ORDER);
 }
 
 export async function findGoalProgress(
@@ -31,12 +36,7 @@ export async function findGoalProgress(
 
 function selectGoalProgress({ db }: ReadContext, condition: SQL) {
   return db
-    .select({
-      ...getTableColumns(goals),
-      focusedSec: selectFocusedSec(eq(focusSessions.resolvedGoalId, goals.id)),
-      lifeAreaName: lifeAreas.name,
-      color: lifeAreas.color,
-    })
+    .select(GOAL_PROGRESS_COLUMNS)
     .from(goals)
     .leftJoin(lifeAreas, eq(lifeAreas.id, goals.lifeAreaId))
     .where(and(eq(goals.deleted, false), condition));
