@@ -8,9 +8,12 @@ import type { ServerDependencies } from './dependencies';
 import { authRoutes } from './features/auth/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { healthRoutes } from './features/health/routes';
+import { inboxRoutes } from './features/inbox/routes';
 import { sessionRoutes } from './features/sessions/routes';
 import { syncEventRoutes } from './features/sync/eventRoutes';
 import { syncRoutes } from './features/sync/routes';
+import { invitationRoutes } from './features/teams/invitationRoutes';
+import { teamRoutes } from './features/teams/routes';
 import { addressRateLimitPlugin } from './plugins/addressRateLimit';
 import { authenticationPlugin } from './plugins/authentication';
 import { errorHandlerPlugin, sendErrorReply } from './plugins/errorHandler';
@@ -40,5 +43,8 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
   server.register(sessionRoutes);
   server.register(syncRoutes);
   server.register(syncEventRoutes, { databaseUrl });
+  server.register(teamRoutes);
+  server.register(invitationRoutes);
+  server.register(inboxRoutes);
   return server;
 }

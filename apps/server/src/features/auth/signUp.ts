@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { HttpError } from '../../httpError';
 import { runSyncTransaction, type SyncTransaction } from '../sync/syncTransaction';
+import { deliverEarlierInvitations } from '../teams/invitations';
 import { createSignIn } from './tokens';
 
 export async function signUp(server: FastifyInstance, request: SignUpRequest): Promise<AuthReply> {
@@ -31,6 +32,7 @@ export async function signUp(server: FastifyInstance, request: SignUpRequest): P
     }
     transaction.logChange([profile.id], 'profile', profile.id);
     await createBuiltInPresets(transaction);
+    await deliverEarlierInvitations(transaction, profile.email);
   });
   return { ...(await createSignIn(server, profile.id)), profile };
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '@longarc/core/collections';
 import { writableTableSchema } from '@longarc/core/sync/tables';
 
+import { detachOrphanedTasks } from '../teams/orphanedTasks';
 import { changeTargetSchema, parseChange, type ParsedChange } from './parseChange';
 import { pushTable } from './pushTable';
 import { toRejection, type Rejection } from './rejection';
@@ -28,6 +29,9 @@ export async function pushChanges(
   for (const table of writableTableSchema.options) {
     const tableChanges = changesByTable.get(table);
     if (tableChanges) rejections.push(...(await pushTable(transaction, table, tableChanges)));
+  }
+  if (changesByTable.has('project') || changesByTable.has('task')) {
+    await detachOrphanedTasks(transaction);
   }
 
   // The next pull replaces each rejected row on the device with the server's, or removes it.

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Task } from '@longarc/core/rows/task';
 
+import { updateAssignmentNotices } from '../../inbox/assignmentNotices';
 import { updateSessionGoals } from '../../sessions/resolvedGoals';
 import { getWriteTime, type RowWrite, type StoredRow } from '../merge';
 import type { SyncTransaction } from '../syncTransaction';
@@ -35,6 +36,7 @@ export async function saveTasks(
   }
   await upsertRecords(db, 'task', sharedRecords);
   await upsertRecords(db, 'taskPlan', planRecords);
+  await updateAssignmentNotices(transaction, writes);
 
   const goalChanges = writes.filter(
     ({ previous, next }) => previous?.row.goalId !== next.row.goalId,

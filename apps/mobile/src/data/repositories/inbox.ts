@@ -1,0 +1,84 @@
+import type { InboxItem } from '@longarc/core/rows/inboxItem';
+import { and, count, desc, eq, getTableColumns, or } from 'drizzle-orm';
+
+import type { ReadContext, Transaction } from '../db/localStore';
+import { inboxItems, projects, tasks, teamMembers } from '../db/syncedTables';
+import { updateRows } from './rows';
+
+/** An assignment notice. Its `refId` is the id of the task. */
+export interface AssignmentNotice extends InboxItem {
+  taskTitle: string;
+  plannedDate: string | null;
+  projectName: string | null;
+  senderName: string | null;
+}
+
+const IS_INVITATION = and(eq(inboxItems.deleted, false), eq(inboxItems.kind, 'invitation'));
+
+/** A notice stays in the Inbox for as long as its task is open and assigned to the user. */
+const IS_CURRENT_ASSIGNMENT = and(
+  eq(inboxItems.deleted, false),
+  eq(tasks.assigneeId, inboxItems.userId),
+  eq(tasks.deleted, false),
+  eq(tasks.status, 'open'),
+);
+
+export function listInvitationItems({ db }: ReadContext): Promise<InboxItem[]> {
+  return db
+    .select()
+    .from(inboxItems)
+    .where(IS_INVITATION)
+    .orderBy(desc(inboxItems.createdAt), inboxItems.id);
+}
+
+export function listAssignmentNotices(
+  { db }: ReadContext,
+  limit: number,
+): Promise<AssignmentNotice[]> {
+  return db
+    .select({
+      ...getTableColumns(inboxItems),
+      taskTitle: tasks.title,
+      plannedDate: tasks.plannedDate,
+      projectName: projects.name,
+      senderName: teamMembers.displayName,
+    })
+    .from(inboxItems)
+    .innerJoin(tasks, eq(tasks.id, inboxItems.refId))
+    .leftJoin(projects, eq(projects.id, tasks.projectId))
+    .leftJoin(
+      teamMembers,
+      and(eq(teamMembers.userId, tasks.assignedById), eq(teamMembers.teamId, projects.teamId)),
+    )
+    .where(IS_CURRENT_ASSIGNMENT)
+    .orderBy(desc(inboxItems.createdAt), tasks.title, inboxItems.id)
+    .limit(limit);
+}
+
+/** Counts the unread items among those that the Inbox shows. */
+export async function countUnreadItems({ db }: ReadContext): Promise<number> {
+  const result = await db
+    .select({ itemCount: count() })
+    .from(inboxItems)
+    .leftJoin(tasks, eq(tasks.id, inboxItems.refId))
+    .where(and(eq(inboxItems.read, false), or(IS_INVITATION, IS_CURRENT_ASSIGNMENT)))
+    .get();
+  return result?.itemCount ?? 0;
+}
+
+export async function markItemRead(transaction: Transaction, itemId: string): Promise<void> {
+  await updateRows(transaction, 'inboxItem', [itemId], { read: true });
+}
+
+export async function markAllItemsRead(transaction: Transaction): Promise<void> {
+  const unreadItems = await transaction.db
+    .select({ id: inboxItems.id })
+    .from(inboxItems)
+    .where(and(eq(inboxItems.read, false), eq(inboxItems.deleted, false)));
+  await updateRows(
+    transaction,
+    'inboxItem',
+    unreadItems.map(({ id }) => id),
+    { read: true },
+  );
+}

@@ -1,0 +1,42 @@
+import type { Invitation } from '@longarc/core/rows/team';
+import { INVITATION_LIFETIME_DAYS } from '@longarc/core/teams/invitations';
+import type { FastifyInstance } from 'fastify';
+
+import type { MailMessage } from '../../mail/mailer';
+
+interface InvitationMailDetails {
+  invitation: Invitation;
+  teamName: string;
+  senderName: string;
+}
+
+/** Returns whether the mail server accepted the message. */
+export async function sendInvitationMail(
+  server: FastifyInstance,
+  details: InvitationMailDetails,
+): Promise<boolean> {
+  try {
+    await server.mailer.send(buildInvitationMail(details));
+    return true;
+  } catch {
+    // The error is not logged, because a mail server's reply can quote the address.
+    server.log.warn({ invitationId: details.invitation.id }, 'Invitation mail was not accepted');
+    return false;
+  }
+}
+
+function buildInvitationMail({
+  invitation,
+  teamName,
+  senderName,
+}: InvitationMailDetails): MailMessage {
+  // A line break in a name must not start a header or a paragraph of its own.
+  const headline = `${senderName} invited you to “${teamName}” on Longarc`.replace(/\s+/g, ' ');
+  const paragraphs = [
+    `${headline}.`,
+    'A team shares projects and tasks. Your own plans, goals, focus sessions, habits and journal stay private.',
+    `To answer, open the Longarc app, sign in or create an account with ${invitation.email}, and open your Inbox.`,
+    `The invitation expires in ${INVITATION_LIFETIME_DAYS} days. If you weren’t expecting it, you can ignore this message.`,
+  ];
+  return { to: invitation.email, subject: headline, text: paragraphs.join('\n\n') };
+}
