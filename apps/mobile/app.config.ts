@@ -40,6 +40,17 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-sqlite',
     'expo-localization',
+    'expo-background-task',
+    './plugins/withHealthConnect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Longarc reads your daily steps, active energy, mindful minutes or sleep to fill in the habits you link.',
+        NSHealthUpdateUsageDescription: false,
+        background: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0C6B62' }],
     ['expo-secure-store', { faceIDPermission: false }],

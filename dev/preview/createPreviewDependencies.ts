@@ -7,6 +7,7 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { previewAppLifecycle, previewClock } from './standIns/previewClock';
+import { previewHealthSource } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
 
 export function createPreviewDependencies(): Dependencies {
@@ -15,6 +16,7 @@ export function createPreviewDependencies(): Dependencies {
     clock: previewClock,
     createId: () => crypto.randomUUID(),
     createPushService: previewNotifications.createPushService,
+    healthSource: previewHealthSource,
     nativeControls: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
     network: browserNetwork,
     notificationPermissions: previewNotifications.permissions,

@@ -7,13 +7,14 @@ import { createApp } from '@/createApp';
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { PreviewFrame } from './panel/PreviewFrame';
 import { skipTime } from './standIns/previewClock';
+import { setHealthAnswer } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
 
 const { App, auth } = createApp(createPreviewDependencies);
 
 // The controls of the side panel, for end-to-end tests.
 Object.assign(window, {
-  preview: { skipTime, signIn: auth.signIn, notifications: previewNotifications },
+  preview: { skipTime, setHealthAnswer, signIn: auth.signIn, notifications: previewNotifications },
 });
 
 registerRootComponent(function Preview() {

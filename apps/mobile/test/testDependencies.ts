@@ -4,6 +4,7 @@ import { createTestClock } from '@longarc/core/test/testClock';
 import { createRecordingNotifications } from '@longarc/dev/standIns/recordingNotifications';
 import { createStore } from 'zustand/vanilla';
 
+import { createFakeHealthSource } from './fakeHealthSource';
 import { createMemorySqliteStorage } from './memorySqliteStorage';
 
 /** Creates fakes for one device. `transport` has the `apiUrl`, `fetch` and optional `openSocket` of a server. */
@@ -16,6 +17,7 @@ export function createTestDependencies(transport, overrides = {}) {
     clock,
     createId: randomUUID,
     createPushService: notifications.createPushService,
+    healthSource: createFakeHealthSource(),
     network: createTestNetwork(transport),
     notificationPermissions: notifications.permissions,
     notifications,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { AuthService } from '@/services/auth/authService';
 
 import { DeviceSection } from './DeviceSection';
+import { HealthSection } from './HealthSection';
 import { LoginSection } from './LoginSection';
 import { NotificationSection } from './NotificationSection';
 
@@ -16,6 +17,7 @@ export function PreviewFrame({ auth, children }: { auth: AuthService; children: 
       <aside className="panel" aria-label="Development panel">
         <LoginSection auth={auth} />
         <DeviceSection />
+        <HealthSection />
         <NotificationSection />
       </aside>
     </div>

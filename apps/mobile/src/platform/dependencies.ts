@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
+import type { HealthSource } from './healthSource';
 import type { NativeControls } from './nativeControls';
 import type { Network } from './network';
 import type { NotificationPermissions } from './notificationPermissions';
@@ -14,6 +15,7 @@ export interface Dependencies {
   /** Returns a random UUID. */
   createId: () => string;
   createPushService: PushServiceFactory;
+  healthSource: HealthSource;
   nativeControls: NativeControls;
   network: Network;
   notificationPermissions: NotificationPermissions;

@@ -19,6 +19,8 @@ const targetSchema = z
   .min(0, TARGET_MESSAGE)
   .max(LIMITS.habitValue, 'Enter a target of at most 1,000,000,000.');
 
+export const numericTargetSchema = targetSchema.positive(TARGET_MESSAGE);
+
 /** The target and weekdays that applied up to and including `untilDate`. */
 const pastScheduleSchema = z.object({
   untilDate: dateSchema,

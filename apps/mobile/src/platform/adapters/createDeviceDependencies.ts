@@ -6,6 +6,7 @@ import type { NativeControls } from '../nativeControls';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceClock } from './deviceClock';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceHealthSource } from './deviceHealthSource';
 import { deviceNetwork } from './deviceNetwork';
 import { deviceNotificationPermissions } from './deviceNotificationPermissions';
 import { createExpoPushService } from './expoPushService';
@@ -18,6 +19,7 @@ export function createDeviceDependencies(): Dependencies {
     clock: deviceClock,
     createId: randomUUID,
     createPushService: createExpoPushService,
+    healthSource: deviceHealthSource,
     nativeControls: {
       DateTimePicker: DeviceDateTimePicker,
       // Its ref is a TextInput, which the library types as gesture-handler's wrapper of one.

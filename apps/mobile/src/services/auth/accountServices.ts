@@ -1,6 +1,7 @@
+import { startHealthTriggers } from '../health/healthTriggers';
 import { startSyncTriggers } from '../sync/syncTriggers';
 import type { Account, AccountService } from './account';
 
 export function startAccountServices(account: Account): AccountService[] {
-  return [startSyncTriggers(account)];
+  return [startSyncTriggers(account), startHealthTriggers(account)];
 }

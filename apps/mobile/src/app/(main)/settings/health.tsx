@@ -1,0 +1,3 @@
+import { HealthSettingsScreen } from '@/features/health/HealthSettingsScreen';
+
+export default HealthSettingsScreen;

@@ -1,0 +1,3 @@
+import { HealthPrivacyScreen } from '@/features/health/HealthPrivacyScreen';
+
+export default HealthPrivacyScreen;

@@ -1,0 +1,1 @@
+export { healthConnectSource as deviceHealthSource } from './healthConnectSource';
