@@ -16,6 +16,7 @@ model User {
   changeSequence BigInt @default(0)
 
   signIns        SignIn[]
+  mailedCodes    MailedCode[]
   deviceTokens   DeviceToken[]
   changeLogs     ChangeLog[]
   profile        Profile?
@@ -66,11 +67,26 @@ model RefreshToken {
   @@index([signInId])
 }
 
+/// The latest code mailed to a user for one purpose.
+model MailedCode {
+  userId       String   @db.Uuid
+  purpose      String
+  codeHash     String
+  attemptCount Int
+  expiresAt    DateTime @db.Timestamptz(3)
+
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@id([userId, purpose])
+}
+
 /// An attempt counter that all server instances share.
 model RateLimit {
   keyHash      String   @id
   attemptCount Int
   resetsAt     DateTime @db.Timestamptz(3)
+
+  @@index([resetsAt])
 }
 
 model DeviceToken {

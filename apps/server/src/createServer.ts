@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerDependencies } from './dependencies';
+import { accountRoutes } from './features/account/routes';
 import { authRoutes } from './features/auth/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { healthRoutes } from './features/health/routes';
@@ -39,6 +40,7 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
 
   server.register(healthRoutes);
   server.register(authRoutes);
+  server.register(accountRoutes);
   server.register(deviceRoutes);
   server.register(sessionRoutes);
   server.register(syncRoutes);

@@ -1,9 +1,16 @@
 import { useRef } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { ApiError } from '@/data/api/errors';
 import { getErrorMessage, isExpectedError } from '@/services/errorMessage';
 
 import { useDependencies } from './AppContext';
+
+interface FormSubmitOptions<Values extends FieldValues> {
+  isRepeatable?: boolean;
+  /** The field beside which a server error is shown, by the error's code. */
+  errorFields?: Record<string, FieldPath<Values>>;
+}
 
 /**
  * Returns the submit handler of `form`. A failure of `saveValues` keeps what was typed and becomes
@@ -13,7 +20,7 @@ import { useDependencies } from './AppContext';
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   saveValues: (values: Output) => Promise<unknown>,
-  { isRepeatable = false } = {},
+  { isRepeatable = false, errorFields }: FormSubmitOptions<Values> = {},
 ): () => Promise<void> {
   const { reportError } = useDependencies();
   const isLocked = useRef(false);
@@ -27,7 +34,8 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     } catch (error) {
       isLocked.current = false;
       if (!isExpectedError(error)) reportError(error);
-      form.setError('root', { message: getErrorMessage(error) });
+      const field = error instanceof ApiError ? errorFields?.[error.code] : undefined;
+      form.setError(field ?? 'root', { message: getErrorMessage(error) });
     }
   }
 

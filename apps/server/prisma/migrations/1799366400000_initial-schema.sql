@@ -27,12 +27,22 @@ CREATE TABLE "RefreshToken" (
 );
 CREATE INDEX ON "RefreshToken" ("signInId");
 
+CREATE TABLE "MailedCode" (
+  "userId" uuid NOT NULL REFERENCES "User" ON DELETE CASCADE,
+  "purpose" text NOT NULL,
+  "codeHash" text NOT NULL,
+  "attemptCount" integer NOT NULL,
+  "expiresAt" timestamptz(3) NOT NULL,
+  PRIMARY KEY ("userId", "purpose")
+);
+
 CREATE TABLE "RateLimit" (
   "keyHash" text NOT NULL,
   "attemptCount" integer NOT NULL,
   "resetsAt" timestamptz(3) NOT NULL,
   PRIMARY KEY ("keyHash")
 );
+CREATE INDEX ON "RateLimit" ("resetsAt");
 
 CREATE TABLE "DeviceToken" (
   "token" text NOT NULL,

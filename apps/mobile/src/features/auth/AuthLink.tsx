@@ -1,22 +1,18 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE } from '@/components/theme/tokens';
-import { Touchable } from '@/components/Touchable';
+import { Touchable, type TouchableProps } from '@/components/Touchable';
 
-/** Switches between Sign up and Sign in. */
-export function AuthLink({
-  question,
-  label,
-  href,
-}: {
+interface AuthLinkProps extends Pick<TouchableProps, 'role' | 'disabled' | 'onPress'> {
   question: string;
   label: string;
-  href: string;
-}) {
+}
+
+/** The alternative to a form's main button: a question, and the action that answers it. */
+export function AuthLink({ question, label, role = 'link', ...props }: AuthLinkProps) {
   return (
-    <Touchable role="link" onPress={() => router.replace(href)} style={styles.link}>
+    <Touchable role={role} {...props} style={styles.link}>
       <Text variant="subhead" color="textSecondary" align="center">
         {question}{' '}
         <Text variant="subhead" weight="bold" color="primary">

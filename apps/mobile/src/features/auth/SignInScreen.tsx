@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInRequestSchema } from '@longarc/core/api/auth';
+import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -36,7 +37,7 @@ export function SignInScreen() {
           <AuthLink
             question={translate('auth.signIn.noAccount')}
             label={translate('auth.welcome.createAccount')}
-            href="/sign-up"
+            onPress={() => router.replace('/sign-up')}
           />
         </>
       }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { DEFAULT_MINIMUM_AGE, getMinimumAge } from '@longarc/core/accounts/minimumAge';
 import { signUpRequestSchema } from '@longarc/core/api/auth';
 import { getLocales } from 'expo-localization';
+import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -33,7 +34,9 @@ export function SignUpScreen() {
     },
   });
   const { control } = form;
-  const submitForm = useFormSubmit(form, useAuthService().signUp);
+  const submitForm = useFormSubmit(form, useAuthService().signUp, {
+    errorFields: { email_taken: 'email' },
+  });
   const country = useController({ control, name: 'country' });
   const ageConfirmed = useController({ control, name: 'ageConfirmed' });
   const confirmedAge = useController({ control, name: 'confirmedAge' });
@@ -58,7 +61,7 @@ export function SignUpScreen() {
           <AuthLink
             question={translate('auth.signUp.hasAccount')}
             label={translate('auth.signIn.submit')}
-            href="/sign-in"
+            onPress={() => router.replace('/sign-in')}
           />
         </>
       }

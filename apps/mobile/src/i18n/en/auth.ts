@@ -1,10 +1,12 @@
 export const auth = {
   email: 'E-mail',
   password: 'Password',
+  newPassword: 'New password',
   welcome: {
     tagline: 'See today’s focus add up\nto the goals that take months.',
     createAccount: 'Create an account',
     expired: 'You were signed out. Sign in again, and anything you changed here will sync.',
+    accountDeleted: 'Your account and its data have been deleted.',
   },
   signUp: {
     title: 'Create your account',
@@ -21,5 +23,32 @@ export const auth = {
     description: 'Pick up where you left off.',
     submit: 'Sign in',
     noAccount: 'New here?',
+    forgotPassword: 'Forgot password?',
+  },
+  code: {
+    label: 'Code',
+    notReceived: 'No e-mail?',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  confirmEmail: {
+    title: 'Confirm your e-mail',
+    sending: 'We’re sending a six-digit code to %{email}.',
+    sent: 'We sent a code to %{email}. It works for 15 minutes.',
+    notSent: 'We couldn’t send a code to %{email} just now.',
+    submit: 'Confirm',
+    confirmed: 'Your e-mail is confirmed.',
+  },
+  forgotPassword: {
+    title: 'Forgot your password?',
+    description: 'We’ll e-mail you a code to choose a new one.',
+    submit: 'Send code',
+    hasCode: 'Already have a code?',
+    enterCode: 'Enter it',
+  },
+  resetPassword: {
+    title: 'Check your e-mail',
+    description: 'If %{email} has an account, we sent it a code that works for 15 minutes.',
+    submit: 'Save and sign in',
   },
 } as const;

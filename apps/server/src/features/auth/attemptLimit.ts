@@ -13,6 +13,7 @@ export interface AttemptLimit {
 
 /** Counts an attempt by `subject`, an address or a user id. Throws a 429 error past the limit. */
 export async function recordAttempt(db: Db, limit: AttemptLimit, subject: string, now: Date) {
+  await deleteExpiredCounters(db, now);
   const nextResetAt = new Date(now.getTime() + limit.windowMs);
   const [counter] = await db.$queryRaw<[{ attemptCount: number; resetsAt: Date }]>`
     INSERT INTO "RateLimit" AS counter VALUES (${getKeyHash(limit, subject)}, 1, ${nextResetAt})
@@ -27,6 +28,13 @@ export async function recordAttempt(db: Db, limit: AttemptLimit, subject: string
 
 export async function resetAttempts(db: Db, limit: AttemptLimit, subject: string) {
   await db.rateLimit.deleteMany({ where: { keyHash: getKeyHash(limit, subject) } });
+}
+
+/** Skips locked rows, so that it never waits for another request. */
+async function deleteExpiredCounters(db: Db, now: Date) {
+  await db.$executeRaw`
+    DELETE FROM "RateLimit" WHERE "keyHash" IN
+      (SELECT "keyHash" FROM "RateLimit" WHERE "resetsAt" <= ${now} FOR UPDATE SKIP LOCKED)`;
 }
 
 function getKeyHash(limit: AttemptLimit, subject: string): string {

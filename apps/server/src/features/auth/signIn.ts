@@ -7,7 +7,7 @@ import { findVisibleRow } from '../sync/readRows';
 import { recordAttempt, resetAttempts, type AttemptLimit } from './attemptLimit';
 import { createSignIn } from './tokens';
 
-const SIGN_IN_LIMIT: AttemptLimit = {
+export const SIGN_IN_LIMIT: AttemptLimit = {
   action: 'signIn',
   maxAttemptCount: 10,
   windowMs: 15 * 60_000,

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { confirmEmailRequestSchema } from '@longarc/core/api/account';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { Sheet } from '@/components/overlays/Sheet';
+import { showToast } from '@/components/overlays/toasts';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme/tokens';
+import { translate } from '@/i18n/translate';
+import { useRequestVerificationCode } from '@/queries/emailVerification';
+import { useProfile } from '@/queries/profile';
+import { confirmEmail } from '@/services/auth/confirmEmail';
+import { getErrorMessage } from '@/services/errorMessage';
+import { useAccount } from '@/state/AccountContext';
+import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { AuthLink } from '../auth/AuthLink';
+import { CodeField } from '../auth/CodeField';
+
+const DESCRIPTION_KEYS = {
+  idle: 'auth.confirmEmail.sending',
+  pending: 'auth.confirmEmail.sending',
+  success: 'auth.confirmEmail.sent',
+  error: 'auth.confirmEmail.notSent',
+} as const;
+
+interface ConfirmEmailSheetProps {
+  /** Runs after `onClose`, once the confirmed profile has been pulled. */
+  onConfirmed?: () => void;
+  onClose: () => void;
+}
+
+/** Mails a code when it opens, and confirms the address with it. */
+export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetProps) {
+  const account = useAccount();
+  const { email } = useProfile();
+  const { mutate: requestCode, status, error } = useRequestVerificationCode();
+  const form = useForm({
+    resolver: zodResolver(confirmEmailRequestSchema),
+    defaultValues: { code: '' },
+  });
+  const submitForm = useFormSubmit(
+    form,
+    async ({ code }) => {
+      await confirmEmail(account, code);
+      showToast(translate('auth.confirmEmail.confirmed'));
+      onClose();
+      onConfirmed?.();
+    },
+    { errorFields: { invalid_code: 'code', code_expired: 'code' } },
+  );
+  useEffect(() => requestCode(), [requestCode]);
+
+  function resendCode() {
+    form.reset();
+    requestCode(undefined, { onSuccess: () => showToast(translate('auth.code.resent')) });
+  }
+
+  return (
+    <Sheet title={translate('auth.confirmEmail.title')} onClose={onClose}>
+      <Text color="textSecondary" aria-live="polite" style={styles.description}>
+        {translate(DESCRIPTION_KEYS[status], { email })}
+      </Text>
+      <CodeField control={form.control} name="code" onSubmitEditing={submitForm} />
+      {error && <Banner tone="error" message={getErrorMessage(error)} />}
+      <FormError control={form.control} />
+      <View style={styles.buttons}>
+        <Button
+          label={translate('auth.confirmEmail.submit')}
+          isBusy={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+        <AuthLink
+          role="button"
+          question={translate('auth.code.notReceived')}
+          label={translate('auth.code.resend')}
+          disabled={status === 'pending'}
+          onPress={resendCode}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginTop: -SPACE.xs, marginBottom: SPACE.xs, paddingHorizontal: SPACE.xs },
+  buttons: { gap: SPACE.xs, marginTop: SPACE.xs },
+});

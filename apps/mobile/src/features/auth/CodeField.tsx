@@ -1,0 +1,97 @@
+import { MAILED_CODE_LENGTH } from '@longarc/core/api/account';
+import { useState } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FieldMessage } from '@/components/forms/FieldMessage';
+import { TextInput, type TextInputProps } from '@/components/forms/TextInput';
+import { Text } from '@/components/Text';
+import { createStyleHook } from '@/components/theme/ThemeProvider';
+import { CORNER_RADIUS, SPACE } from '@/components/theme/tokens';
+import { translate } from '@/i18n/translate';
+
+interface CodeFieldProps<Values extends FieldValues, Output> extends Pick<
+  TextInputProps,
+  'onSubmitEditing'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** Shows a box for each digit. One invisible input covers them, so that paste and autofill work. */
+export function CodeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onSubmitEditing,
+}: CodeFieldProps<Values, Output>) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const code: string = value;
+  const cursorIndex = Math.min(code.length, MAILED_CODE_LENGTH - 1);
+
+  return (
+    <View>
+      <View style={styles.boxes}>
+        {Array.from({ length: MAILED_CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              styles.box,
+              isFocused && index === cursorIndex && styles.focusedBox,
+              error && styles.invalidBox,
+            ]}
+          >
+            <Text variant="title">{code[index]}</Text>
+          </View>
+        ))}
+        <TextInput
+          ref={ref}
+          aria-label={translate('auth.code.label')}
+          value={code}
+          onChangeText={(text) => onChange(extractDigits(text))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onSubmitEditing={onSubmitEditing}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          caretHidden
+          style={styles.input}
+        />
+      </View>
+      <FieldMessage error={error?.message} />
+    </View>
+  );
+}
+
+function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '').slice(0, MAILED_CODE_LENGTH);
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  boxes: { flexDirection: 'row', gap: SPACE.sm },
+  box: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.separator,
+    borderRadius: CORNER_RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primary },
+  invalidBox: { borderColor: colors.error },
+  // iOS sends no touches to a view whose opacity is under 0.01.
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+  },
+}));
