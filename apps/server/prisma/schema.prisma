@@ -252,6 +252,7 @@ model Project {
 }
 
 /// The fields of a task that every team member shares.
+/// `assigneeId` and `assignedById` have partial indexes, since most tasks have neither.
 model Task {
   id           String    @id @db.Uuid
   ownerId      String    @db.Uuid

@@ -6,8 +6,9 @@ import {
   listInvitationItems,
   markAllItemsRead,
   markItemRead,
+  planAssignedTask,
 } from '@/data/repositories/inbox';
-import { answerInvitation, fetchInboxInvitations } from '@/services/teams';
+import { answerInvitation, fetchInboxInvitations, type InvitationAnswer } from '@/services/teams';
 import { useAccount, useSyncStatus } from '@/state/AccountContext';
 
 import { useLocalMutation, useLocalQuery, usePagedLocalQuery } from './localStore';
@@ -53,8 +54,15 @@ export function useInboxInvitations() {
   });
 }
 
-export function useAnswerInvitation(onSuccess?: () => void) {
-  return useServerMutation(answerInvitation, { onSuccess });
+export function useAnswerInvitation(answer: InvitationAnswer, onSuccess: () => void) {
+  return useServerMutation(
+    (account, invitationId: string) => answerInvitation(account, invitationId, answer),
+    { onSuccess },
+  );
+}
+
+export function usePlanAssignedTask() {
+  return useLocalMutation(planAssignedTask);
 }
 
 export function useMarkItemRead() {

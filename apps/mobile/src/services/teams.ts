@@ -12,6 +12,8 @@ import type { Account } from './auth/account';
 /** Leaves the server time to report a mail server that does not answer. */
 const INVITATION_TIMEOUT_MS = 35_000;
 
+export type InvitationAnswer = 'accept' | 'decline';
+
 export function createTeam(account: Account, body: Pick<Team, 'id' | 'name'>) {
   return sendAndSync(account, {
     method: 'POST',
@@ -64,10 +66,7 @@ export function withdrawInvitation(account: Account, invitationId: string) {
   return deleteResource(account, `/invitations/${invitationId}`);
 }
 
-export function answerInvitation(
-  account: Account,
-  { invitationId, answer }: { invitationId: string; answer: 'accept' | 'decline' },
-) {
+export function answerInvitation(account: Account, invitationId: string, answer: InvitationAnswer) {
   return sendAndSync(account, {
     method: 'POST',
     path: `/invitations/${invitationId}/${answer}`,

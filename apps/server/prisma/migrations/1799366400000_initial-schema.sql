@@ -204,6 +204,8 @@ CREATE TABLE "Task" (
 );
 CREATE INDEX ON "Task" ("ownerId");
 CREATE INDEX ON "Task" ("projectId");
+CREATE INDEX ON "Task" ("assigneeId") WHERE "assigneeId" IS NOT NULL;
+CREATE INDEX ON "Task" ("assignedById") WHERE "assignedById" IS NOT NULL;
 
 CREATE TABLE "TaskPlan" (
   "taskId" uuid NOT NULL REFERENCES "Task" ON DELETE CASCADE,

@@ -33,15 +33,16 @@ export function ListGroup({
 interface ListGroupCellProps {
   isFirst: boolean;
   isLast: boolean;
+  separatorInset?: number;
   children: ReactNode;
 }
 
 /** One row of a group in a virtualized list, where the rows cannot share a card. */
-export function ListGroupCell({ isFirst, isLast, children }: ListGroupCellProps) {
+export function ListGroupCell({ isFirst, isLast, separatorInset, children }: ListGroupCellProps) {
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <Separator />}
+      {!isFirst && <Separator inset={separatorInset} />}
       {children}
     </View>
   );

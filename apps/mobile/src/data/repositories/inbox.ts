@@ -1,9 +1,11 @@
+import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { InboxItem } from '@longarc/core/rows/inboxItem';
 import { and, count, desc, eq, getTableColumns, or } from 'drizzle-orm';
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { inboxItems, projects, tasks, teamMembers } from '../db/syncedTables';
 import { updateRows } from './rows';
+import { planTasks } from './tasks';
 
 /** An assignment notice. Its `refId` is the id of the task. */
 export interface AssignmentNotice extends InboxItem {
@@ -68,6 +70,14 @@ export async function countUnreadItems({ db }: ReadContext): Promise<number> {
 
 export async function markItemRead(transaction: Transaction, itemId: string): Promise<void> {
   await updateRows(transaction, 'inboxItem', [itemId], { read: true });
+}
+
+export async function planAssignedTask(
+  transaction: Transaction,
+  { notice, plannedDate }: { notice: InboxItem; plannedDate: CalendarDate },
+): Promise<void> {
+  await planTasks(transaction, { ids: [notice.refId], plannedDate });
+  await markItemRead(transaction, notice.id);
 }
 
 export async function markAllItemsRead(transaction: Transaction): Promise<void> {

@@ -21,6 +21,7 @@ export interface ProjectProgress extends ProjectSummary {
 
 export interface ProjectDetail extends ProjectProgress {
   teamOwnerId: string | null;
+  lifeAreaName: string | null;
   /** The user's own time, since sessions are never shared. */
   focusedSec: number;
   remainingEstimateMin: number;
@@ -86,6 +87,7 @@ export async function findProjectDetail(
     .select({
       ...getProgressColumns(context),
       teamOwnerId: teams.ownerId,
+      lifeAreaName: lifeAreas.name,
       focusedSec: selectFocusedSec(inArray(focusSessions.taskId, taskIds)),
       remainingEstimateMin: sql<number>`(
         SELECT coalesce(sum(${tasks.estimateMin}), 0) FROM ${tasks} WHERE ${IS_OPEN_TASK})`,

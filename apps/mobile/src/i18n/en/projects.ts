@@ -31,9 +31,8 @@ export const projects = {
     personal: 'Personal project',
     shared: 'Shared with %{teamName}',
     progressLabel: 'Tasks done',
-    focused: 'Your focus time',
-    remainingEstimate: 'Estimated work left',
-    noEstimate: 'No estimates',
+    focused: 'You focused %{duration}',
+    remainingEstimate: 'About %{duration} left',
     openTasks: 'To do',
     doneTasks: 'Done',
     addTask: 'Add a task',
@@ -53,7 +52,6 @@ export const projects = {
     deleteSharedDescription: 'Its tasks go too, for the whole team. Focused time is kept.',
   },
   toasts: {
-    archived: 'Project archived',
     deleted: 'Project deleted',
     deletedWithTasks: {
       one: 'Project and 1 task deleted',

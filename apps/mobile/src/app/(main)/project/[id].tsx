@@ -1,0 +1,3 @@
+import { ProjectScreen } from '@/features/projects/ProjectScreen';
+
+export default ProjectScreen;

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { projectSchema, type Project } from '@longarc/core/rows/project';
+import { router } from 'expo-router';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { FormTextField } from '@/components/forms/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
+import { translate } from '@/i18n/translate';
+import { useLifeAreas } from '@/queries/lifeAreas';
+import { useCreateProject, useUpdateProject } from '@/queries/projects';
+import { useTeams } from '@/queries/teams';
+import { useAccount } from '@/state/AccountContext';
+import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { ChipChoice } from './ChipChoice';
+
+const formSchema = projectSchema.pick({ name: true, lifeAreaId: true, teamId: true });
+
+interface ProjectFormSheetProps {
+  /** The project to edit. Without one the sheet creates a project and opens it. */
+  project?: Project;
+  /** The team that a new project is shared with. */
+  teamId?: string | null;
+  onClose: () => void;
+}
+
+export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFormSheetProps) {
+  const { userId } = useAccount();
+  const { data: teams = [] } = useTeams();
+  const { data: lifeAreas = [] } = useLifeAreas();
+  const createProject = useCreateProject();
+  const updateProject = useUpdateProject({ hasInlineError: true });
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: project?.name ?? '', lifeAreaId: project?.lifeAreaId ?? null, teamId },
+  });
+  const {
+    control,
+    formState: { dirtyFields, isDirty, isSubmitting },
+  } = form;
+  const { field: teamField } = useController({ control, name: 'teamId' });
+  const { field: lifeAreaField } = useController({ control, name: 'lifeAreaId' });
+
+  const submitForm = useFormSubmit(form, async (values) => {
+    if (project) {
+      await updateProject.mutateAsync({
+        id: project.id,
+        name: dirtyFields.name ? values.name : undefined,
+        lifeAreaId: dirtyFields.lifeAreaId ? values.lifeAreaId : undefined,
+      });
+    } else {
+      const { id } = await createProject.mutateAsync(values);
+      router.navigate(`/project/${id}`);
+    }
+    onClose();
+  });
+
+  const isShared = Boolean(project?.teamId ?? teamId);
+  const creationTitle = translate(isShared ? 'projects.newSharedProject' : 'projects.newProject');
+  const lifeAreaOptions = lifeAreas
+    .filter(({ id, archived }) => !archived || id === project?.lifeAreaId)
+    .map(({ id, name, color }) => ({ value: id, label: name, dotColor: color }));
+
+  return (
+    <Sheet
+      title={project ? translate('projects.form.editTitle') : creationTitle}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate('projects.form.name')}
+        autoFocus={!project}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      {teamId && (
+        <ChipChoice
+          label={translate('projects.form.team')}
+          options={teams.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            icon: 'people-outline',
+          }))}
+          selectedValue={teamField.value ?? null}
+          onSelect={teamField.onChange}
+        />
+      )}
+      {(!project || project.ownerId === userId) && (
+        <ChipChoice
+          label={translate('projects.form.lifeArea')}
+          detail={isShared ? translate('projects.form.lifeAreaPrivacy') : undefined}
+          options={[{ value: null, label: translate('common.none') }, ...lifeAreaOptions]}
+          selectedValue={lifeAreaField.value ?? null}
+          onSelect={lifeAreaField.onChange}
+        />
+      )}
+      <FormError control={control} />
+      <Button
+        label={translate(project ? 'common.actions.save' : 'projects.form.create')}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}

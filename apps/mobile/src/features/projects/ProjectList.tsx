@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { SectionHeader } from '@/components/lists/Section';
+import { SectionedList } from '@/components/lists/SectionedList';
+import { QueryView } from '@/components/QueryView';
+import { useBottomInset } from '@/components/screen/bottomInset';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { ListSkeleton } from '@/components/Skeleton';
+import type { ProjectProgress } from '@/data/repositories/projectSummaries';
+import { translate } from '@/i18n/translate';
+import { useProjectProgress } from '@/queries/projects';
+
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { EmptyProjectList } from './EmptyProjectList';
+import { ProjectFormSheet } from './ProjectFormSheet';
+import { PROJECT_TEXT_INSET, ProjectListItem } from './ProjectListItem';
+
+export function ProjectList({ isShared }: { isShared: boolean }) {
+  const projectsQuery = useProjectProgress();
+  const refreshControl = useSyncRefreshControl();
+  const bottomInset = useBottomInset();
+  const [newProject, setNewProject] = useState<{ teamId: string | null } | null>(null);
+  const openForm = (teamId: string | null) => setNewProject({ teamId });
+
+  function renderSectionHeader({ archived, teamId, teamName }: ProjectProgress) {
+    if (archived) return <SectionHeader title={translate('projects.archived')} />;
+    return (
+      <SectionHeader
+        title={teamName ?? translate('projects.active')}
+        action={{
+          label: translate('projects.newProject'),
+          accessibleLabel: teamName
+            ? translate('projects.newProjectInTeam', { teamName })
+            : undefined,
+          onPress: () => openForm(teamId),
+        }}
+      />
+    );
+  }
+
+  function renderList(allProjects: ProjectProgress[]) {
+    const projects = allProjects.filter(({ teamId }) => (teamId !== null) === isShared);
+    const hasActiveProject = projects.some(({ archived }) => !archived);
+    return (
+      <SectionedList
+        items={projects}
+        header={
+          hasActiveProject ? undefined : (
+            <EmptyProjectList isShared={isShared} onCreate={openForm} />
+          )
+        }
+        getSectionKey={({ archived, teamId }) => (archived ? 'archived' : (teamId ?? 'personal'))}
+        renderSectionHeader={renderSectionHeader}
+        renderRow={(project) => <ProjectListItem project={project} />}
+        separatorInset={PROJECT_TEXT_INSET}
+        paddingBottom={bottomInset}
+        refreshControl={refreshControl}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryView
+        query={projectsQuery}
+        skeleton={
+          <ScrollContent>
+            <ListSkeleton />
+          </ScrollContent>
+        }
+      >
+        {renderList}
+      </QueryView>
+      {newProject && (
+        <ProjectFormSheet teamId={newProject.teamId} onClose={() => setNewProject(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { invitationRequestSchema } from '@longarc/core/api/teams';
+import { INVITATION_LIFETIME_DAYS } from '@longarc/core/teams/invitations';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { EMAIL_INPUT_PROPS } from '@/components/forms/inputPresets';
+import { FormTextField } from '@/components/forms/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
+import { translate } from '@/i18n/translate';
+import { useSendInvitation } from '@/queries/teams';
+import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { showInvitationResult } from './showInvitationResult';
+
+export function InviteSheet({ teamId, onClose }: { teamId: string; onClose: () => void }) {
+  const sendInvitation = useSendInvitation({
+    hasInlineError: true,
+    onSuccess: showInvitationResult,
+  });
+  const form = useForm({
+    resolver: zodResolver(invitationRequestSchema),
+    defaultValues: { email: '' },
+  });
+  const submitForm = useFormSubmit(form, async ({ email }) => {
+    await sendInvitation.mutateAsync({ teamId, email });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={translate('teams.invitations.invite')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={translate('auth.email')}
+        hint={translate('teams.invitations.hint', { dayCount: INVITATION_LIFETIME_DAYS })}
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <FormError control={form.control} />
+      <Button
+        label={translate('teams.invitations.send')}
+        isBusy={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}
