@@ -1,4 +1,5 @@
 import { addGoalsAndTasks } from './goalsAndTasks';
+import { addJournalEntries } from './journal';
 import { createSeedBatch } from './seedBatch';
 import type { SeedOptions, SeedUser } from './seedClient';
 import { addSessions } from './sessions';
@@ -8,5 +9,6 @@ export async function seedHistory(options: SeedOptions, user: SeedUser): Promise
   const batch = createSeedBatch(options);
   const goalIds = addGoalsAndTasks(batch);
   addSessions(batch, goalIds, await user.pullRows('preset'));
+  addJournalEntries(batch);
   await user.pushChanges(batch.changes);
 }

@@ -94,6 +94,6 @@ export function formatTimeAgo(instant: Date | string, now: Date, timeZone: strin
   return translate('common.dates.ago', { duration: formatMinutes(roundedMinutes) });
 }
 
-function isSameYear(date: CalendarDate, otherDate: CalendarDate): boolean {
+export function isSameYear(date: CalendarDate, otherDate: CalendarDate): boolean {
   return date.slice(0, 4) === otherDate.slice(0, 4);
 }

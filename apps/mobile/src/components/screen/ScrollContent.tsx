@@ -23,11 +23,18 @@ export function useScreenScrollRef() {
 export interface ScrollContentProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Buttons that stay at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The space to keep between the caret and the keyboard. */
+  keyboardOffset?: number;
   children: ReactNode;
 }
 
 /** Scrolls its children with the screen's margins and gap, and keeps the focused field in view. */
-export function ScrollContent({ footer, refreshControl, children }: ScrollContentProps) {
+export function ScrollContent({
+  footer,
+  keyboardOffset = SPACE.xl,
+  refreshControl,
+  children,
+}: ScrollContentProps) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -39,7 +46,7 @@ export function ScrollContent({ footer, refreshControl, children }: ScrollConten
       <KeyboardAwareScrollView
         // The library's ref is the underlying scroll view with one added method.
         ref={scrollRef as unknown as Ref<KeyboardAwareScrollViewRef>}
-        bottomOffset={footerHeight + SPACE.xl}
+        bottomOffset={footerHeight + keyboardOffset}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACE.lg : bottomInset }]}

@@ -11,6 +11,7 @@ import { AccountContext } from '@/state/AccountContext';
 import { useTabBarLayout } from '@/state/tabBarLayout';
 import { TodayProvider } from '@/state/TodayContext';
 
+import { ReminderNavigation } from '../notifications/ReminderNavigation';
 import { APPEARANCE_SETTING, AppearanceProvider } from './AppearanceProvider';
 
 /** Provides everything that exists once for an account, including its own query client. */
@@ -42,6 +43,7 @@ function ProfileProviders({ children }: { children: ReactNode }) {
       <TodayProvider timeZone={profile.timezone}>
         <AppearanceProvider appearance={appearance}>
           <OverlayProvider floatingBarHeight={tabBarHeight}>{children}</OverlayProvider>
+          <ReminderNavigation />
         </AppearanceProvider>
       </TodayProvider>
     </ProfileContext>

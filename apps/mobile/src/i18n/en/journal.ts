@@ -1,1 +1,41 @@
-export const journal = {} as const;
+export const journal = {
+  newEntry: 'New entry',
+  search: 'Search the journal',
+  closeSearch: 'Close search',
+  weeklyBadge: 'Weekly review',
+  deleted: 'Entry deleted',
+  ratings: { energy: 'Energy', progress: 'Progress' },
+  ratingValue: '%{label} %{rating} of 5',
+  progressLevels: { stuck: 'Stuck', slow: 'Slow', some: 'Some', solid: 'Solid', great: 'Great' },
+  empty: {
+    title: 'A few lines a day add up',
+    message: 'Note your energy and progress, and see what helps over the weeks.',
+    action: 'Write about today',
+  },
+  noResults: 'Try fewer or different words.',
+  trend: {
+    title: 'Last %{dayCount} days',
+    summary: 'Averages over the last %{dayCount} days: %{averages}. Latest: %{latest}.',
+  },
+  editor: {
+    title: 'Journal entry',
+    day: 'Day',
+    week: 'Week',
+    textLabel: { daily: 'Your day', weekly: 'Your week' },
+    placeholder: {
+      daily: 'What helped, and what got in the way?',
+      weekly: 'What worked? What will you change next week?',
+    },
+    draftKept: 'Draft kept on this phone',
+    discardDraft: 'Discard draft',
+    delete: 'Delete entry',
+    deletedElsewhere: 'This entry was deleted on another device. Saving brings it back.',
+  },
+  activity: {
+    title: 'What this day held',
+    focus: 'Focus',
+    sessions: { one: 'Session', other: 'Sessions' },
+    tasksDone: { one: 'Task done', other: 'Tasks done' },
+    moreTasks: { one: 'and 1 more task', other: 'and %{count} more tasks' },
+  },
+} as const;

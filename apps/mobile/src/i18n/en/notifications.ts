@@ -9,12 +9,11 @@ export const notifications = {
     body: '%{name}: finish now, or keep going. Extra time counts too.',
   },
   breakEnd: { title: 'Your break is over', body: 'Start the next session when you’re ready.' },
-  habit: {
-    check: 'A good moment for today’s check-in.',
-    target: 'Today’s target is %{amount}.',
-    avoid: 'You’re going without this today.',
-    limit: 'Today’s limit is %{amount}.',
+  checkHabit: {
+    build: 'A good moment for today’s check-in.',
+    reduce: 'You’re going without this today.',
   },
+  numericHabit: { build: 'Today’s target is %{amount}.', reduce: 'Today’s limit is %{amount}.' },
   weeklyReflection: {
     title: 'How was your week?',
     body: 'See what added up, and write a few lines.',

@@ -1,0 +1,3 @@
+import { EditEntryScreen } from '@/features/journal/EntryEditorScreens';
+
+export default EditEntryScreen;

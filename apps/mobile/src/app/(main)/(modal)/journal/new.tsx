@@ -1,0 +1,3 @@
+import { NewEntryScreen } from '@/features/journal/EntryEditorScreens';
+
+export default NewEntryScreen;

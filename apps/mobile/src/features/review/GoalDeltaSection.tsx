@@ -1,0 +1,52 @@
+import { calculateProgressFraction, calculateProgressPercent } from '@longarc/core/goals/progress';
+import { router } from 'expo-router';
+
+import { ListGroup } from '@/components/lists/ListGroup';
+import { Section } from '@/components/lists/Section';
+import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
+import { SPACE } from '@/components/theme/tokens';
+import type { GoalDelta } from '@/data/repositories/weeklyReview';
+import { formatPercent, formatSeconds } from '@/i18n/numbers';
+import { translate } from '@/i18n/translate';
+
+import { ProgressRow } from './ProgressRow';
+
+export function GoalDeltaSection({ goalDeltas }: { goalDeltas: GoalDelta[] }) {
+  if (goalDeltas.length === 0) return null;
+  return (
+    <Section title={translate('review.goals.title')}>
+      <ListGroup separatorInset={SPACE.lg}>
+        {goalDeltas.map((goalDelta) => (
+          <GoalDeltaRow key={goalDelta.id} {...goalDelta} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+function GoalDeltaRow({ id, title, color, targetMinutes, earlierSec, gainedSec }: GoalDelta) {
+  const tint = useLifeAreaColor(color);
+  const startPercent = calculateProgressPercent(earlierSec, targetMinutes);
+  const endPercent = calculateProgressPercent(earlierSec + gainedSec, targetMinutes);
+  const endFraction = calculateProgressFraction(earlierSec + gainedSec, targetMinutes);
+  return (
+    <ProgressRow
+      label={title}
+      detail={
+        endPercent > startPercent
+          ? translate('review.goals.from', { percent: formatPercent(startPercent) })
+          : ''
+      }
+      result={formatPercent(endPercent)}
+      footnote={
+        gainedSec > 0
+          ? translate('review.goals.gained', { duration: formatSeconds(gainedSec) })
+          : translate('review.goals.noneGained')
+      }
+      tint={tint}
+      fraction={endFraction}
+      gainedFraction={endFraction - calculateProgressFraction(earlierSec, targetMinutes)}
+      onPress={() => router.navigate(`/goal/${id}`)}
+    />
+  );
+}
