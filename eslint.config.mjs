@@ -3,7 +3,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
 const MOBILE = './apps/mobile/src';
-const TEST_FILES = ['**/__tests__/**', '**/test/**', 'apps/mobile/integration/**', 'e2e/**'];
+const TEST_FILES = [
+  '**/__tests__/**',
+  '**/test/**',
+  'apps/mobile/{integration,prebuild-tests}/**',
+  'e2e/**',
+];
 
 /** Each layer of the app may import only from its own row and the rows after it. */
 const MOBILE_LAYERS = [

@@ -25,7 +25,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.security.application-groups': [`group.${APP_ID}`],
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    },
+    infoPlist: { NSSupportsLiveActivities: true },
   },
   android: {
     package: APP_ID,
@@ -40,6 +46,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-sqlite',
     'expo-localization',
+    '@bacons/apple-targets',
+    './plugins/withCompanionBridge',
     'expo-background-task',
     './plugins/withHealthConnect',
     [

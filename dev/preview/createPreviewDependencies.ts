@@ -7,6 +7,7 @@ import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { previewAppLifecycle, previewClock } from './standIns/previewClock';
+import { previewCompanionBridge } from './standIns/previewCompanionBridge';
 import { previewHealthSource } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
 
@@ -14,6 +15,7 @@ export function createPreviewDependencies(): Dependencies {
   return {
     appLifecycle: previewAppLifecycle,
     clock: previewClock,
+    companion: { bridge: previewCompanionBridge, surfaces: [] },
     createId: () => crypto.randomUUID(),
     createPushService: previewNotifications.createPushService,
     healthSource: previewHealthSource,

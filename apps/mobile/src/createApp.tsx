@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppProviders } from '@/features/navigation/AppProviders';
 import type { Dependencies } from '@/platform/dependencies';
 import { createAuthService } from '@/services/auth/authService';
+import { runSurfaceAction } from '@/services/companion/runSurfaceAction';
 
 const routeModules = require.context('./app', true, /\.tsx$/);
 
@@ -12,6 +13,9 @@ export function createApp(createDependencies: () => Dependencies) {
   const dependencies = createDependencies();
   const runtime = { dependencies, auth: createAuthService(dependencies) };
   preventAutoHideAsync().catch(dependencies.reportError);
+  for (const surface of dependencies.companion.surfaces) {
+    surface.registerActionHandler((action) => runSurfaceAction(runtime.auth, action));
+  }
 
   function App() {
     return (

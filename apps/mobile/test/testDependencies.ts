@@ -15,6 +15,7 @@ export function createTestDependencies(transport, overrides = {}) {
   return {
     appLifecycle: createTestAppLifecycle(),
     clock,
+    companion: { bridge: null, surfaces: [] },
     createId: randomUUID,
     createPushService: notifications.createPushService,
     healthSource: createFakeHealthSource(),

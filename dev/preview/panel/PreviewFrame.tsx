@@ -8,6 +8,7 @@ import { DeviceSection } from './DeviceSection';
 import { HealthSection } from './HealthSection';
 import { LoginSection } from './LoginSection';
 import { NotificationSection } from './NotificationSection';
+import { WatchSection } from './WatchSection';
 
 /** In a wide window, shows the app at the size of a phone beside the development panel. */
 export function PreviewFrame({ auth, children }: { auth: AuthService; children: ReactNode }) {
@@ -17,6 +18,7 @@ export function PreviewFrame({ auth, children }: { auth: AuthService; children: 
       <aside className="panel" aria-label="Development panel">
         <LoginSection auth={auth} />
         <DeviceSection />
+        <WatchSection />
         <HealthSection />
         <NotificationSection />
       </aside>

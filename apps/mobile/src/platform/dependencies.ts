@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
+import type { Companion } from './companion';
 import type { HealthSource } from './healthSource';
 import type { NativeControls } from './nativeControls';
 import type { Network } from './network';
@@ -12,6 +13,7 @@ import type { TokenStore } from './tokenStore';
 export interface Dependencies {
   appLifecycle: AppLifecycle;
   clock: Clock;
+  companion: Companion;
   /** Returns a random UUID. */
   createId: () => string;
   createPushService: PushServiceFactory;

@@ -67,6 +67,20 @@ export function finishSession<Session extends SessionTiming>(
   return { ...endedSession, stateChangedAt: endTime.toISOString() };
 }
 
+/** Finishes an active session, or replaces the end that the server chose for it. */
+export function finishSessionAsUser<Session extends SessionTiming>(
+  session: Session,
+  occurredAt: Date,
+): Session {
+  if (!session.autoFinished) return finishSession(session, occurredAt);
+  const endTime = new Date(Math.max(occurredAt.getTime(), Date.parse(session.startedAt)));
+  return {
+    ...recalculateEndedSession(session, endTime),
+    stateChangedAt: endTime.toISOString(),
+    autoFinished: false,
+  };
+}
+
 /** Adds the open pause, if any, to `pausedTotalSec`. */
 function closePause<Session extends SessionTiming>(session: Session, endTime: Date): Session {
   if (session.pausedAt === null) return session;

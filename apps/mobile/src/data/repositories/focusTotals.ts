@@ -1,6 +1,7 @@
 import type { InstantRange } from '@longarc/core/dates/timeZone';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 
+import type { ReadContext } from '../db/localStore';
 import { focusSessions } from '../db/syncedTables';
 
 /** Matches the sessions that count toward totals. */
@@ -19,4 +20,12 @@ export function selectFocusedSec(condition: SQL | undefined): SQL<number> {
   return sql<number>`(
     SELECT coalesce(sum(${focusSessions.focusedSec}), 0) FROM ${focusSessions}
     WHERE ${and(IS_COUNTED_SESSION, condition)})`;
+}
+
+export async function sumFocusedSec(
+  { db }: ReadContext,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [focusedSec] = await db.get<[number]>(sql`SELECT ${selectFocusedSec(condition)}`);
+  return focusedSec;
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 import type { NativeControls } from '../nativeControls';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceClock } from './deviceClock';
+import { deviceCompanion } from './deviceCompanion';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceHealthSource } from './deviceHealthSource';
 import { deviceNetwork } from './deviceNetwork';
@@ -17,6 +18,7 @@ export function createDeviceDependencies(): Dependencies {
   return {
     appLifecycle: deviceAppLifecycle,
     clock: deviceClock,
+    companion: deviceCompanion,
     createId: randomUUID,
     createPushService: createExpoPushService,
     healthSource: deviceHealthSource,

@@ -18,5 +18,5 @@ export interface AccountService {
   /** Ends the subscriptions and timers of the service, and waits for its work in progress. */
   stop(): void | Promise<void>;
   /** Runs after `stop`. Erases what the service has put outside the local store. */
-  clear?(): Promise<void>;
+  clear?(reason: { isSignInExpired: boolean }): Promise<void>;
 }

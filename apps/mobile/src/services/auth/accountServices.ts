@@ -1,3 +1,4 @@
+import { startCompanionService } from '../companion/companionService';
 import { startHealthTriggers } from '../health/healthTriggers';
 import { startNotificationService } from '../notifications/notificationService';
 import { startSyncTriggers } from '../sync/syncTriggers';
@@ -5,6 +6,7 @@ import type { Account, AccountService } from './account';
 
 export function startAccountServices(account: Account): AccountService[] {
   return [
+    startCompanionService(account),
     startSyncTriggers(account),
     startHealthTriggers(account),
     startNotificationService(account),

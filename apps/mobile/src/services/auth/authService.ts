@@ -62,7 +62,7 @@ export function createAuthService(dependencies: Dependencies): AuthService {
     state.setState({ account: null, isSignInExpired });
     for (const service of services) {
       await service.stop();
-      await service.clear?.().catch(reportError);
+      await service.clear?.({ isSignInExpired }).catch(reportError);
     }
     await account.store.close();
   }

@@ -1,7 +1,7 @@
 import type { StartSessionRequest } from '@longarc/core/api/sessions';
 import { focusSessionSchema, type FocusSession } from '@longarc/core/rows/focusSession';
-import { pickSessionTiming, recalculateEndedSession } from '@longarc/core/sessions/timing';
-import { createRunningTiming, finishSession } from '@longarc/core/sessions/transitions';
+import { pickSessionTiming } from '@longarc/core/sessions/timing';
+import { createRunningTiming } from '@longarc/core/sessions/transitions';
 
 import { HttpError } from '../../httpError';
 import { applyServerEdit, clampToNow, mergeEdit, type RowWrite } from '../sync/merge';
@@ -73,17 +73,6 @@ export async function applyCommand(
   return next === previous ? previous.row : saveSession(transaction, { previous, next });
 }
 
-/** Finishes an active session, or replaces the end that the server chose for it. */
-export function finishSessionAsUser(session: FocusSession, occurredAt: Date): FocusSession {
-  if (!session.autoFinished) return finishSession(session, occurredAt);
-  const endTime = new Date(Math.max(occurredAt.getTime(), Date.parse(session.startedAt)));
-  return {
-    ...recalculateEndedSession(session, endTime),
-    stateChangedAt: endTime.toISOString(),
-    autoFinished: false,
-  };
-}
-
 async function saveSession(
   transaction: SyncTransaction,
   { previous, next }: RowWrite<FocusSession>,
@@ -92,7 +81,10 @@ async function saveSession(
   return (await getSession(transaction, next.row.id)).row;
 }
 
-async function getSession({ db, userId }: SyncTransaction, sessionId: string) {
+export async function getSession(
+  { db, userId }: Pick<SyncTransaction, 'db' | 'userId'>,
+  sessionId: string,
+) {
   const stored = await findVisibleRow(db, userId, 'focusSession', sessionId);
   if (!stored) throw createNotFoundError();
   return stored;

@@ -7,12 +7,16 @@ import {
   startSessionRequestSchema,
 } from '@longarc/core/api/sessions';
 import { idSchema } from '@longarc/core/rows/fields';
-import { pauseSession, resumeSession } from '@longarc/core/sessions/transitions';
+import {
+  finishSessionAsUser,
+  pauseSession,
+  resumeSession,
+} from '@longarc/core/sessions/transitions';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { runSyncTransaction } from '../sync/syncTransaction';
-import { applyCommand, finishSessionAsUser, startSession } from './commands';
+import { applyCommand, getSession, startSession } from './commands';
 import { findActiveSession } from './saveSessions';
 
 const COMMAND_ROUTES = [
@@ -68,6 +72,15 @@ export const sessionRoutes: FastifyPluginAsyncZod = async (server) => {
     async ({ caller }) => {
       const active = await findActiveSession(server.prisma, caller.userId);
       return { session: active?.row ?? null };
+    },
+  );
+
+  server.get(
+    '/sessions/:id',
+    { schema: { params: z.object({ id: idSchema }), response: { 200: sessionReplySchema } } },
+    async ({ caller, params }) => {
+      const { row } = await getSession({ db: server.prisma, userId: caller.userId }, params.id);
+      return { session: row };
     },
   );
 };

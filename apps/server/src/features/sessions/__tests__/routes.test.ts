@@ -117,3 +117,21 @@ describe('commands', () => {
     expect(reply.status).toBe(404);
   });
 });
+
+describe('reading one session', () => {
+  it('returns an ended session', async () => {
+    const { user, session, sendCommand } = await createRunningSession();
+    await sendCommand('finish', '09:25:00');
+
+    const reply = await user.request('GET', `/sessions/${session.id}`);
+
+    expect(reply.body.session).toMatchObject({ state: 'finished', focusedSec: 1_500 });
+  });
+
+  it('answers 404 for the session of another user', async () => {
+    const { session } = await createRunningSession();
+    const otherUser = await api.signUp();
+
+    expect((await otherUser.request('GET', `/sessions/${session.id}`)).status).toBe(404);
+  });
+});

@@ -1,0 +1,4 @@
+import type { Companion } from '../companion';
+import { ongoingNotification } from './ongoingNotification';
+
+export const deviceCompanion: Companion = { bridge: null, surfaces: [ongoingNotification] };

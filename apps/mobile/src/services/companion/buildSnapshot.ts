@@ -1,0 +1,119 @@
+import {
+  SNAPSHOT_VERSION,
+  type CompanionGoal,
+  type CompanionSession,
+  type CompanionSetup,
+  type CompanionSnapshot,
+} from '@longarc/core/companion/snapshot';
+import type { Preset } from '@longarc/core/rows/preset';
+import { getStateChangedAt } from '@longarc/core/sessions/timing';
+
+import type { ReadContext, TableName } from '@/data/db/localStore';
+import { findGoalProgress } from '@/data/repositories/goalProgress';
+import { listPresets } from '@/data/repositories/presets';
+import { listSavedStarts, type SavedStartSummary } from '@/data/repositories/savedStarts';
+import { resolveSetup, toPresetSetup } from '@/data/repositories/sessionSetup';
+import {
+  findActiveSession,
+  IS_ENDED_SESSION,
+  selectSessionSummaries,
+  SESSION_SUMMARY_TABLES,
+  type SessionSummary,
+} from '@/data/repositories/sessionSummaries';
+
+import { buildSnapshotDays } from './buildSnapshotDays';
+
+/** A WatchConnectivity message holds 65 KB, which the snapshot shares with command ids and tokens. */
+const MAX_BYTE_COUNT = 55_000;
+const MAX_LIST_LENGTH = 20;
+
+export const SNAPSHOT_TABLES: TableName[] = [
+  ...SESSION_SUMMARY_TABLES,
+  'profile',
+  'savedStart',
+  'habit',
+  'habitLog',
+];
+
+/** Builds the snapshot for `now`. Its lists are shortened until it fits in `MAX_BYTE_COUNT`. */
+export async function buildCompanionSnapshot(
+  context: ReadContext,
+  now: Date,
+  maxListLength = MAX_LIST_LENGTH,
+): Promise<CompanionSnapshot> {
+  const snapshot = await readSnapshot(context, now, maxListLength);
+  const byteCount = new TextEncoder().encode(JSON.stringify(snapshot)).length;
+  return byteCount <= MAX_BYTE_COUNT
+    ? snapshot
+    : buildCompanionSnapshot(context, now, Math.floor(maxListLength / 2));
+}
+
+async function readSnapshot(
+  context: ReadContext,
+  now: Date,
+  maxListLength: number,
+): Promise<CompanionSnapshot> {
+  const activeSession = await findActiveSession(context);
+  const session = activeSession && toSessionEntry(activeSession);
+  const endedSessions = await selectSessionSummaries(context, IS_ENDED_SESSION).limit(
+    MAX_LIST_LENGTH,
+  );
+  const presets = (await listPresets(context)).map(toPresetEntry);
+  const { presetId: defaultPresetId } = await resolveSetup(context, {});
+  const savedStarts = (await listSavedStarts(context))
+    .slice(0, maxListLength)
+    .map(toSavedStartEntry);
+  const days = await buildSnapshotDays(context, now, maxListLength);
+  const goalIds = [session, ...savedStarts, ...days.flatMap(({ tasks }) => tasks)].flatMap(
+    (entry) => entry?.setup.resolvedGoalId ?? [],
+  );
+
+  return {
+    version: SNAPSHOT_VERSION,
+    userId: context.userId,
+    session,
+    endedSessionIds: endedSessions.map(({ id }) => id),
+    defaultSetup: presets.find(({ id }) => id === defaultPresetId)?.setup ?? null,
+    presets: presets.slice(0, maxListLength),
+    savedStarts,
+    goals: await readGoals(context, new Set(goalIds)),
+    days,
+  };
+}
+
+async function readGoals(context: ReadContext, goalIds: Set<string>): Promise<CompanionGoal[]> {
+  const goals: CompanionGoal[] = [];
+  for (const id of goalIds) {
+    const goal = await findGoalProgress(context, id);
+    if (!goal) continue;
+    const { title, color, targetMinutes, focusedSec } = goal;
+    goals.push({ id, title, color, targetMin: targetMinutes, focusedSec });
+  }
+  return goals;
+}
+
+function toSessionEntry(session: SessionSummary): CompanionSession {
+  const { name, plannedMin, presetId, taskId, goalId, resolvedGoalId } = session;
+  return {
+    id: session.id,
+    setup: { name, plannedMin, presetId, taskId, goalId, resolvedGoalId },
+    state: session.state === 'paused' ? 'paused' : 'running',
+    startedAtMs: Date.parse(session.startedAt),
+    pausedAtMs: session.pausedAt ? Date.parse(session.pausedAt) : null,
+    pausedTotalSec: session.pausedTotalSec,
+    stateChangedAtMs: Date.parse(getStateChangedAt(session)),
+  };
+}
+
+function toPresetEntry(preset: Preset) {
+  const { id, kind, name } = preset;
+  const links = { taskId: null, goalId: null, resolvedGoalId: null };
+  return { id, kind, setup: { ...toPresetSetup(preset), ...links, name } };
+}
+
+function toSavedStartEntry(savedStart: SavedStartSummary) {
+  const { id, label, color, taskTitle, goalTitle, presetName, resolvedGoalId } = savedStart;
+  const name = taskTitle ?? goalTitle ?? presetName ?? label;
+  const setup: CompanionSetup = { ...savedStart.setup, name, resolvedGoalId };
+  return { id, label, color, setup };
+}

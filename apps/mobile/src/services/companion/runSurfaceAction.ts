@@ -1,0 +1,37 @@
+import { companionCommandSchema } from '@longarc/core/companion/command';
+import { getCommandTime } from '@longarc/core/sessions/transitions';
+import { Mutex } from 'async-mutex';
+
+import { findActiveSession } from '@/data/repositories/sessionSummaries';
+import type { SurfaceAction } from '@/platform/companion';
+
+import type { Account } from '../auth/account';
+import type { AuthService } from '../auth/authService';
+import { applyCompanionCommand } from './applyCommand';
+import { publishSnapshot } from './publishSnapshot';
+
+/** Keeps a double tap on Start from starting two sessions. */
+const tapMutex = new Mutex();
+
+/** Handles a tap with or without the app open. A headless process may end once this resolves. */
+export async function runSurfaceAction(auth: AuthService, action: SurfaceAction): Promise<void> {
+  const account = await auth.restoreAccount();
+  if (!account) return;
+
+  await tapMutex.runExclusive(() => applyAction(account, action));
+  await publishSnapshot(account);
+  // The sync client records and retries its own failures.
+  await account.sync.syncNow().catch(() => {});
+}
+
+async function applyAction(account: Account, action: SurfaceAction): Promise<void> {
+  const { clock, createId } = account.dependencies;
+  const activeSession = await account.store.read(findActiveSession);
+  // A start during a session comes from an outdated surface, which only needs the new snapshot.
+  if (activeSession && action.type === 'startSession') return;
+
+  const isTransition = activeSession && 'sessionId' in action;
+  const occurredAt = isTransition ? getCommandTime(activeSession, clock.now()) : clock.now();
+  const command = { ...action, commandId: createId(), occurredAtMs: occurredAt.getTime() };
+  await applyCompanionCommand(account, companionCommandSchema.parse(command));
+}
