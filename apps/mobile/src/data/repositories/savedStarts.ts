@@ -1,16 +1,14 @@
 import { choosePreset } from '@longarc/core/presets/choosePreset';
 import type { Preset } from '@longarc/core/rows/preset';
 import type { SavedStart } from '@longarc/core/rows/savedStart';
-import type { Task } from '@longarc/core/rows/task';
-import { and, eq, max, or } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { ReadContext, TableName, Transaction } from '../db/localStore';
-import { findStoredRows } from '../db/storedRows';
-import { savedStarts, tasks } from '../db/syncedTables';
+import { savedStarts } from '../db/syncedTables';
 import { listPresets } from './presets';
 import { insertRow, updateRow, type NewRow } from './rows';
 import type { SessionSetup } from './sessionCommands';
-import { describeSessionLinks, type SessionLinkDetails } from './sessionLinks';
+import { describeSessionLinks, resolveCurrentLinks, type SessionLinkDetails } from './sessionLinks';
 import { toPresetSetup } from './sessionSetup';
 
 /** A Saved Start with what it would start now. */
@@ -64,34 +62,11 @@ async function summarizeSavedStart(
   presets: Preset[],
 ): Promise<SavedStartSummary> {
   const preset = choosePreset(presets, { preferredPresetId: savedStart.presetId });
-  const [pinnedTask] = savedStart.taskId
-    ? await findStoredRows(context, 'task', [savedStart.taskId])
-    : [];
-  const taskId = pinnedTask ? await findOpenOccurrenceId(context, pinnedTask) : null;
-  // Once its task is done or deleted, a Saved Start keeps the goal that the task gave it.
-  const goalId = savedStart.goalId ?? (taskId ? null : (pinnedTask?.goalId ?? null));
-  const details = await describeSessionLinks(context, { taskId, goalId });
+  const links = await resolveCurrentLinks(context, savedStart);
   return {
     ...savedStart,
-    ...details,
+    ...(await describeSessionLinks(context, links)),
     presetName: preset?.name ?? null,
-    setup: {
-      ...toPresetSetup(preset),
-      taskId,
-      goalId: goalId === details.resolvedGoalId ? goalId : null,
-    },
+    setup: { ...toPresetSetup(preset), ...links },
   };
-}
-
-/** Returns the id of `task` while it is open, else that of the open occurrence of its series. */
-async function findOpenOccurrenceId({ db }: ReadContext, task: Task): Promise<string | null> {
-  if (task.status === 'open' && !task.deleted) return task.id;
-  const seriesId = task.seriesId ?? task.id;
-  const isOpen = and(eq(tasks.deleted, false), eq(tasks.status, 'open'));
-  const occurrence = await db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(or(and(eq(tasks.seriesId, seriesId), isOpen), and(eq(tasks.id, seriesId), isOpen)))
-    .get();
-  return occurrence?.id ?? null;
 }

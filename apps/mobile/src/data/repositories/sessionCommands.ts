@@ -3,6 +3,7 @@ import { pickSessionTiming } from '@longarc/core/sessions/timing';
 import {
   createRunningTiming,
   finishSession,
+  getCommandTime,
   pauseSession,
   resumeSession,
 } from '@longarc/core/sessions/transitions';
@@ -10,7 +11,7 @@ import {
 import type { ReadContext, Transaction } from '../db/localStore';
 import { findStoredRows } from '../db/storedRows';
 import { endBreak } from './breaks';
-import { insertRow, updateRow } from './rows';
+import { findRow, insertRow, updateRow } from './rows';
 
 const TRANSITIONS = { pause: pauseSession, resume: resumeSession, finish: finishSession };
 
@@ -41,6 +42,16 @@ export function applySessionAction(
 ): Promise<FocusSession> {
   const timing = pickSessionTiming(TRANSITIONS[action](session, occurredAt));
   return updateRow(transaction, 'focusSession', session.id, timing);
+}
+
+/** Applies an action that the user takes now, even on a clock that was set backwards. */
+export async function runSessionAction(
+  transaction: Transaction,
+  { id, action }: { id: string; action: SessionAction },
+): Promise<void> {
+  const session = await findRow(transaction, 'focusSession', id);
+  if (!session) return;
+  await applySessionAction(transaction, session, action, getCommandTime(session, transaction.now));
 }
 
 /** Returns the goal that a session counts toward: its own, else the current goal of its task. */

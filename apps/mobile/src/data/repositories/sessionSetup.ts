@@ -8,14 +8,11 @@ import { focusSessions } from '../db/syncedTables';
 import { listPresets } from './presets';
 import { findRow } from './rows';
 import type { SessionSetup } from './sessionCommands';
+import { resolveCurrentLinks } from './sessionLinks';
 import { IS_ENDED_SESSION } from './sessionSummaries';
 
 /** What the user chose. Ids that name no row are ignored. */
-export interface SetupSelection {
-  taskId?: string;
-  goalId?: string;
-  presetId?: string;
-}
+export type SetupSelection = Partial<SessionSetup>;
 
 /** Returns what the play button of a task starts. */
 export function resolveTaskSetup(context: ReadContext, taskId: string): Promise<SessionSetup> {
@@ -25,7 +22,7 @@ export function resolveTaskSetup(context: ReadContext, taskId: string): Promise<
 /** Completes `selection` with the preset that suits its task or goal. */
 export async function resolveSetup(
   context: ReadContext,
-  { taskId, goalId, presetId }: SetupSelection,
+  { taskId, goalId, presetId, plannedMin }: SetupSelection,
 ): Promise<SessionSetup> {
   const task = taskId ? await findRow(context, 'task', taskId) : null;
   const goal = goalId ? await findRow(context, 'goal', goalId) : null;
@@ -37,7 +34,20 @@ export async function resolveSetup(
     estimateMin: task?.estimateMin,
     lastUsedPresetId: await findLastPresetId(context),
   });
-  return { ...toPresetSetup(preset), taskId: task?.id ?? null, goalId: goal?.id ?? null };
+  const setup = { ...toPresetSetup(preset), taskId: task?.id ?? null, goalId: goal?.id ?? null };
+  return plannedMin ? { ...setup, plannedMin } : setup;
+}
+
+/** Returns the set-up with which the latest ended session is worked again. */
+export async function resolveRepeatSetup(context: ReadContext): Promise<SessionSetup> {
+  const [session] = await context.db
+    .select()
+    .from(focusSessions)
+    .where(IS_ENDED_SESSION)
+    .orderBy(desc(focusSessions.startedAt))
+    .limit(1);
+  if (!session) return resolveSetup(context, {});
+  return resolveSetup(context, { ...session, ...(await resolveCurrentLinks(context, session)) });
 }
 
 /** `preset` is undefined only before the first pull has delivered the built-in presets. */

@@ -11,6 +11,7 @@ import { EFFECTIVE_LIFE_AREA_ID } from './taskSummaries';
 export interface SessionSummary extends FocusSession {
   /** The title of its task, else of its goal, else the name of its preset. */
   name: string;
+  taskTitle: string | null;
   goalTitle: string | null;
   color: string | null;
 }
@@ -37,6 +38,7 @@ export function selectSessionSummaries({ db }: ReadContext, condition: SQL | und
     .select({
       ...getTableColumns(focusSessions),
       name: sql<string>`coalesce(${tasks.title}, ${goals.title}, ${presets.name}, ${fallbackName})`,
+      taskTitle: tasks.title,
       goalTitle: goals.title,
       color: lifeAreas.color,
     })

@@ -1,16 +1,10 @@
-import { router } from 'expo-router';
+import { useActiveSession } from '@/queries/activeSession';
 
-import { IconButton } from '@/components/IconButton';
-import { translate } from '@/i18n/translate';
+import { PlayButton } from './PlayButton';
 
 /** The play button of a goal. */
 export function GoalFocusButton({ goalId, title }: { goalId: string; title: string }) {
-  return (
-    <IconButton
-      variant="tonal"
-      icon="play"
-      label={translate('focus.startOnTask', { title })}
-      onPress={() => router.navigate({ pathname: '/focus', params: { goalId } })}
-    />
-  );
+  const { data: session } = useActiveSession();
+  const isInFocus = session?.resolvedGoalId === goalId;
+  return <PlayButton title={title} selection={{ goalId }} isInFocus={isInFocus} />;
 }

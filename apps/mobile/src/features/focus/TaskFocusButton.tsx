@@ -1,16 +1,9 @@
-import { router } from 'expo-router';
+import { useActiveSession } from '@/queries/activeSession';
 
-import { IconButton } from '@/components/IconButton';
-import { translate } from '@/i18n/translate';
+import { PlayButton } from './PlayButton';
 
 /** The play button of a task. */
 export function TaskFocusButton({ taskId, title }: { taskId: string; title: string }) {
-  return (
-    <IconButton
-      variant="tonal"
-      icon="play"
-      label={translate('focus.startOnTask', { title })}
-      onPress={() => router.navigate({ pathname: '/focus', params: { taskId } })}
-    />
-  );
+  const { data: session } = useActiveSession();
+  return <PlayButton title={title} selection={{ taskId }} isInFocus={session?.taskId === taskId} />;
 }

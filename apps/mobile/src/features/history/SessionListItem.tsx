@@ -1,5 +1,5 @@
 import { getZonedDate } from '@longarc/core/dates/timeZone';
-import { hasLongOvertime } from '@longarc/core/sessions/overtime';
+import { calculateOvertimeSec, hasLongOvertime } from '@longarc/core/sessions/overtime';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,14 +7,17 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { ColorDot } from '@/components/ColorDot';
 import { ENERGY_LEVEL_LABELS } from '@/components/forms/RatingPicker';
+import { SwipeableRow, type SwipeAction } from '@/components/lists/SwipeableRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import type { SessionSummary } from '@/data/repositories/sessionSummaries';
-import { formatInstantTime, formatRelativeDate } from '@/i18n/dates';
+import { formatRelativeDate } from '@/i18n/dates';
 import { formatSeconds } from '@/i18n/numbers';
+import { formatSessionLength, formatSessionTimes } from '@/i18n/sessionText';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
+import { useDeleteSession } from '@/queries/sessions';
 import { useToday } from '@/state/TodayContext';
 
 interface SessionListItemProps {
@@ -31,61 +34,72 @@ export const SessionListItem = memo(function SessionListItem({
   isOverlapping = false,
 }: SessionListItemProps) {
   const { today, timeZone } = useToday();
+  const deleteSession = useDeleteSession(translate('history.deleted'));
   const isCounted = session.state !== 'abandoned';
   const details = joinDetails([
     showsDate && formatRelativeDate(getZonedDate(session.startedAt, timeZone), today),
-    translate('history.timeRange', {
-      start: formatInstantTime(session.startedAt, timeZone),
-      end: formatInstantTime(session.endedAt ?? session.startedAt, timeZone),
-    }),
+    formatSessionTimes(session, timeZone),
     !showsDate && session.goalTitle !== session.name && session.goalTitle,
   ]);
   const warnings = [
     isOverlapping && translate('history.overlaps'),
     session.autoFinished && translate('history.autoFinished'),
-    hasLongOvertime(session) && translate('history.longOvertime'),
+    hasLongOvertime(session) &&
+      translate('history.overtime.title', { length: formatSeconds(calculateOvertimeSec(session)) }),
   ].filter((warning) => warning !== false);
   const energyLabel = session.energy === null ? null : ENERGY_LEVEL_LABELS[session.energy - 1];
   const resultLabel = isCounted ? energyLabel : translate('history.notCounted');
 
+  const deleteAction: SwipeAction = {
+    label: translate('common.actions.delete'),
+    icon: 'trash-outline',
+    tone: 'error',
+    onPress: () => deleteSession.mutate(session.id),
+  };
+
   return (
-    <Touchable onPress={() => router.navigate(`/session/${session.id}`)} style={styles.row}>
-      <View style={styles.dot}>
-        <ColorDot color={isCounted ? session.color : null} size={10} />
-      </View>
-      <View style={styles.labels}>
-        <Text weight="semibold" color={isCounted ? 'text' : 'textSecondary'} numberOfLines={2}>
-          {session.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {details}
-        </Text>
-        {Boolean(session.note) && (
-          <Text variant="caption" numberOfLines={2} style={styles.note}>
-            {session.note}
+    <SwipeableRow itemId={session.id} trailingActions={[deleteAction]}>
+      <Touchable
+        accessibilityActions={[{ name: 'delete', label: deleteAction.label }]}
+        onAccessibilityAction={deleteAction.onPress}
+        onPress={() => router.navigate(`/session/${session.id}`)}
+        style={styles.row}
+      >
+        <View style={styles.dot}>
+          <ColorDot color={isCounted ? session.color : null} size={10} />
+        </View>
+        <View style={styles.labels}>
+          <Text weight="semibold" color={isCounted ? 'text' : 'textSecondary'} numberOfLines={2}>
+            {session.name}
           </Text>
-        )}
-        {warnings.length > 0 && (
-          <View style={styles.badges}>
-            {warnings.map((warning) => (
-              <Badge key={warning} tone="warning" label={warning} />
-            ))}
-          </View>
-        )}
-      </View>
-      <View style={styles.result}>
-        <Text variant="subhead" weight="bold" color={isCounted ? 'text' : 'textSecondary'}>
-          {isCounted
-            ? formatSeconds(session.focusedSec)
-            : translate('history.seconds', { seconds: session.focusedSec })}
-        </Text>
-        {resultLabel && (
-          <Text variant="small" color="textSecondary">
-            {resultLabel}
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {details}
           </Text>
-        )}
-      </View>
-    </Touchable>
+          {Boolean(session.note) && (
+            <Text variant="caption" numberOfLines={2} style={styles.note}>
+              {session.note}
+            </Text>
+          )}
+          {warnings.length > 0 && (
+            <View style={styles.badges}>
+              {warnings.map((warning) => (
+                <Badge key={warning} tone="warning" label={warning} />
+              ))}
+            </View>
+          )}
+        </View>
+        <View style={styles.result}>
+          <Text variant="subhead" weight="bold" color={isCounted ? 'text' : 'textSecondary'}>
+            {formatSessionLength(session.focusedSec)}
+          </Text>
+          {resultLabel && (
+            <Text variant="small" color="textSecondary">
+              {resultLabel}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    </SwipeableRow>
   );
 });
 

@@ -9,9 +9,11 @@ import { createStyleHook, useTheme } from '@/components/theme/ThemeProvider';
 import { CORNER_RADIUS, SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import { translate } from '@/i18n/translate';
+import { useActiveSession } from '@/queries/activeSession';
 import { useTabBarLayout } from '@/state/tabBarLayout';
 
 import { FocusLauncher } from '../focus/FocusLauncher';
+import { SessionBar } from '../focus/SessionBar';
 
 export const TABS = [
   { routeName: 'index', label: translate('common.tabs.today'), icon: 'sunny' },
@@ -24,6 +26,7 @@ export const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { data: session } = useActiveSession();
   const selectedRouteName = state.routes[state.index]?.name;
 
   return (
@@ -36,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         locations={[0, 0.45]}
         style={styles.fade}
       />
+      {session && <SessionBar session={session} />}
       <View style={styles.row}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ routeName, label, icon }) => {
@@ -67,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             );
           })}
         </View>
-        <FocusLauncher />
+        {!session && <FocusLauncher />}
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { FloatingBarHeightContext } from '@/components/screen/bottomInset';
 import { useTabBarLayout } from '@/state/tabBarLayout';
 
+import { SessionPrompts } from '../focus/prompts/SessionPrompts';
 import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout() {
@@ -14,6 +15,7 @@ export function TabsLayout() {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
+      <SessionPrompts />
     </FloatingBarHeightContext>
   );
 }

@@ -1,0 +1,3 @@
+import { FocusScreen } from '@/features/focus/FocusScreen';
+
+export default FocusScreen;

@@ -1,0 +1,3 @@
+import { SessionEditorScreen } from '@/features/history/SessionEditorScreen';
+
+export default SessionEditorScreen;

@@ -1,0 +1,3 @@
+import { NewSessionScreen } from '@/features/history/SessionEditorScreen';
+
+export default NewSessionScreen;

@@ -1,0 +1,3 @@
+import { PresetsScreen } from '@/features/presets/PresetsScreen';
+
+export default PresetsScreen;

@@ -1,0 +1,3 @@
+import { SavedStartsScreen } from '@/features/presets/SavedStartsScreen';
+
+export default SavedStartsScreen;

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ColorDot } from '@/components/ColorDot';
+import { ProgressBar } from '@/components/progress/ProgressBar';
+import { Text } from '@/components/Text';
+import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
+import { SPACE } from '@/components/theme/tokens';
+import type { GoalProgress } from '@/data/repositories/goalProgress';
+
+interface GoalGainCardProps {
+  goal: GoalProgress;
+  gain: { earlierFraction: number; fraction: number };
+  /** Shown opposite the goal's title. */
+  figure: ReactNode;
+  children: ReactNode;
+}
+
+/** A goal's bar, with what one session adds to it in amber. */
+export function GoalGainCard({ goal, gain, figure, children }: GoalGainCardProps) {
+  const tint = useLifeAreaColor(goal.color);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <ColorDot color={goal.color} size={10} />
+        <Text weight="semibold" numberOfLines={1} style={styles.title}>
+          {goal.title}
+        </Text>
+        {figure}
+      </View>
+      <ProgressBar
+        label={goal.title}
+        fraction={gain.fraction}
+        gainedFraction={gain.fraction - gain.earlierFraction}
+        tint={tint}
+      />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { Goal } from '@longarc/core/rows/goal';
+import { useEffect, useState } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { playHaptic } from '@/components/haptics';
+import { updateGoal } from '@/data/repositories/goals';
+import { translate } from '@/i18n/translate';
+import { useLocalMutation } from '@/queries/localStore';
+
+/** Offers, once for each goal, to mark a goal that has reached its target as achieved. */
+export function GoalReachedOffer({ goal }: { goal: Goal }) {
+  const { id, status, achievementOffered } = goal;
+  const { mutate: saveGoal } = useLocalMutation(updateGoal);
+  const [isOffered] = useState(status === 'active' && !achievementOffered);
+  useEffect(() => {
+    if (isOffered) saveGoal({ id, achievementOffered: true });
+  }, [id, isOffered, saveGoal]);
+
+  if (!isOffered) return null;
+  if (status === 'achieved') {
+    return <Banner tone="primary" icon="trophy" message={translate('focus.result.achieved')} />;
+  }
+  return (
+    <Button
+      variant="tonal"
+      size="small"
+      icon="trophy-outline"
+      label={translate('focus.result.markAchieved')}
+      onPress={() => {
+        playHaptic('success');
+        saveGoal({ id, status: 'achieved' });
+      }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ColorDot } from '@/components/ColorDot';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme/tokens';
+import { formatSessionLength, formatSessionTimes } from '@/i18n/sessionText';
+import { translate } from '@/i18n/translate';
+import { useAcknowledgeAutoFinish, useUnacknowledgedAutoFinish } from '@/queries/sessions';
+import { useToday } from '@/state/TodayContext';
+
+/** Tells the user, once on each device, that the server finished a session for a later one. */
+export function AutoFinishSheet() {
+  const { timeZone } = useToday();
+  const { data: session } = useUnacknowledgedAutoFinish();
+  const acknowledge = useAcknowledgeAutoFinish();
+  if (!session) return null;
+
+  const closeSheet = () => acknowledge.mutate(session.id);
+  return (
+    <Sheet key={session.id} title={translate('focus.autoFinish.title')} onClose={closeSheet}>
+      <Text color="textSecondary" style={styles.message}>
+        {translate('focus.autoFinish.message')}
+      </Text>
+      <ListGroup>
+        <ListRow
+          leading={<ColorDot color={session.color} size={10} />}
+          title={session.name}
+          subtitle={formatSessionTimes(session, timeZone)}
+          value={formatSessionLength(session.focusedSec)}
+        />
+      </ListGroup>
+      <Button label={translate('focus.autoFinish.confirm')} onPress={closeSheet} />
+      <Button
+        variant="secondary"
+        label={translate('focus.autoFinish.edit')}
+        onPress={() => {
+          closeSheet();
+          router.navigate(`/session/${session.id}`);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { paddingHorizontal: SPACE.xs } });

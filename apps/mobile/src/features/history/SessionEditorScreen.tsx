@@ -1,0 +1,38 @@
+import { isSessionActive } from '@longarc/core/sessions/timing';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
+import { EditorScreen } from '@/components/screen/EditorScreen';
+import { ListSkeleton } from '@/components/Skeleton';
+import { translate } from '@/i18n/translate';
+import { useSessionSummary } from '@/queries/sessions';
+
+import { SessionForm } from './SessionForm';
+
+export function NewSessionScreen() {
+  const { goalId } = useLocalSearchParams<{ goalId?: string }>();
+  return <SessionForm session={null} initialGoalId={goalId} />;
+}
+
+export function SessionEditorScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const sessionQuery = useSessionSummary(id);
+  const session = sessionQuery.data;
+
+  if (session && isSessionActive(session)) return <Redirect href="/focus" />;
+  if (session) return <SessionForm key={id} session={session} />;
+  return (
+    <EditorScreen title={translate('history.editor.title')}>
+      <QueryView query={sessionQuery} skeleton={<ListSkeleton rowCount={5} />}>
+        {() => (
+          <EmptyState
+            icon="time-outline"
+            title={translate('history.editor.missingTitle')}
+            message={translate('history.editor.missingMessage')}
+          />
+        )}
+      </QueryView>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { Button } from '@/components/Button';
+import type { SavedStartSummary } from '@/data/repositories/savedStarts';
+import { translate } from '@/i18n/translate';
+import { useDeleteSavedStart, useUpdateSavedStart } from '@/queries/savedStarts';
+import { pickChangedValues } from '@longarc/core/sync/changedFields';
+
+import { SavedStartFormSheet } from './SavedStartFormSheet';
+
+interface EditSavedStartSheetProps {
+  savedStart: SavedStartSummary;
+  onClose: () => void;
+}
+
+export function EditSavedStartSheet({ savedStart, onClose }: EditSavedStartSheetProps) {
+  const { id, label, setup } = savedStart;
+  const updateSavedStart = useUpdateSavedStart();
+  const deleteSavedStart = useDeleteSavedStart();
+  const defaultValues = {
+    label,
+    presetId: setup.presetId ?? savedStart.presetId,
+    links: { taskId: setup.taskId, goalId: setup.goalId },
+  };
+
+  return (
+    <SavedStartFormSheet
+      title={translate('presets.savedStarts.edit')}
+      defaultValues={defaultValues}
+      onSave={(values) => {
+        const { links, ...patch } = pickChangedValues(defaultValues, values);
+        return updateSavedStart.mutateAsync({ id, ...patch, ...links });
+      }}
+      onClose={onClose}
+    >
+      <Button
+        variant="destructive"
+        label={translate('presets.savedStarts.delete')}
+        onPress={() => {
+          deleteSavedStart.mutate(id);
+          onClose();
+        }}
+      />
+    </SavedStartFormSheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { savedStartSchema } from '@longarc/core/rows/savedStart';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { FormTextField } from '@/components/forms/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { SessionLinks } from '@/data/repositories/sessionLinks';
+import { translate } from '@/i18n/translate';
+import { usePresets } from '@/queries/presets';
+import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { SessionLinkFields } from '../focus/SessionLinkFields';
+import { PresetPicker } from './PresetPicker';
+
+const formSchema = savedStartSchema
+  .pick({ label: true, presetId: true })
+  .extend({ links: z.custom<SessionLinks>() });
+
+type FormValues = z.output<typeof formSchema>;
+
+interface SavedStartFormSheetProps {
+  title: string;
+  defaultValues: FormValues;
+  onSave: (values: FormValues) => Promise<unknown>;
+  onClose: () => void;
+  /** Shown under the Save button. */
+  children?: ReactNode;
+}
+
+export function SavedStartFormSheet({
+  title,
+  defaultValues,
+  onSave,
+  onClose,
+  children,
+}: SavedStartFormSheetProps) {
+  const { data: presets = [] } = usePresets();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
+  const { control, formState } = form;
+  const presetField = useController({ control, name: 'presetId' }).field;
+  const linksField = useController({ control, name: 'links' }).field;
+  const submitForm = useFormSubmit(form, async (values) => {
+    await onSave(values);
+    onClose();
+  });
+
+  return (
+    <Sheet title={title} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="label"
+        label={translate('presets.savedStarts.label')}
+        enterKeyHint="done"
+      />
+      <PresetPicker
+        presets={presets}
+        selectedId={presetField.value}
+        onSelect={presetField.onChange}
+      />
+      <SessionLinkFields links={linksField.value} onChange={linksField.onChange} />
+      <FormError control={control} />
+      <Button
+        label={translate('common.actions.save')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
+      {children}
+    </Sheet>
+  );
+}
