@@ -33,6 +33,14 @@ export function addGoalsAndTasks(batch: SeedBatch) {
     targetMinutes: 20 * 60,
     createdAt,
   });
+  const course = batch.addRow('goal', {
+    title: 'Bookkeeping course',
+    lifeAreaId: work,
+    targetMinutes: 5 * 60,
+    status: 'achieved',
+    achievementOffered: true,
+    createdAt,
+  });
 
   const chapter = batch.addRow('project', { name: 'Methods chapter', lifeAreaId: study });
   const freelance = batch.addRow('project', { name: 'Freelance', lifeAreaId: work });
@@ -93,5 +101,5 @@ export function addGoalsAndTasks(batch: SeedBatch) {
   ];
   for (const [order, task] of tasks.entries()) batch.addRow('task', { ...task, order });
 
-  return { thesis, spanish, running };
+  return { thesis, spanish, running, course };
 }

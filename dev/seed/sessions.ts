@@ -53,6 +53,16 @@ const ROUTINES = [
     energy: 3,
     titles: ['Intervals in the park', 'Steady run', 'Hill repeats'],
   },
+  {
+    goal: 'course',
+    presetKind: 'deep',
+    time: '19:30',
+    weekdays: [3, 7],
+    minutes: 45,
+    energy: 3,
+    endedDaysAgo: 36,
+    titles: ['Watch the next lesson', 'Do the ledger exercises'],
+  },
 ] as const;
 
 /** Adds Saved Starts, and a finished session with its completed task for each past routine. */
@@ -80,6 +90,8 @@ export function addSessions(batch: SeedBatch, goalIds: SeedGoalIds, presets: Pre
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
     const date = batch.getDate(-daysAgo);
     for (const [routineIndex, routine] of ROUTINES.entries()) {
+      if ('endedDaysAgo' in routine && daysAgo < routine.endedDaysAgo) continue;
+
       // Varies from 0 to 16 without a random source, so that every run gives the same history.
       const variation = (daysAgo * daysAgo + daysAgo * 5 + routineIndex * 16 + 11) % 17;
       const isSkipped = variation === 0;

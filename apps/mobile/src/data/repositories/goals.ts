@@ -1,12 +1,27 @@
 import type { Goal } from '@longarc/core/rows/goal';
+import { count, eq } from 'drizzle-orm';
 
 import { translate } from '@/i18n/translate';
 
-import type { Transaction } from '../db/localStore';
+import type { ReadContext, Transaction } from '../db/localStore';
+import { goals } from '../db/syncedTables';
 import { UserError } from '../userError';
 import { findRow, insertRow, updateRow, type RowPatch } from './rows';
 
 export type GoalValues = Pick<Goal, 'title' | 'lifeAreaId' | 'targetMinutes' | 'dueDate'>;
+
+export interface GoalCount extends Pick<Goal, 'lifeAreaId' | 'status'> {
+  goalCount: number;
+}
+
+/** Counts the goals of each life area and status. */
+export function listGoalCounts({ db }: ReadContext): Promise<GoalCount[]> {
+  return db
+    .select({ lifeAreaId: goals.lifeAreaId, status: goals.status, goalCount: count() })
+    .from(goals)
+    .where(eq(goals.deleted, false))
+    .groupBy(goals.lifeAreaId, goals.status);
+}
 
 export function createGoal(transaction: Transaction, values: GoalValues): Promise<Goal> {
   return insertRow(transaction, 'goal', { ...values, createdAt: transaction.now.toISOString() });

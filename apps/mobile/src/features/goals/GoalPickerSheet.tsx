@@ -1,8 +1,12 @@
 import { OptionSheet } from '@/components/overlays/OptionSheet';
 import type { GoalProgress } from '@/data/repositories/goalProgress';
-import { formatMinutes, formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useActiveGoals } from '@/queries/goalProgress';
+
+import { formatGoalProgress } from './goalText';
+
+/** A shorter list fits on the screen, and needs no search field. */
+const MIN_SEARCHABLE_GOAL_COUNT = 8;
 
 interface GoalPickerSheetProps {
   selectedGoalId: string | null;
@@ -15,16 +19,13 @@ export function GoalPickerSheet({ selectedGoalId, onSelect, onClose }: GoalPicke
   const goalOptions = goals.map((goal) => ({
     value: goal.id,
     label: goal.title,
-    description: translate('goals.progress', {
-      focused: formatSeconds(goal.focusedSec),
-      target: formatMinutes(goal.targetMinutes),
-    }),
+    description: formatGoalProgress(goal),
     dotColor: goal.color,
   }));
   return (
     <OptionSheet
       title={translate('goals.pickerTitle')}
-      isSearchable
+      isSearchable={goals.length >= MIN_SEARCHABLE_GOAL_COUNT}
       options={[
         { value: null, label: translate('goals.noGoal'), icon: 'remove-circle-outline' },
         ...goalOptions,

@@ -18,7 +18,7 @@ export function LifeAreaPickerSheet({
   const options: Option<string | null>[] = [
     { value: null, label: translate('lifeAreas.none'), icon: 'remove-circle-outline' },
     ...lifeAreas
-      .filter(({ archived }) => !archived)
+      .filter(({ id, archived }) => !archived || id === selectedLifeAreaId)
       .map(({ id, name, color }) => ({ value: id, label: name, dotColor: color })),
   ];
   return (

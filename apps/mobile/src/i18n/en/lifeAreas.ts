@@ -1,1 +1,31 @@
-export const lifeAreas = { pickerTitle: 'Life area', none: 'No life area' } as const;
+export const lifeAreas = {
+  pickerTitle: 'Life area',
+  none: 'No life area',
+  title: 'Life areas',
+  description:
+    'The parts of life you make time for. Each colour follows its goals and tasks everywhere.',
+  reorderHint: 'Touch and hold to reorder.',
+  goalCount: { one: '1 goal', other: '%{count} goals' },
+  newLifeArea: 'New life area',
+  editLifeArea: 'Edit life area',
+  name: 'Name',
+  color: 'Colour',
+  archive: 'Archive',
+  archiveHint: 'Archiving hides it from pickers. Its goals, tasks and history stay.',
+  lastLifeArea: 'Your last life area can’t be archived. Add another first.',
+  archived: 'Archived',
+  restore: 'Restore',
+  restoreNamed: 'Restore %{name}',
+  archivedToast: '%{name} archived',
+  restoredToast: '%{name} restored',
+  colors: {
+    indigo: 'Indigo',
+    coral: 'Coral',
+    green: 'Green',
+    blue: 'Blue',
+    violet: 'Violet',
+    rose: 'Rose',
+    teal: 'Teal',
+    ochre: 'Ochre',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import { EditGoalScreen } from '@/features/goals/editor/EditGoalScreen';
+
+export default EditGoalScreen;

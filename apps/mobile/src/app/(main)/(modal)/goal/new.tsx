@@ -1,0 +1,3 @@
+import { NewGoalScreen } from '@/features/goals/editor/NewGoalScreen';
+
+export default NewGoalScreen;

@@ -1,0 +1,3 @@
+import { GoalDetailScreen } from '@/features/goals/detail/GoalDetailScreen';
+
+export default GoalDetailScreen;

@@ -1,0 +1,3 @@
+import { LifeAreasScreen } from '@/features/lifeAreas/LifeAreasScreen';
+
+export default LifeAreasScreen;

@@ -1,0 +1,3 @@
+import { PastGoalsScreen } from '@/features/goals/PastGoalsScreen';
+
+export default PastGoalsScreen;

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { SPACE } from '@/components/theme/tokens';
+
+export function SheetDescription({ children }: { children: string }) {
+  return (
+    <Text color="textSecondary" style={styles.description}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginTop: -SPACE.xs, paddingHorizontal: SPACE.xs },
+});
