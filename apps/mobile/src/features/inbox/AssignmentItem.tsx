@@ -80,18 +80,18 @@ function PlanActions({ notice }: { notice: AssignmentNotice }) {
         <Chip
           isSelected
           icon="sunny-outline"
-          label={translate('inbox.assignments.planToday')}
+          label={translate('tasks.actions.planToday')}
           onPress={() => planTask(today)}
         />
         <Chip
           isOnCard
-          label={translate('inbox.assignments.pickDay')}
+          label={translate('tasks.actions.pickDay')}
           onPress={() => setIsDateSheetOpen(true)}
         />
       </ChipGroup>
       {isDateSheetOpen && (
         <DateSheet
-          title={translate('inbox.assignments.pickDay')}
+          title={translate('tasks.actions.pickDay')}
           value={null}
           today={today}
           minimumDate={today}

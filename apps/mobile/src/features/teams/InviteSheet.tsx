@@ -23,10 +23,14 @@ export function InviteSheet({ teamId, onClose }: { teamId: string; onClose: () =
     resolver: zodResolver(invitationRequestSchema),
     defaultValues: { email: '' },
   });
-  const submitForm = useFormSubmit(form, async ({ email }) => {
-    await sendInvitation.mutateAsync({ teamId, email });
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    form,
+    async ({ email }) => {
+      await sendInvitation.mutateAsync({ teamId, email });
+      onClose();
+    },
+    { errorFields: { already_member: 'email' } },
+  );
 
   return (
     <Sheet

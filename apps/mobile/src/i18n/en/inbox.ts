@@ -23,12 +23,9 @@ export const inbox = {
     dismiss: 'Dismiss',
     joined: 'You joined “%{teamName}”',
     declined: 'Invitation declined',
-    openTeam: 'Open',
   },
   assignments: {
     title: 'Assigned to you',
-    planToday: 'Plan for today',
-    pickDay: 'Pick a day',
     planned: 'Planned: %{date}',
   },
 } as const;

@@ -18,7 +18,7 @@ export const teams = {
   missingTitle: 'This team is no longer here',
   missingMessage: 'It was deleted, or you’re no longer a member. Your focused time is kept.',
   working: 'Working on it',
-  assignee: { pickerTitle: 'Assign to', none: 'No one' },
+  assignee: { pickerTitle: 'Assign to', none: 'Nobody' },
   form: {
     name: 'Team name',
     create: 'Create team',

@@ -2,6 +2,7 @@ import { deleteInboxItems } from '../inbox/inboxItems';
 import type { TeamEntry } from '../sync/rules/ownTeams';
 import type { SyncTransaction } from '../sync/syncTransaction';
 import { deleteInvitations } from './invitations';
+import { releasePlans } from './releasePlans';
 import { logTeamRows } from './teamRows';
 import { deleteTeam } from './teams';
 
@@ -23,6 +24,7 @@ export async function removeMember(
 
   const { email } = await db.profile.findUniqueOrThrow({ where: { id: memberId } });
   await deleteInvitations(transaction, { teamId: team.id, email });
+  await releasePlans(transaction, team, [memberId]);
   await unassignOpenTasks(transaction, team, memberId);
   if (team.ownerId === memberId) await transferOwnership(transaction, team, longestStandingId);
 }

@@ -10,6 +10,7 @@ import type { SyncTransaction } from '../sync/syncTransaction';
 import { deleteInvitations } from './invitations';
 import { addMember } from './memberships';
 import { parseRecord } from './parseRecord';
+import { releasePlans } from './releasePlans';
 import { getTeam } from './teamAccess';
 import { logTeamRows } from './teamRows';
 
@@ -39,10 +40,11 @@ export async function renameTeam(
   return parseRecord('team', record);
 }
 
-/** Erases `team` with its projects and tasks. Sessions keep their `resolvedGoalId`, so goals lose no time. */
+/** Erases `team` with its projects and tasks. */
 export async function deleteTeam(transaction: SyncTransaction, team: TeamEntry): Promise<void> {
   const { db } = transaction;
   await logTeamRows(transaction, team, team.memberIds);
+  await releasePlans(transaction, team, team.memberIds);
   await deleteInvitations(transaction, { teamId: team.id });
 
   const isTeamTask = { projectId: { in: team.projectIds } };
