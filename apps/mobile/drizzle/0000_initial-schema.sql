@@ -206,7 +206,7 @@ CREATE TABLE `task` (
 	`searchText` text NOT NULL
 );
 
-CREATE INDEX `task_planned` ON `task` (`deleted`,`status`,`plannedDate`);
+CREATE INDEX `task_planned` ON `task` (`deleted`,`status`,`plannedDate`,`dueDate`,`assigneeId`,`order`,`id`);
 CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`);
 CREATE INDEX `task_completed` ON `task` (`deleted`,`status`,`completedAt`);
 CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`);

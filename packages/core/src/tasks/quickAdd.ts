@@ -63,7 +63,7 @@ function removeOverlappingTokens(tokens: QuickAddToken[]): QuickAddToken[] {
 }
 
 function removeTokenText(input: string, token: QuickAddToken): string {
-  return input.slice(0, token.index).trimEnd() + input.slice(getEndIndex(token));
+  return input.slice(0, token.index).trimEnd().replace(/,$/, '') + input.slice(getEndIndex(token));
 }
 
 function getEndIndex({ index, text }: QuickAddToken): number {

@@ -76,7 +76,9 @@ export function findDateTokens(input: string, today: CalendarDate): QuickAddToke
   const referenceTime = new Date(`${today}T12:00:00`);
   return [...input.matchAll(DATE_PATTERN)].flatMap((match) => {
     const [text, duePrefix, phrase = ''] = match;
-    const date = englishDateParser.parseDate(phrase, referenceTime, { forwardDate: true });
+    // The date pickers offer "Next week" as its Monday, whereas chrono-node adds seven days.
+    const exactPhrase = phrase.replace(/^next\s+week$/i, 'Monday next week');
+    const date = englishDateParser.parseDate(exactPhrase, referenceTime, { forwardDate: true });
     if (!date) return [];
     const value = formatISO(date, { representation: 'date' });
     return { field: duePrefix ? 'dueDate' : 'plannedDate', value, text, index: match.index };

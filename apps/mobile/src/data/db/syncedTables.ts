@@ -109,7 +109,16 @@ export const tasks = sqliteTable(
     searchText: text().notNull(),
   },
   (table) => [
-    index('task_planned').on(table.deleted, table.status, table.plannedDate),
+    // Covers the columns by which the task list is grouped and sorted.
+    index('task_planned').on(
+      table.deleted,
+      table.status,
+      table.plannedDate,
+      table.dueDate,
+      table.assigneeId,
+      table.order,
+      table.id,
+    ),
     index('task_due').on(table.deleted, table.status, table.dueDate),
     index('task_completed').on(table.deleted, table.status, table.completedAt),
     index('task_assignee').on(table.assigneeId, table.deleted, table.status),

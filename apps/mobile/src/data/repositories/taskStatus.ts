@@ -53,7 +53,7 @@ async function createNextOccurrence(transaction: Transaction, task: Task): Promi
 
   const { timezone } = await getProfile(transaction);
   const today = getZonedDate(transaction.now, timezone);
-  return insertRow(
+  const { id } = await insertRow(
     transaction,
     'task',
     {
@@ -63,9 +63,13 @@ async function createNextOccurrence(transaction: Transaction, task: Task): Promi
       seriesId: task.seriesId ?? task.id,
       status: 'open',
       completedAt: null,
+      deleted: true,
     },
     { isGenerated: true },
   );
+  // A generated row outranks no edit. Restoring it makes `deleted` the exception, so that an
+  // earlier undo on another device cannot end the series.
+  return updateRow(transaction, 'task', id, { deleted: false });
 }
 
 /** Whether an undeleted occurrence follows `taskId`, directly or after skipped ones. */

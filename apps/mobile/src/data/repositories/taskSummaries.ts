@@ -1,6 +1,7 @@
 import type { Task } from '@longarc/core/rows/task';
-import { and, eq, getTableColumns, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { isAnyOf } from '../db/conditions';
 import type { ReadContext, TableName } from '../db/localStore';
 import { focusSessions, goals, lifeAreas, projects, tasks, teamMembers } from '../db/syncedTables';
 import { selectFocusedSec } from './focusTotals';
@@ -27,8 +28,21 @@ export const TASK_SUMMARY_TABLES: TableName[] = [
   'teamMember',
 ];
 
+export const IS_TASK_GOAL = and(eq(goals.id, tasks.goalId), eq(goals.deleted, false));
+
+export const IS_TASK_PROJECT = and(eq(projects.id, tasks.projectId), eq(projects.deleted, false));
+
+/** Matches the undeleted tasks that have `status`. */
+export function hasTaskStatus(status: Task['status']): SQL | undefined {
+  return and(eq(tasks.deleted, false), eq(tasks.status, status));
+}
+
 /** Selects the undeleted tasks that match `condition`. The caller adds the order and the limit. */
-export function selectTaskSummaries({ db, userId }: ReadContext, condition: SQL | undefined) {
+export function selectTaskSummaries(context: ReadContext, condition: SQL | undefined) {
+  return selectAllSummaries(context).where(and(eq(tasks.deleted, false), condition));
+}
+
+function selectAllSummaries({ db, userId }: ReadContext) {
   const { notes, searchText, ...taskColumns } = getTableColumns(tasks);
   const selectTeammateName = (teammateId: SQLWrapper) => sql<string | null>`(
     SELECT ${teamMembers.displayName} FROM ${teamMembers}
@@ -45,10 +59,22 @@ export function selectTaskSummaries({ db, userId }: ReadContext, condition: SQL 
       assignerName: selectTeammateName(tasks.assignedById),
     })
     .from(tasks)
-    .leftJoin(goals, and(eq(goals.id, tasks.goalId), eq(goals.deleted, false)))
-    .leftJoin(projects, and(eq(projects.id, tasks.projectId), eq(projects.deleted, false)))
-    .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
-    .where(and(eq(tasks.deleted, false), condition));
+    .leftJoin(goals, IS_TASK_GOAL)
+    .leftJoin(projects, IS_TASK_PROJECT)
+    .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID));
+}
+
+/** Lists the summaries of the undeleted tasks among `ids`, in the order of `ids`. */
+export async function listTaskSummariesByIds(
+  context: ReadContext,
+  ids: string[],
+): Promise<TaskSummary[]> {
+  // With `deleted = 0`, SQLite would scan an index on `deleted` in place of the primary key.
+  const summaries = await selectAllSummaries(context).where(
+    and(isAnyOf(tasks.id, ids), not(tasks.deleted)),
+  );
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  return ids.flatMap((id) => summariesById.get(id) ?? []);
 }
 
 /** The life area of a task or session, in a query that joins its goal, task and project. */

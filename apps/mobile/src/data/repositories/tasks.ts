@@ -9,6 +9,7 @@ import { findStoredRows } from '../db/storedRows';
 import { focusSessions, tasks } from '../db/syncedTables';
 import { UserError } from '../userError';
 import { findRow, insertRow, updateRow, updateRows, type NewRow, type RowPatch } from './rows';
+import { setTaskStatus } from './taskStatus';
 
 /** A task's position in the user's own plan. */
 type TaskPosition = Pick<Task, 'id' | 'order'> & Partial<Pick<Task, 'plannedDate'>>;
@@ -26,18 +27,22 @@ export async function createTask(transaction: Transaction, values: NewRow<'task'
   });
 }
 
-/** Applies `patch`. A new goal also receives the task's sessions that have no goal of their own. */
+/**
+ * Applies `patch`. A new goal also receives the task's sessions that have no goal of their own, and
+ * `status` is set last, so that a next occurrence copies the edited fields.
+ */
 export async function updateTask(
   transaction: Transaction,
   { id, patch }: { id: string; patch: RowPatch<'task'> },
-): Promise<Task> {
+): Promise<void> {
   const previousTask = await findRow(transaction, 'task', id);
   if (!previousTask) throw new UserError(translate('tasks.errors.deleted'));
 
-  const task = await updateRow(transaction, 'task', id, patch);
+  const { status, ...fields } = patch;
+  const task = await updateRow(transaction, 'task', id, fields);
   await checkSharingRules(transaction, previousTask, task);
   if (task.goalId !== previousTask.goalId) await updateSessionGoals(transaction, task);
-  return task;
+  if (status) await setTaskStatus(transaction, { id, status });
 }
 
 /** Appends the tasks to the plan of `plannedDate`, and returns their previous positions. */

@@ -1,70 +1,93 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { CheckMark } from '@/components/forms/CheckMark';
 import { playHaptic } from '@/components/haptics';
+import type { ReorderActions } from '@/components/lists/SortableListGroup';
+import { SwipeableRow } from '@/components/lists/SwipeableRow';
 import { Text } from '@/components/Text';
 import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
-import type { TaskSummary } from '@/data/repositories/taskSummaries';
-import { formatMinutes } from '@/i18n/numbers';
-import { joinDetails } from '@/i18n/text';
 import { useSetTaskStatus } from '@/queries/taskStatus';
 
 import { TaskFocusButton } from '../focus/TaskFocusButton';
+import { PlanTaskSheet } from './PlanTaskSheet';
+import { TaskDetailsLine, type TaskDetailsProps } from './TaskDetailsLine';
+import { useTaskSwipeActions } from './useTaskSwipeActions';
 
-interface TaskListItemProps {
-  task: TaskSummary;
-  /** The kind of list that holds the row. Details that the list already states are left out. */
-  listKind: 'today' | 'all' | 'goal' | 'project';
+interface TaskListItemProps extends TaskDetailsProps {
+  reorderActions?: ReorderActions;
 }
 
-export const TaskListItem = memo(function TaskListItem({ task, listKind }: TaskListItemProps) {
+export const TaskListItem = memo(function TaskListItem({
+  task,
+  listKind,
+  reorderActions,
+}: TaskListItemProps) {
   const tint = useLifeAreaColor(task.color);
-  const setTaskStatus = useSetTaskStatus();
+  const setTaskStatus = useSetTaskStatus({ alwaysOffersUndo: listKind !== 'today' });
+  // Holds the task itself, because a virtualized list can reuse this row while the sheet is open.
+  const [taskToPlan, setTaskToPlan] = useState<typeof task | null>(null);
+  const { leadingAction, trailingActions } = useTaskSwipeActions(task, () => setTaskToPlan(task));
+  const swipeActions = leadingAction ? [leadingAction, ...trailingActions] : trailingActions;
   const isDone = task.status === 'done';
-  const details = joinDetails([
-    listKind !== 'goal' && task.goalTitle,
-    task.estimateMin !== null && formatMinutes(task.estimateMin),
-  ]);
 
   function toggleStatus() {
     playHaptic(isDone ? 'selection' : 'success');
     setTaskStatus.mutate({ id: task.id, status: isDone ? 'open' : 'done' });
   }
 
+  function runAccessibilityAction(event: AccessibilityActionEvent) {
+    const swipeAction = swipeActions.find(({ label }) => label === event.nativeEvent.actionName);
+    if (swipeAction) swipeAction.onPress();
+    else reorderActions?.onAccessibilityAction(event);
+  }
+
   return (
-    <View style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-label={task.title}
-        aria-checked={isDone}
-        onPress={toggleStatus}
-        style={styles.checkbox}
-      >
-        <CheckMark isChecked={isDone} tint={tint} />
-      </Touchable>
-      <Touchable onPress={() => router.navigate(`/task/${task.id}`)} style={styles.labels}>
-        <Text
-          weight={isDone ? 'medium' : 'semibold'}
-          color={isDone ? 'textSecondary' : 'text'}
-          numberOfLines={2}
-          style={isDone && styles.doneTitle}
+    <SwipeableRow itemId={task.id} leadingAction={leadingAction} trailingActions={trailingActions}>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          aria-label={task.title}
+          aria-checked={isDone}
+          onPress={toggleStatus}
+          style={styles.checkbox}
         >
-          {task.title}
-        </Text>
-        {details !== '' && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {details}
+          <CheckMark isChecked={isDone} tint={tint} />
+        </Touchable>
+        <Touchable
+          accessibilityActions={[
+            ...swipeActions.map(({ label }) => ({ name: label, label })),
+            ...(reorderActions?.accessibilityActions ?? []),
+          ]}
+          onAccessibilityAction={runAccessibilityAction}
+          onPress={() => router.navigate(`/task/${task.id}`)}
+          style={styles.labels}
+        >
+          <Text
+            weight={isDone ? 'medium' : 'semibold'}
+            color={isDone ? 'textSecondary' : 'text'}
+            numberOfLines={2}
+            style={isDone && styles.doneTitle}
+          >
+            {task.title}
           </Text>
-        )}
-      </Touchable>
-      {!isDone && <TaskFocusButton taskId={task.id} title={task.title} />}
-    </View>
+          <TaskDetailsLine task={task} listKind={listKind} />
+        </Touchable>
+        {!isDone && <TaskFocusButton taskId={task.id} title={task.title} />}
+      </View>
+      {taskToPlan && <PlanTaskSheet task={taskToPlan} onClose={() => setTaskToPlan(null)} />}
+    </SwipeableRow>
   );
-});
+}, arePropsEqual);
+
+/** Compares by value, because a query result has a new object for each task whose index changed. */
+function arePropsEqual(previous: TaskListItemProps, next: TaskListItemProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 61, paddingRight: 10 },

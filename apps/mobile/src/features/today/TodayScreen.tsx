@@ -1,36 +1,84 @@
-import { EmptyState } from '@/components/EmptyState';
-import { ListGroup } from '@/components/lists/ListGroup';
-import { Section } from '@/components/lists/Section';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
-import { ListSkeleton } from '@/components/Skeleton';
+import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
+import { DAY_PAGE_ROW_COUNT } from '@/data/repositories/today';
 import { formatDate } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
-import { useTodayTasks } from '@/queries/today';
+import { useHasActiveGoal, useTodayGoalGains, useTodayTasks } from '@/queries/today';
 import { useToday } from '@/state/TodayContext';
 
+import { PlanMyDaySheet } from '../goals/PlanMyDaySheet';
+import { InboxButton } from '../inbox/InboxButton';
 import { TabScreen } from '../navigation/TabScreen';
-import { TaskListItem } from '../tasks/TaskListItem';
+import { QuickAddSheet } from '../tasks/QuickAddSheet';
+import { EmptyDay } from './EmptyDay';
+import { FocusSummaryCard, SUMMARY_CARD_HEIGHT } from './FocusSummaryCard';
+import { PlannedSection } from './PlannedSection';
+import { UnplannedSection } from './UnplannedSection';
 
 export function TodayScreen() {
   const { today } = useToday();
-  const tasksQuery = useTodayTasks();
+  const headerActions = (
+    <>
+      <InboxButton />
+      <IconButton
+        icon="settings-outline"
+        label={translate('today.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
   return (
-    <TabScreen title={translate('common.tabs.today')} overline={formatDate(today, 'full')}>
+    <TabScreen
+      title={translate('common.tabs.today')}
+      overline={formatDate(today, 'full')}
+      actions={headerActions}
+    >
+      <DayPlan />
+    </TabScreen>
+  );
+}
+
+function DayPlan() {
+  const { today } = useToday();
+  const [rowLimit, setRowLimit] = useState(DAY_PAGE_ROW_COUNT);
+  const [openSheet, setOpenSheet] = useState<'quickAdd' | 'planMyDay' | null>(null);
+  const tasksQuery = useTodayTasks(rowLimit);
+  const gainsQuery = useTodayGoalGains();
+  const { data: hasActiveGoal } = useHasActiveGoal();
+
+  const isEmpty = tasksQuery.data?.planned.length === 0 && tasksQuery.data.unplannedCount === 0;
+  const paging = { rowLimit, onShowMore: () => setRowLimit(rowLimit + DAY_PAGE_ROW_COUNT) };
+  const planningActions = {
+    onAddTask: () => setOpenSheet('quickAdd'),
+    onPlanMyDay: hasActiveGoal ? () => setOpenSheet('planMyDay') : undefined,
+  };
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <QueryView query={gainsQuery} skeleton={<CardSkeleton height={SUMMARY_CARD_HEIGHT} />}>
+        {(gains) => (!isEmpty || gains.length > 0) && <FocusSummaryCard gains={gains} />}
+      </QueryView>
       <QueryView query={tasksQuery} skeleton={<ListSkeleton />}>
-        {({ planned }) =>
-          planned.length === 0 ? (
-            <EmptyState icon="sunny-outline" title={translate('today.empty')} />
+        {(dayTasks) =>
+          isEmpty ? (
+            <EmptyDay {...planningActions} />
           ) : (
-            <Section title={translate('today.planned')}>
-              <ListGroup>
-                {planned.map((task) => (
-                  <TaskListItem key={task.id} task={task} listKind="today" />
-                ))}
-              </ListGroup>
-            </Section>
+            <>
+              <PlannedSection tasks={dayTasks.planned} {...paging} {...planningActions} />
+              <UnplannedSection dayTasks={dayTasks} {...paging} />
+            </>
           )
         }
       </QueryView>
-    </TabScreen>
+      {openSheet === 'quickAdd' && (
+        <QuickAddSheet defaults={{ plannedDate: today }} onClose={closeSheet} />
+      )}
+      {openSheet === 'planMyDay' && <PlanMyDaySheet onClose={closeSheet} />}
+    </>
   );
 }

@@ -1,4 +1,23 @@
 export const today = {
   planned: 'Planned',
+  unplanned: 'Unplanned',
   empty: 'Nothing planned — add a task or pull from Inbox.',
+  openInbox: 'Open Inbox',
+  settings: 'Settings',
+  planAll: 'Plan all',
+  planMyDay: 'Plan my day',
+  remaining: '%{duration} left',
+  doneCount: '%{doneCount} of %{taskCount} done',
+  allDone: 'All done',
+  showMore: 'Show more',
+  summary: {
+    title: 'Focused today',
+    ofTarget: 'of %{target}',
+    gain: '+%{duration}',
+    otherGoals: { one: '1 more goal', other: '%{count} more goals' },
+    noFocus: 'Press play on a task to start the ring.',
+    noGoal: 'Link a task to a goal to see it add up.',
+    label: 'Focused today: %{duration}, %{percent} of %{target}',
+    hint: 'Opens your focus history',
+  },
 } as const;

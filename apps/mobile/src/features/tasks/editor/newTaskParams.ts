@@ -14,6 +14,7 @@ export const newTaskParamsSchema = z.object({
   tags: z
     .string()
     .transform((text) => text.split(','))
+    .pipe(shape.tags.unwrap())
     .catch([]),
 });
 

@@ -3,11 +3,11 @@ import type { QuickAddToken } from '@longarc/core/tasks/quickAddTokens';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { formatRelativeDate } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/numbers';
+import { formatDueDate } from '@/i18n/taskText';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
 import { TASK_FIELD_ICONS } from '../taskFieldIcons';
-import { formatDueDate } from '../taskText';
 import type { QuickAddState } from './useQuickAddForm';
 
 const DEFAULT_FIELDS = ['plannedDate', 'goalId', 'projectId'] as const;

@@ -1,0 +1,3 @@
+import { EditTaskScreen } from '@/features/tasks/editor/EditTaskScreen';
+
+export default EditTaskScreen;

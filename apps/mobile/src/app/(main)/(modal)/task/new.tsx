@@ -1,0 +1,3 @@
+import { CreateTaskScreen } from '@/features/tasks/editor/CreateTaskScreen';
+
+export default CreateTaskScreen;

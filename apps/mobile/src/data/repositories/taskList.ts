@@ -1,0 +1,87 @@
+import type { CalendarDate } from '@longarc/core/dates/calendarDate';
+import { getZonedDate } from '@longarc/core/dates/timeZone';
+import { count, desc, sql, type SQL } from 'drizzle-orm';
+
+import type { ReadContext } from '../db/localStore';
+import { tasks } from '../db/syncedTables';
+import { buildFilterCondition, type TaskFilter } from './taskFilter';
+import { listTaskSummariesByIds, selectTaskSummaries, type TaskSummary } from './taskSummaries';
+
+/** As text, these two group keys sort before and after every date. */
+export const OVERDUE_GROUP_KEY = '0';
+export const NO_DATE_GROUP_KEY = '9';
+
+export interface GroupedTask {
+  task: TaskSummary;
+  /** A date, `OVERDUE_GROUP_KEY` or `NO_DATE_GROUP_KEY`. */
+  groupKey: string;
+  /** The number of open tasks in the group, those beyond the limit included. */
+  groupTaskCount?: number;
+}
+
+interface TaskListOptions {
+  filter: TaskFilter;
+  today: CalendarDate;
+  timeZone: string;
+  limit: number;
+}
+
+/** Lists open tasks by their nearest date, or completed tasks by day of completion, the latest first. */
+export async function listGroupedTasks(
+  context: ReadContext,
+  options: TaskListOptions,
+): Promise<GroupedTask[]> {
+  const condition = await buildFilterCondition(context, options.filter);
+  const listTasks = options.filter.status === 'open' ? listOpenTasks : listCompletedTasks;
+  return listTasks(context, condition, options);
+}
+
+async function listOpenTasks(
+  context: ReadContext,
+  condition: SQL | undefined,
+  { today, limit }: TaskListOptions,
+): Promise<GroupedTask[]> {
+  const { db, userId } = context;
+  const groupKey = sql<string>`CASE
+    WHEN ${tasks.dueDate} < ${today} THEN ${OVERDUE_GROUP_KEY}
+    WHEN ${tasks.plannedDate} IS NULL AND ${tasks.assigneeId} = ${userId} THEN ${today}
+    ELSE max(${today}, min(
+      coalesce(${tasks.plannedDate}, ${NO_DATE_GROUP_KEY}),
+      coalesce(${tasks.dueDate}, ${NO_DATE_GROUP_KEY})))
+    END`.as('groupKey');
+  const groups = await db
+    .select({ groupKey, groupTaskCount: count() })
+    .from(tasks)
+    .where(condition)
+    .groupBy(sql`${groupKey}`)
+    .orderBy(sql`${groupKey}`)
+    .limit(limit);
+  const rows = await db
+    .select({ id: tasks.id, groupKey })
+    .from(tasks)
+    .where(condition)
+    .orderBy(sql`${groupKey}`, tasks.order, tasks.id)
+    .limit(limit);
+
+  const groupsByKey = new Map(groups.map((group) => [group.groupKey, group]));
+  const groupsByTaskId = new Map(rows.map((row) => [row.id, groupsByKey.get(row.groupKey)]));
+  const summaries = await listTaskSummariesByIds(context, [...groupsByTaskId.keys()]);
+  return summaries.flatMap((task) => {
+    const group = groupsByTaskId.get(task.id);
+    return group ? { task, ...group } : [];
+  });
+}
+
+async function listCompletedTasks(
+  context: ReadContext,
+  condition: SQL | undefined,
+  { timeZone, limit }: TaskListOptions,
+): Promise<GroupedTask[]> {
+  const summaries = await selectTaskSummaries(context, condition)
+    .orderBy(desc(tasks.completedAt))
+    .limit(limit);
+  return summaries.map((task) => ({
+    task,
+    groupKey: task.completedAt ? getZonedDate(task.completedAt, timeZone) : NO_DATE_GROUP_KEY,
+  }));
+}
