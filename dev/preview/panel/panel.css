@@ -46,3 +46,8 @@
     margin: 0 4px 4px 0;
   }
 }
+
+/* A multiline input grows with its text on a phone. */
+.phone textarea {
+  field-sizing: content;
+}
