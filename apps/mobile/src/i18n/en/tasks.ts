@@ -26,6 +26,7 @@ export const tasks = {
     monthly: 'Monthly on day %{dayOfMonth}',
   },
   actions: {
+    planToday: 'Plan for today',
     pickDay: 'Pick a day',
     skip: 'Skip',
   },
