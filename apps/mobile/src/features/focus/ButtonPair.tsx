@@ -1,15 +1,20 @@
-import type { ReactNode } from 'react';
-import { Children } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/components/theme/tokens';
 
-/** Two buttons of equal width, which stack when a label needs more than half of the row. */
-export function ButtonPair({ children }: { children: ReactNode }) {
+interface ButtonPairProps {
+  /** Lets one button take more than half of the row. */
+  hasLongLabel?: boolean;
+  children: ReactNode;
+}
+
+/** Two buttons side by side, which stack when their labels do not fit. */
+export function ButtonPair({ hasLongLabel = false, children }: ButtonPairProps) {
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
+        <View style={{ flexGrow: 1, minWidth: hasLongLabel ? '37%' : '47%' }}>{button}</View>
       ))}
     </View>
   );
@@ -17,5 +22,4 @@ export function ButtonPair({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: '47%' },
 });

@@ -71,7 +71,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
       />
       <SessionNoteInput session={session} />
       {taskId !== null && <TaskDoneRow taskId={taskId} color={session.color} />}
-      <ButtonPair>
+      <ButtonPair hasLongLabel>
         <Button
           variant="secondary"
           icon="cafe-outline"

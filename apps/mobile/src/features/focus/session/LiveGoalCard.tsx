@@ -27,9 +27,11 @@ export function LiveGoalCard({ session, goal }: { session: FocusSession; goal: G
       goal={goal}
       gain={gain}
       figure={
-        <Text variant="subhead" weight="bold" color="highlight">
-          {translate('focus.gain', { length: formatSeconds(gainedSec) })}
-        </Text>
+        gainedSec > 0 && (
+          <Text variant="subhead" weight="bold" color="highlight">
+            {translate('focus.gain', { length: formatSeconds(gainedSec) })}
+          </Text>
+        )
       }
     >
       <View style={styles.footer}>

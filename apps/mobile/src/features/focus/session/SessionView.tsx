@@ -49,6 +49,7 @@ export function SessionView({ session }: { session: SessionSummary }) {
         <FocusHeading title={session.name} subtitle={subtitle} />
         <SessionDial session={session} goal={goal} />
         <View style={styles.details}>
+          {isActive && <SessionAlertPrompt />}
           {goal && <LiveGoalCard session={session} goal={goal} />}
           <View style={styles.chips}>
             <Chip
@@ -68,7 +69,6 @@ export function SessionView({ session }: { session: SessionSummary }) {
               />
             )}
           </View>
-          {isActive && <SessionAlertPrompt />}
         </View>
       </ScrollContent>
       {session.state === 'running' && <KeepScreenOn />}

@@ -1,0 +1,191 @@
+import {
+  buildFinishedSession,
+  buildGoal,
+  buildPreset,
+  buildRunningSession,
+  buildSavedStart,
+  buildTask,
+} from '@longarc/core/test/builders';
+import { receiveRow, renderRoutes } from '@test/renderScreen';
+import { createSignedInApp } from '@test/testApp';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { Text } from '@/components/Text';
+import { findRow } from '@/data/repositories/rows';
+import { findActiveSession } from '@/data/repositories/sessionSummaries';
+
+import { SessionEditorScreen } from '../../history/SessionEditorScreen';
+import { PresetsScreen } from '../../presets/PresetsScreen';
+import { FocusScreen } from '../FocusScreen';
+
+// Records which texts are rendered.
+jest.mock('@/components/Text', () => ({
+  Text: jest.fn(jest.requireActual('@/components/Text').Text),
+}));
+
+const goal = buildGoal({ targetMinutes: 60 });
+const task = buildTask({ goalId: goal.id });
+const preset = buildPreset({ name: 'Reading', durationMin: 25 });
+const savedStart = buildSavedStart({ presetId: preset.id, goalId: goal.id });
+
+async function renderAt(url, rows = {}) {
+  const app = await createSignedInApp({
+    rows: { goal: [goal], task: [task], preset: [preset], savedStart: [savedStart], ...rows },
+  });
+  const screens = {
+    focus: FocusScreen,
+    presets: PresetsScreen,
+    'session/[id]': SessionEditorScreen,
+  };
+  await renderRoutes(app, screens, url);
+  return {
+    ...app,
+    findRow: (table, id) => app.store.read((context) => findRow(context, table, id)),
+  };
+}
+
+/** Opens Focus at 09:00 on a 25-minute session that started at `startTime`. */
+async function renderSession(startTime, rows = {}) {
+  const session = buildRunningSession({
+    startedAt: `2027-01-14T${startTime}.000Z`,
+    taskId: task.id,
+    resolvedGoalId: goal.id,
+  });
+  return { ...(await renderAt('/focus', { focusSession: [session], ...rows })), session };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('ready', () => {
+  it('preselects a linked Saved Start without starting it', async () => {
+    const { store } = await renderAt(`/focus?savedStartId=${savedStart.id}`);
+
+    await screen.findByRole('radio', { name: 'Reading, 25 min', checked: true });
+
+    expect(await store.read(findActiveSession)).toBeNull();
+  });
+
+  it('starts with a one-off length', async () => {
+    await renderAt('/focus');
+    await pressButton('Change length, 50 min');
+    await pressButton('45 min');
+    await screen.findByText('45:00');
+
+    await pressButton('Start');
+
+    expect(await screen.findByText('Deep work · 45 min')).toBeOnTheScreen();
+  });
+});
+
+describe('a tick', () => {
+  async function runTick() {
+    const { clock, store } = await renderSession('08:49:30');
+    await screen.findByText('+10 min');
+    clock.advanceSeconds(1);
+    await screen.findByText('14:29');
+    const storeSpies = [jest.spyOn(store, 'read'), jest.spyOn(store, 'write')];
+    Text.mockClear();
+    clock.advanceSeconds(1);
+    await screen.findByText('14:28');
+    return storeSpies.flatMap((spy) => spy.mock.calls);
+  }
+
+  it('renders no text outside the dial', async () => {
+    await runTick();
+
+    expect(Text.mock.calls.map(([{ children }]) => children)).toEqual([
+      '14:28',
+      expect.stringContaining('Ends at'),
+    ]);
+  });
+
+  it('neither reads nor writes the store', async () => {
+    expect(await runTick()).toEqual([]);
+  });
+});
+
+describe('the finish sheet', () => {
+  it('keeps a note when it is dismissed at once', async () => {
+    const app = await renderSession('08:30:00');
+    await pressButton('Finish');
+
+    fireEvent.changeText(await screen.findByLabelText('Note'), 'Found the thread');
+    await pressButton('5 min break');
+
+    await screen.findByText('Take a break');
+    await waitFor(async () =>
+      expect((await app.findRow('focusSession', app.session.id)).note).toBe('Found the thread'),
+    );
+  });
+
+  it('cuts a forgotten timer back to its planned length', async () => {
+    await renderSession('06:00:00');
+    await pressButton('Finish');
+
+    await pressButton('Cut back to 25 min');
+
+    expect(await screen.findByText('41%')).toBeOnTheScreen();
+  });
+
+  it('marks a reached goal as achieved', async () => {
+    const app = await renderSession('08:30:00', { goal: [{ ...goal, targetMinutes: 30 }] });
+    await pressButton('Finish');
+
+    await pressButton('Mark as achieved');
+
+    await screen.findByText('Goal achieved. Well done.');
+    expect(await app.findRow('goal', goal.id)).toMatchObject({
+      status: 'achieved',
+      achievementOffered: true,
+    });
+  });
+
+  it('does not offer an achievement a second time', async () => {
+    const offeredGoal = { ...goal, targetMinutes: 30, achievementOffered: true };
+    await renderSession('08:30:00', { goal: [offeredGoal] });
+
+    await pressButton('Finish');
+
+    await screen.findByText('You reached your target of 30 min.');
+    expect(screen.queryByText('Mark as achieved')).toBeNull();
+  });
+
+  it('opens when another device finishes the session', async () => {
+    const app = await renderSession('08:30:00');
+    await screen.findByText('+5:00');
+    const { id, startedAt } = app.session;
+
+    await receiveRow(app, 'focusSession', buildFinishedSession({ id, startedAt }));
+
+    expect(await screen.findByText('Session saved')).toBeOnTheScreen();
+  });
+});
+
+it('names the Saved Starts that use a preset before deleting it', async () => {
+  await renderAt('/presets');
+  await pressButton('Reading, 25 min');
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Delete preset', disabled: false }),
+  );
+
+  expect(await screen.findByText(/“Morning pages” uses it/)).toBeOnTheScreen();
+});
+
+it('keeps an edit from another device when the session editor saves a different field', async () => {
+  const session = buildFinishedSession();
+  const app = await renderAt(`/session/${session.id}`, { focusSession: [session] });
+  await userEvent.type(await screen.findByLabelText('Note'), 'Calm');
+  await receiveRow(app, 'focusSession', { ...session, energy: 5 });
+
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await app.findRow('focusSession', session.id)).toMatchObject({
+      energy: 5,
+      note: 'Calm',
+    }),
+  );
+});
