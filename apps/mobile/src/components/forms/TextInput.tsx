@@ -1,5 +1,6 @@
 import { use, type Ref } from 'react';
 import {
+  StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -30,10 +31,15 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       {...props}
       style={[
         fontStyle,
-        { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid', color: colors.text },
+        styles.input,
+        { color: colors.text },
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+});
