@@ -4,6 +4,7 @@ import { expoSqliteStorage } from '@/platform/adapters/expoSqliteStorage';
 import type { Dependencies } from '@/platform/dependencies';
 
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { browserFileSharing } from './standIns/browserFileSharing';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { previewAppLifecycle, previewClock } from './standIns/previewClock';
@@ -17,6 +18,7 @@ export function createPreviewDependencies(): Dependencies {
     clock: previewClock,
     companion: { bridge: previewCompanionBridge, surfaces: [] },
     createId: () => crypto.randomUUID(),
+    fileSharing: browserFileSharing,
     createPushService: previewNotifications.createPushService,
     healthSource: previewHealthSource,
     nativeControls: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },

@@ -35,3 +35,23 @@ test('sign in', async ({ openDevice }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'auth-sign-in-refused');
 });
+
+test('forgot password', async ({ openDevice }) => {
+  const page = await openDevice();
+  await pressButton(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('sam+work@example.com');
+  await captureScreen(page, 'auth-sign-in');
+
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'auth-forgot-password');
+
+  await pressButton(page, 'Send code');
+  await page.getByRole('textbox', { name: 'Code' }).fill('4829');
+  await captureScreen(page, 'auth-reset-password');
+
+  await page.getByRole('textbox', { name: 'Code' }).fill('482913');
+  await page.getByRole('textbox', { name: 'New password' }).fill('a new long password');
+  await pressButton(page, 'Save and sign in');
+  await expect(page.getByText('That code doesn’t match')).toBeVisible();
+  await captureScreen(page, 'auth-reset-password-refused');
+});

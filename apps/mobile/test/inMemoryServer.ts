@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  changePasswordRequestSchema,
+  confirmEmailRequestSchema,
+  deleteAccountRequestSchema,
+  resetCodeRequestSchema,
+  resetPasswordRequestSchema,
+} from '@longarc/core/api/account';
+import {
   refreshRequestSchema,
   signInRequestSchema,
   signUpRequestSchema,
@@ -13,9 +20,22 @@ import { parseRow } from '@longarc/core/sync/tables';
 import { buildPreset, buildProfile, buildRunningSession } from '@longarc/core/test/builders';
 
 export const TEST_LOGIN = { email: 'sam@example.com', password: 'correct horse battery' };
+export const TEST_CODE = '042917';
 
 export function createErrorReply(status, code, message = code, details = {}) {
   return { status, body: { code, message, ...details } };
+}
+
+function replyToCode({ code }) {
+  return code === TEST_CODE
+    ? { status: 204 }
+    : createErrorReply(400, 'invalid_code', 'That code doesn’t match.');
+}
+
+function replyToPassword(password) {
+  return password === TEST_LOGIN.password
+    ? { status: 204 }
+    : createErrorReply(403, 'wrong_password', 'That isn’t your current password.');
 }
 
 /**
@@ -47,6 +67,19 @@ export function createInMemoryServer(profile = buildProfile()) {
     },
     'POST /auth/signout': () => ({ status: 204 }),
     'POST /auth/companion-tokens': () => ({ status: 201, body: createTokens() }),
+    'POST /auth/email-verification': () => ({ status: 204 }),
+    'POST /auth/email-verification/confirm': ({ body }) =>
+      replyToCode(confirmEmailRequestSchema.parse(body)),
+    'POST /auth/password-reset': ({ body }) => {
+      resetCodeRequestSchema.parse(body);
+      return { status: 204 };
+    },
+    'POST /auth/password-reset/confirm': ({ body }) =>
+      replyToCode(resetPasswordRequestSchema.parse(body)),
+    'PUT /account/password': ({ body }) =>
+      replyToPassword(changePasswordRequestSchema.parse(body).currentPassword),
+    'DELETE /account': ({ body }) =>
+      replyToPassword(deleteAccountRequestSchema.parse(body).password),
     'PUT /devices': ({ body }) => {
       deviceRequestSchema.parse(body);
       return { status: 204 };

@@ -5,6 +5,7 @@ import { createRecordingNotifications } from '@longarc/dev/standIns/recordingNot
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeHealthSource } from './fakeHealthSource';
+import { createMemoryFileSharing } from './memoryFileSharing';
 import { createMemorySqliteStorage } from './memorySqliteStorage';
 
 /** Creates fakes for one device. `transport` has the `apiUrl`, `fetch` and optional `openSocket` of a server. */
@@ -17,6 +18,7 @@ export function createTestDependencies(transport, overrides = {}) {
     clock,
     companion: { bridge: null, surfaces: [] },
     createId: randomUUID,
+    fileSharing: createMemoryFileSharing(),
     createPushService: notifications.createPushService,
     healthSource: createFakeHealthSource(),
     network: createTestNetwork(transport),
@@ -55,6 +57,7 @@ function createTestAppLifecycle() {
 
 function createMemoryTokenStore() {
   let storedCredentials = null;
+  let pendingRevocations = [];
   return {
     loadCredentials: async () => storedCredentials,
     async saveCredentials(credentials) {
@@ -62,6 +65,10 @@ function createMemoryTokenStore() {
     },
     async deleteCredentials() {
       storedCredentials = null;
+    },
+    loadPendingRevocations: async () => pendingRevocations,
+    async savePendingRevocations(refreshTokens) {
+      pendingRevocations = refreshTokens;
     },
   };
 }

@@ -7,6 +7,7 @@ import type { AuthService } from '@/services/auth/authService';
 import { DeviceSection } from './DeviceSection';
 import { HealthSection } from './HealthSection';
 import { LoginSection } from './LoginSection';
+import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { WatchSection } from './WatchSection';
 
@@ -21,6 +22,7 @@ export function PreviewFrame({ auth, children }: { auth: AuthService; children: 
         <WatchSection />
         <HealthSection />
         <NotificationSection />
+        <MailSection />
       </aside>
     </div>
   );

@@ -1,6 +1,7 @@
 import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
 import type { Companion } from './companion';
+import type { FileSharing } from './fileSharing';
 import type { HealthSource } from './healthSource';
 import type { NativeControls } from './nativeControls';
 import type { Network } from './network';
@@ -16,6 +17,7 @@ export interface Dependencies {
   companion: Companion;
   /** Returns a random UUID. */
   createId: () => string;
+  fileSharing: FileSharing;
   createPushService: PushServiceFactory;
   healthSource: HealthSource;
   nativeControls: NativeControls;

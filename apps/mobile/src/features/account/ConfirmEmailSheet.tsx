@@ -19,8 +19,8 @@ import { getErrorMessage } from '@/services/errorMessage';
 import { useAccount } from '@/state/AccountContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
-import { AuthLink } from '../auth/AuthLink';
 import { CodeField } from '../auth/CodeField';
+import { ResendCodeLink } from '../auth/ResendCodeLink';
 
 const DESCRIPTION_KEYS = {
   idle: 'auth.confirmEmail.sending',
@@ -75,13 +75,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
           isBusy={form.formState.isSubmitting}
           onPress={submitForm}
         />
-        <AuthLink
-          role="button"
-          question={translate('auth.code.notReceived')}
-          label={translate('auth.code.resend')}
-          disabled={status === 'pending'}
-          onPress={resendCode}
-        />
+        <ResendCodeLink isSending={status === 'pending'} onPress={resendCode} />
       </View>
     </Sheet>
   );

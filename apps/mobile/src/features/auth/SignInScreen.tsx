@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInRequestSchema } from '@longarc/core/api/auth';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/forms/FormError';
@@ -10,6 +11,7 @@ import { FormTextField } from '@/components/forms/TextField';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { PageTitle } from '@/components/screen/PageTitle';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 import { useAuthService } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
@@ -64,6 +66,22 @@ export function SignInScreen() {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
+      <Button
+        variant="plain"
+        size="small"
+        label={translate('auth.signIn.forgotPassword')}
+        onPress={() =>
+          router.navigate({
+            pathname: '/forgot-password',
+            params: { email: form.getValues('email') },
+          })
+        }
+        style={styles.forgotPassword}
+      />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginTop: -SPACE.sm, paddingHorizontal: SPACE.xs },
+});

@@ -11,7 +11,7 @@ import { translate } from '@/i18n/translate';
 import { useAuthState } from '@/state/AppContext';
 
 export function WelcomeScreen() {
-  const { isSignInExpired } = useAuthState();
+  const { signOutReason } = useAuthState();
   return (
     <ScrollScreen
       appearance="gradient"
@@ -38,7 +38,14 @@ export function WelcomeScreen() {
           {translate('auth.welcome.tagline')}
         </Text>
       </View>
-      {isSignInExpired && <Banner message={translate('auth.welcome.expired')} />}
+      {signOutReason === 'expired' && <Banner message={translate('auth.welcome.expired')} />}
+      {signOutReason === 'accountDeleted' && (
+        <Banner
+          tone="primary"
+          icon="checkmark-circle-outline"
+          message={translate('auth.welcome.accountDeleted')}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { LargeHeader, type LargeHeaderProps } from '@/components/screen/LargeHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 
+import { TimeZoneOffer } from '../settings/TimeZoneOffer';
 import { OfflineBadge } from '../sync/OfflineBadge';
+import { RejectedChangesNotice } from '../sync/RejectedChangesNotice';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 
 interface TabScreenProps extends Omit<LargeHeaderProps, 'children'> {
@@ -20,6 +22,7 @@ export function TabScreen({ actions, children, ...headerProps }: TabScreenProps)
       header={<TabHeader {...headerProps}>{actions}</TabHeader>}
       refreshControl={refreshControl}
     >
+      <TimeZoneOffer />
       {children}
     </ScrollScreen>
   );
@@ -27,9 +30,12 @@ export function TabScreen({ actions, children, ...headerProps }: TabScreenProps)
 
 export function TabHeader({ children, ...props }: LargeHeaderProps) {
   return (
-    <LargeHeader {...props}>
-      <OfflineBadge />
-      {children}
-    </LargeHeader>
+    <>
+      <LargeHeader {...props}>
+        <OfflineBadge />
+        {children}
+      </LargeHeader>
+      <RejectedChangesNotice />
+    </>
   );
 }

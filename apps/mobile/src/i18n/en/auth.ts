@@ -50,5 +50,6 @@ export const auth = {
     title: 'Check your e-mail',
     description: 'If %{email} has an account, we sent it a code that works for 15 minutes.',
     submit: 'Save and sign in',
+    saved: 'Your new password is saved. Sign in with it.',
   },
 } as const;

@@ -1,1 +1,129 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  version: 'Longarc %{version}',
+  sections: { app: 'App', data: 'Your data', account: 'Account' },
+  mode: { title: 'Mode', detail: 'Advanced adds teams', basic: 'Basic', advanced: 'Advanced' },
+  lifeAreas: 'Life areas',
+  dailyTarget: 'Daily focus target',
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  profile: {
+    title: 'Profile',
+    joined: 'Joined %{month}',
+    name: 'Name',
+    nameTitle: 'Your name',
+    nameHint: 'People in your teams see this name.',
+    signIn: 'Signing in',
+    confirmed: 'Confirmed',
+    confirmHint: 'Invitations to teams open once your e-mail is confirmed.',
+  },
+  timeZone: {
+    title: 'Time zone',
+    hint: 'Your days and weeks start and end in this time zone.',
+    search: 'Search a city or country',
+    noMatchesHint: 'Try your country or the nearest big city.',
+    thisPhone: 'This phone',
+    offerTitle: 'This phone is on %{deviceCity} time',
+    offerMessage: 'Today and your weeks still follow %{profileCity} time.',
+    switch: 'Switch to %{deviceCity}',
+    keep: 'Keep %{profileCity}',
+  },
+  password: {
+    title: 'Change password',
+    description: 'You’ll stay signed in here, and be signed out on your other devices.',
+    current: 'Current password',
+    forgottenHint: 'Forgot it? Sign out, then choose “Forgot password?”.',
+    submit: 'Save password',
+    changed: 'Your password is changed.',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out of Longarc?',
+    message: 'Everything is synced. Your data leaves this phone and is back when you sign in.',
+    unsyncedTitle: { one: '1 change hasn’t synced', other: '%{count} changes haven’t synced' },
+    unsyncedMessage: {
+      one: 'It’s only on this phone. If you sign out now, it’s lost.',
+      other: 'They’re only on this phone. If you sign out now, they’re lost.',
+    },
+    confirmUnsynced: 'Sign out anyway',
+    cancel: 'Stay signed in',
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    title: 'Delete your account',
+    description: 'This happens at once and can’t be undone.',
+    erasedTitle: 'Your data is erased',
+    erased: 'Your profile, goals, tasks, sessions, habits, health values and journal.',
+    teamsTitle: 'You leave every team',
+    teams: 'A team you own passes to its longest-standing member, or is deleted if nobody is left.',
+    sharedTitle: 'Shared work stays',
+    shared: 'Projects and tasks that you added to a team pass to its owner.',
+    exportFirst: 'Export my data first',
+    passwordHint: 'Enter your password to confirm.',
+    submit: 'Delete my account',
+  },
+  export: {
+    label: 'Export',
+    title: 'Export your data',
+    description: 'Files are made on this phone, so this works offline too.',
+    incomplete:
+      'This phone is still downloading your data. An export made now may miss some of it.',
+    completeCopy: 'A complete copy',
+    spreadsheets: 'For spreadsheets',
+    preparing: 'Preparing the file',
+    kinds: {
+      everything: {
+        title: 'Everything',
+        description: 'Goals, tasks, sessions, habits, journal and more',
+      },
+      sessions: { title: 'Focus sessions', description: 'Times, goal, task, energy and note' },
+      tasks: { title: 'Tasks', description: 'Open and done, with dates, tags and notes' },
+      habitLogs: { title: 'Habit logs', description: 'Every check-in, day by day' },
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    description:
+      'Longarc keeps your data to sync it between your devices. It has no ads, analytics or trackers.',
+    keptTitle: 'Linked to your account',
+    visibilityTitle: 'Who sees it',
+    retentionTitle: 'How long it stays',
+    topics: {
+      contact: {
+        title: 'Contact info',
+        text: 'Your e-mail and name, to sign you in and send you codes and invitations. Your country and age confirmation, to check the minimum age.',
+      },
+      content: {
+        title: 'Your content',
+        text: 'Life areas, goals, projects, tasks, habits, notes, journal and preferences such as your time zone, so that every device has them.',
+      },
+      health: {
+        title: 'Health and fitness',
+        text: 'Only the metrics that you agree to, as one total a day, saved and synced as a habit log. Taking back consent stops the reading and keeps past logs.',
+      },
+      identifiers: {
+        title: 'Identifiers',
+        text: 'An account ID, a sign-in for each device and, if you allow notifications, that device’s notification token. Server logs note the network address of each request.',
+      },
+      usage: {
+        title: 'Usage data',
+        text: 'When you focus, for how long and where you started the session, to show your progress. The time of each edit, to merge changes.',
+      },
+      teams: {
+        title: 'Your teams',
+        text: 'Members see your name and the team’s shared projects and tasks. They never see your plan, goals, sessions, habits or journal.',
+      },
+      server: {
+        title: 'Longarc’s server',
+        text: 'Data travels to it encrypted. It isn’t end-to-end encrypted, so whoever runs the server has access to it. Your password is stored only as a hash.',
+      },
+      deletedItems: {
+        title: 'Items you delete',
+        text: 'They stay in your account, marked as deleted, so that your other devices remove them too.',
+      },
+      deletedAccount: {
+        title: 'When you delete your account',
+        text: 'Your data is erased from the server and from this phone. Work that you shared stays with its team. Other phones are signed out, and keep a copy until Longarc is removed from them.',
+      },
+    },
+  },
+} as const;

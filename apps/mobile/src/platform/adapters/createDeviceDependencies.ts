@@ -8,6 +8,7 @@ import { deviceClock } from './deviceClock';
 import { deviceCompanion } from './deviceCompanion';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceHealthSource } from './deviceHealthSource';
+import { deviceFileSharing } from './deviceFileSharing';
 import { deviceNetwork } from './deviceNetwork';
 import { deviceNotificationPermissions } from './deviceNotificationPermissions';
 import { createExpoPushService } from './expoPushService';
@@ -20,6 +21,7 @@ export function createDeviceDependencies(): Dependencies {
     clock: deviceClock,
     companion: deviceCompanion,
     createId: randomUUID,
+    fileSharing: deviceFileSharing,
     createPushService: createExpoPushService,
     healthSource: deviceHealthSource,
     nativeControls: {

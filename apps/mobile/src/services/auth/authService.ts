@@ -1,9 +1,11 @@
+import type { DeleteAccountRequest } from '@longarc/core/api/account';
 import { authReplySchema, type SignInRequest, type SignUpRequest } from '@longarc/core/api/auth';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { requestAccountDeletion } from '@/data/api/accountRequests';
 import { createApiClient } from '@/data/api/apiClient';
-import { emptyReplySchema, sendRequest } from '@/data/api/sendRequest';
+import { sendRequest } from '@/data/api/sendRequest';
 import { getDatabaseFileName, openLocalStore, type LocalStore } from '@/data/db/localStore';
 import { replaceStoredRows } from '@/data/db/storedRows';
 import { findRow } from '@/data/repositories/rows';
@@ -13,13 +15,15 @@ import type { Credentials } from '@/platform/tokenStore';
 import { createSyncClient } from '../sync/syncClient';
 import type { Account, AccountService } from './account';
 import { startAccountServices } from './accountServices';
+import { createRevocationQueue } from './revocations';
 
-const SIGN_OUT_TIMEOUT_MS = 5_000;
+/** `expired` means that the server ended the sign-in. Its unsynced edits wait for the next one. */
+type SignOutReason = 'requested' | 'expired' | 'accountDeleted';
 
 interface AuthState {
   account: Account | null;
-  /** Whether the server ended the last sign-in. Its unsynced edits wait for the next one. */
-  isSignInExpired: boolean;
+  /** Why the last account was closed, until the next one opens. */
+  signOutReason: SignOutReason | null;
 }
 
 export interface AuthService {
@@ -28,48 +32,54 @@ export interface AuthService {
   restoreAccount: () => Promise<Account | null>;
   signUp: (request: SignUpRequest) => Promise<void>;
   signIn: (request: SignInRequest) => Promise<void>;
-  /** Revokes the sign-in and erases the account's data from the device, unsynced edits included. */
+  /** Erases the account's data from the device, unsynced edits included, and revokes the sign-in. */
   signOut: () => Promise<void>;
+  /** Erases the account on the server, and then on the device. */
+  deleteAccount: (request: DeleteAccountRequest) => Promise<void>;
 }
 
 export function createAuthService(dependencies: Dependencies): AuthService {
-  const { network, tokenStore, sqliteStorage, reportError } = dependencies;
-  const state = createStore<AuthState>(() => ({ account: null, isSignInExpired: false }));
+  const { network, tokenStore, sqliteStorage, fileSharing, reportError } = dependencies;
+  const state = createStore<AuthState>(() => ({ account: null, signOutReason: null }));
+  const revocations = createRevocationQueue(dependencies);
   // Opening and closing an account never overlap.
   const mutex = new Mutex();
   let services: AccountService[] = [];
 
   function openAccount(credentials: Credentials, store: LocalStore): Account {
     const api = createApiClient(dependencies, credentials, () => {
-      mutex.runExclusive(() => closeAccount({ isSignInExpired: true })).catch(reportError);
+      mutex.runExclusive(() => closeAccount('expired')).catch(reportError);
     });
     const sync = createSyncClient(dependencies, store, api);
     const account = { userId: credentials.userId, store, api, sync, dependencies };
     services = startAccountServices(account);
-    state.setState({ account, isSignInExpired: false });
+    state.setState({ account, signOutReason: null });
     return account;
   }
 
-  async function closeAccount({
-    isSignInExpired,
-  }: Pick<AuthState, 'isSignInExpired'>): Promise<void> {
+  async function closeAccount(signOutReason: SignOutReason): Promise<void> {
     const { account } = state.getState();
     if (!account) return;
 
     account.api.close();
     account.sync.stop();
     await tokenStore.deleteCredentials();
-    state.setState({ account: null, isSignInExpired });
+    state.setState({ account: null, signOutReason });
     for (const service of services) {
       await service.stop();
       await service.clear?.({ isSignInExpired }).catch(reportError);
     }
     await account.store.close();
+    if (signOutReason !== 'expired') {
+      await sqliteStorage.deleteDatabase(getDatabaseFileName(account.userId));
+    }
+    fileSharing.deleteFiles();
   }
 
   async function restoreAccount(): Promise<Account | null> {
     const { account } = state.getState();
     if (account) return account;
+    void revocations.sendRevocations();
     const credentials = await tokenStore.loadCredentials();
     if (!credentials) return null;
 
@@ -100,20 +110,16 @@ export function createAuthService(dependencies: Dependencies): AuthService {
   }
 
   async function signOut(): Promise<void> {
+    const credentials = await tokenStore.loadCredentials();
+    if (credentials) await revocations.addToken(credentials.refreshToken);
+    await closeAccount('requested');
+  }
+
+  async function deleteAccount(request: DeleteAccountRequest): Promise<void> {
     const { account } = state.getState();
     if (!account) return;
-
-    // Signing out works offline too, so a failed revocation does not stop it.
-    await account.api
-      .send({
-        method: 'POST',
-        path: '/auth/signout',
-        replySchema: emptyReplySchema,
-        timeoutMs: SIGN_OUT_TIMEOUT_MS,
-      })
-      .catch(() => {});
-    await closeAccount({ isSignInExpired: false });
-    await sqliteStorage.deleteDatabase(getDatabaseFileName(account.userId));
+    await requestAccountDeletion(account.api, request);
+    await closeAccount('accountDeleted');
   }
 
   return {
@@ -121,7 +127,8 @@ export function createAuthService(dependencies: Dependencies): AuthService {
     restoreAccount: () => mutex.runExclusive(restoreAccount),
     signUp: (request) => mutex.runExclusive(() => authenticate('/auth/signup', request)),
     signIn: (request) => mutex.runExclusive(() => authenticate('/auth/signin', request)),
-    signOut: () => mutex.runExclusive(signOut),
+    signOut: () => mutex.runExclusive(signOut).then(revocations.sendRevocations),
+    deleteAccount: (request) => mutex.runExclusive(() => deleteAccount(request)),
   };
 }
 

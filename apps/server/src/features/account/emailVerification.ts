@@ -26,12 +26,5 @@ export async function confirmEmail(
 
 export async function markEmailVerified({ db, userId, logChange }: SyncTransaction): Promise<void> {
   logChange([userId], 'profile', userId);
-  const { email } = await db.profile.update({
-    where: { id: userId },
-    data: { emailVerified: true },
-  });
-
-  // The invitations to an address become visible when it is verified.
-  const invitations = await db.invitation.findMany({ where: { email }, select: { id: true } });
-  for (const { id } of invitations) logChange([userId], 'invitation', id);
+  await db.profile.update({ where: { id: userId }, data: { emailVerified: true } });
 }

@@ -1,12 +1,14 @@
 import {
   changePasswordRequestSchema,
   confirmEmailRequestSchema,
+  deleteAccountRequestSchema,
   resetCodeRequestSchema,
   resetPasswordRequestSchema,
 } from '@longarc/core/api/account';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { ADDRESS_RATE_LIMIT } from '../../plugins/addressRateLimit';
+import { deleteAccount } from './deleteAccount';
 import { confirmEmail, sendVerificationCode } from './emailVerification';
 import { changePassword } from './passwordChange';
 import { resetPassword, sendResetCode } from './passwordReset';
@@ -56,6 +58,15 @@ export const accountRoutes: FastifyPluginAsyncZod = async (server) => {
     { config: SIGNED_IN_CONFIG, schema: { body: changePasswordRequestSchema } },
     async ({ caller, body }, reply) => {
       await changePassword(server, caller, body);
+      return reply.code(204).send();
+    },
+  );
+
+  server.delete(
+    '/account',
+    { config: SIGNED_IN_CONFIG, schema: { body: deleteAccountRequestSchema } },
+    async ({ caller, body }, reply) => {
+      await deleteAccount(server, caller.userId, body.password);
       return reply.code(204).send();
     },
   );

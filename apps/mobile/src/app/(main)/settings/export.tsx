@@ -1,0 +1,3 @@
+import { ExportScreen } from '@/features/settings/ExportScreen';
+
+export default ExportScreen;

@@ -1,0 +1,3 @@
+import { PrivacyScreen } from '@/features/settings/PrivacyScreen';
+
+export default PrivacyScreen;

@@ -1,0 +1,3 @@
+import { TimeZoneScreen } from '@/features/settings/TimeZoneScreen';
+
+export default TimeZoneScreen;
