@@ -17,8 +17,8 @@ export interface Dependencies {
   companion: Companion;
   /** Returns a random UUID. */
   createId: () => string;
-  fileSharing: FileSharing;
   createPushService: PushServiceFactory;
+  fileSharing: FileSharing;
   healthSource: HealthSource;
   nativeControls: NativeControls;
   network: Network;

@@ -65,12 +65,13 @@ export function createAuthService(dependencies: Dependencies): AuthService {
     account.sync.stop();
     await tokenStore.deleteCredentials();
     state.setState({ account: null, signOutReason });
+    const isSignInExpired = signOutReason === 'expired';
     for (const service of services) {
       await service.stop();
       await service.clear?.({ isSignInExpired }).catch(reportError);
     }
     await account.store.close();
-    if (signOutReason !== 'expired') {
+    if (!isSignInExpired) {
       await sqliteStorage.deleteDatabase(getDatabaseFileName(account.userId));
     }
     fileSharing.deleteFiles();
