@@ -25,6 +25,8 @@ export interface NotificationCenterState extends NotificationAccess {
   promptAnswer: 'granted' | 'denied';
   pending: RecordedNotification[];
   delivered: RecordedNotification[];
+  /** The id of a delivered notification whose tap is starting the app. */
+  launchingId: string | null;
 }
 
 const INITIAL_STATE: NotificationCenterState = {
@@ -33,6 +35,7 @@ const INITIAL_STATE: NotificationCenterState = {
   promptAnswer: 'granted',
   pending: [],
   delivered: [],
+  launchingId: null,
 };
 
 /** Stands in for the system's notification centre, and records the calls that it receives. */
@@ -43,7 +46,6 @@ export function createRecordingNotifications(
   const calls: RecordedCall[] = [];
   let state = INITIAL_STATE;
   let responseListener: ((response: NotificationResponse) => void) | null = null;
-  let launchResponse: NotificationResponse | null = null;
 
   function setState(patch: Partial<NotificationCenterState>) {
     state = { ...state, ...patch };
@@ -77,12 +79,11 @@ export function createRecordingNotifications(
     }
   }
 
-  /** Taps a delivered notification or its button. Without a subscriber, this is a cold start. */
+  /** Taps a delivered notification or its button. */
   function tapNotification(id: string, action: NotificationResponse['action'] = 'open') {
     const response = { id, action, deliveredAt: new Date(getById(state.delivered, id).dueAt) };
-    setState({ delivered: excludeId(state.delivered, id) });
-    if (responseListener) responseListener(response);
-    else launchResponse = response;
+    setState({ delivered: excludeId(state.delivered, id), launchingId: null });
+    responseListener?.(response);
   }
 
   const createPushService: PushServiceFactory = (uploadToken) => ({
@@ -106,8 +107,7 @@ export function createRecordingNotifications(
     listDeliveredIds: async () => state.delivered.map(({ id }) => id),
     subscribeToResponses(listener) {
       responseListener = listener;
-      if (launchResponse) listener(launchResponse);
-      launchResponse = null;
+      if (state.launchingId) tapNotification(state.launchingId);
       return () => (responseListener = null);
     },
   });

@@ -16,3 +16,11 @@ export async function waitForPendingNotification(page, title) {
   await expect.poll(findNotification).toBeDefined();
   return findNotification();
 }
+
+/** Moves the device's clock to `instant`, which delivers the notifications that are due by then. */
+export function setDeviceTime(page, instant) {
+  return page.evaluate((timeMs) => {
+    const deviceTimeMs = Date.now() + Number(localStorage.getItem('clockOffsetMs'));
+    window.preview.skipTime((timeMs - deviceTimeMs) / 1_000);
+  }, Date.parse(instant));
+}

@@ -2,6 +2,11 @@ import { previewNotifications, useNotificationCenter } from '../standIns/preview
 
 const { setState, tapNotification } = previewNotifications;
 
+function restartFromNotification(id: string) {
+  setState({ launchingId: id });
+  location.assign('/');
+}
+
 export function NotificationSection() {
   const { permission, promptAnswer, canScheduleExactAlarms, pending, delivered } =
     useNotificationCenter();
@@ -43,6 +48,7 @@ export function NotificationSection() {
           <button title={body} onClick={() => tapNotification(id)}>
             {title}
           </button>
+          <button onClick={() => restartFromNotification(id)}>Cold start</button>
           {hasDoneAction && <button onClick={() => tapNotification(id, 'done')}>Done</button>}
         </p>
       ))}

@@ -4,22 +4,28 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useSetupStage } from '@/queries/onboarding';
 import {
   openedReminderStore,
   type OpenedReminder,
 } from '@/services/notifications/reminderResponses';
 import { useDependencies } from '@/state/AppContext';
 
-/** Opens the screen of a tapped reminder. After a cold start the tap waits until this mounts. */
+/** Opens the screen of a tapped reminder. After a cold start the tap waits for the navigator. */
 export function ReminderNavigation() {
-  const { clock } = useDependencies();
   const { openedReminder } = useStore(openedReminderStore);
+  return openedReminder && <ReminderRedirect openedReminder={openedReminder} />;
+}
+
+function ReminderRedirect({ openedReminder }: { openedReminder: OpenedReminder }) {
+  const { clock } = useDependencies();
+  const isNavigatorMounted = useSetupStage().data === 'complete';
 
   useEffect(() => {
-    if (!openedReminder) return;
+    if (!isNavigatorMounted) return;
     openedReminderStore.setState({ openedReminder: null });
     router.navigate(getReminderRoute(openedReminder, clock.getTimeZone()));
-  }, [openedReminder, clock]);
+  }, [openedReminder, isNavigatorMounted, clock]);
   return null;
 }
 

@@ -18,6 +18,8 @@ const MAX_BAR_HEIGHT = 112;
 const LABELS_HEIGHT = 44;
 /** The least time that a full-height bar stands for, so that one short session looks short. */
 const MIN_SCALE_MINUTES = 60;
+/** From this length of the longest day on, bars are labelled in hours. */
+const HOUR_LABEL_MINUTES = 300;
 
 interface FocusBarChartProps {
   focus: WeekFocus;
@@ -43,6 +45,8 @@ export function FocusBarChart({ focus, selectedDate, onSelectDate }: FocusBarCha
           variant: 'small',
           color: isEmphasized ? 'text' : 'textSecondary',
           weight: isEmphasized ? 'bold' : 'medium',
+          numberOfLines: 1,
+          adjustsFontSizeToFit: true,
           maxFontSizeMultiplier: 1.3,
         } as const;
         return (
@@ -57,7 +61,9 @@ export function FocusBarChart({ focus, selectedDate, onSelectDate }: FocusBarCha
             }}
             style={styles.column}
           >
-            {day.minutes > 0 && <Text {...labelProps}>{formatNumber(day.minutes)}</Text>}
+            {day.minutes > 0 && (
+              <Text {...labelProps}>{formatBarLabel(day.minutes, maxMinutes)}</Text>
+            )}
             <StackedBar
               segments={day.lifeAreas}
               height={day.minutes * heightPerMinute}
@@ -69,6 +75,12 @@ export function FocusBarChart({ focus, selectedDate, onSelectDate }: FocusBarCha
       })}
     </View>
   );
+}
+
+function formatBarLabel(minutes: number, maxMinutes: number): string {
+  if (maxMinutes < HOUR_LABEL_MINUTES) return formatNumber(minutes);
+  if (minutes < 60) return formatMinutes(minutes);
+  return translate('common.duration.hours', { hours: formatNumber(Math.floor(minutes / 6) / 10) });
 }
 
 /** Formats as "Monday, 1 h 40 min, Study 1 h, Health 40 min". */

@@ -11,15 +11,16 @@ import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { formatDayAndMonth } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
-import { useUnreachedGoals } from '@/queries/review';
+import { useActiveGoalSummaries } from '@/queries/goals';
 import { useToday } from '@/state/TodayContext';
 
-import { QuickAddSheet } from '../tasks/QuickAddSheet';
+import { PlanGoalSheet } from './PlanGoalSheet';
 
 /** What each active goal needs in the week of `weekStart`, with a way to plan it. */
 export function OutlookSection({ weekStart }: { weekStart: CalendarDate }) {
   const { today } = useToday();
-  const { data: goals = [] } = useUnreachedGoals();
+  const { data: activeGoals = [] } = useActiveGoalSummaries();
+  const goals = activeGoals.filter(({ pace }) => pace.status !== 'reached');
   const [plannedGoal, setPlannedGoal] = useState<GoalSummary | null>(null);
   if (goals.length === 0) return null;
 
@@ -48,11 +49,9 @@ export function OutlookSection({ weekStart }: { weekStart: CalendarDate }) {
         ))}
       </ListGroup>
       {plannedGoal && (
-        <QuickAddSheet
-          defaults={{
-            goalId: plannedGoal.id,
-            plannedDate: getFirstRemainingDate(weekStart, today),
-          }}
+        <PlanGoalSheet
+          goal={plannedGoal}
+          startDate={getFirstRemainingDate(weekStart, today)}
           onClose={() => setPlannedGoal(null)}
         />
       )}

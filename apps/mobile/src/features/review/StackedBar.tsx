@@ -43,13 +43,20 @@ export function StackedBar({ segments, height, isDimmed }: StackedBarProps) {
             key={segment.lifeArea?.id ?? 'none'}
             y={sumBy(segments.slice(index + 1), getSegmentHeight)}
             width={WIDTH}
-            height={Math.max(1, getSegmentHeight(segment) - (index > 0 ? SEGMENT_GAP : 0))}
+            height={
+              index === 0 ? getSegmentHeight(segment) : subtractGap(getSegmentHeight(segment))
+            }
             fill={getLifeAreaColor(theme, segment.lifeArea?.color)}
           />
         ))}
       </Svg>
     </Animated.View>
   );
+}
+
+/** The gap shrinks under a thin segment, so that the segment stays visible. */
+function subtractGap(segmentHeight: number): number {
+  return segmentHeight - Math.min(SEGMENT_GAP, segmentHeight / 6);
 }
 
 const styles = StyleSheet.create({

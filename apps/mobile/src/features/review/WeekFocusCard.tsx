@@ -5,12 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE, SPACE } from '@/components/theme/tokens';
 import type { WeeklyReview } from '@/data/repositories/weeklyReview';
-import { formatDate } from '@/i18n/dates';
-import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
@@ -25,47 +22,31 @@ interface WeekFocusCardProps {
   onSelectWeek: (date: CalendarDate) => void;
 }
 
-/** The week's focus time. Choosing a bar narrows the whole card to that day. */
+/** The week's focus time. Choosing a bar shows that day under the chart. */
 export function WeekFocusCard({
   review: { weekStart, focus, comparison },
   onSelectWeek,
 }: WeekFocusCardProps) {
   const [selectedDate, setSelectedDate] = useState<CalendarDate | null>(null);
   const selectedDay = focus.days.find(({ date }) => date === selectedDate);
-  const { minutes, lifeAreas } = selectedDay ?? focus;
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        {selectedDay ? (
-          <>
-            <View accessible>
-              <Text variant="caption" color="textSecondary">
-                {formatDate(selectedDay.date, 'weekdayDayMonth')}
-              </Text>
-              <Text variant="title">{formatMinutes(minutes)}</Text>
-            </View>
-            <Chip
-              isOnCard
-              label={translate('review.focus.wholeWeek')}
-              onPress={() => setSelectedDate(null)}
-            />
-          </>
-        ) : (
-          <>
-            <WeekPicker weekStart={weekStart} minutes={minutes} onSelectWeek={onSelectWeek} />
-            <WeekChangeBadge minutes={minutes} comparison={comparison} />
-          </>
-        )}
+        <WeekPicker weekStart={weekStart} minutes={focus.minutes} onSelectWeek={onSelectWeek} />
+        <WeekChangeBadge minutes={focus.minutes} comparison={comparison} />
       </View>
       <FocusBarChart
         focus={focus}
         selectedDate={selectedDay?.date ?? null}
         onSelectDate={setSelectedDate}
       />
-      <LifeAreaBreakdown lifeAreas={lifeAreas} />
-      {selectedDay && <DayDetail date={selectedDay.date} />}
-      {!selectedDay && minutes === 0 && <EmptyWeekNote weekStart={weekStart} />}
+      {selectedDay ? (
+        <DayDetail day={selectedDay} onClose={() => setSelectedDate(null)} />
+      ) : (
+        <LifeAreaBreakdown lifeAreas={focus.lifeAreas} />
+      )}
+      {!selectedDay && focus.minutes === 0 && <EmptyWeekNote weekStart={weekStart} />}
     </Card>
   );
 }

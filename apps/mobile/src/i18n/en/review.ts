@@ -7,12 +7,12 @@ export const review = {
   weeksAgo: { one: 'Last week', other: '%{count} weeks ago' },
   chooseWeek: 'Go to a week',
   focus: {
-    wholeWeek: 'Whole week',
+    wholeWeek: 'Show the whole week',
     noLifeArea: 'No life area',
     chartSummary: 'Focus time by day, %{total} in all. Choose a day for its detail.',
     noneThisWeek: 'No focus time yet. Your first session fills in the first bar.',
     noneInWeek: 'No focus sessions in this week.',
-    noneOnDay: 'No focus sessions on this day.',
+    noneOnDay: 'no focus time',
     start: 'Start a session',
     writeAboutDay: 'Write about this day',
   },
@@ -62,5 +62,8 @@ export const review = {
     overdue: '%{duration} to go, was due %{date}',
     plan: 'Plan',
     planGoal: 'Plan %{title}',
+    addTask: 'Add a task',
+    addTaskDescription: 'Planned for %{date}, or any day you name',
+    breakDownDescription: 'A repeating task on the days you choose',
   },
 } as const;

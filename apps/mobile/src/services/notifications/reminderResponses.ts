@@ -1,11 +1,11 @@
 import { parseReminderId, type ReminderSubject } from '@longarc/core/reminders/reminderIds';
 import { createStore } from 'zustand/vanilla';
 
-import { setHabitValue } from '@/data/repositories/habitLogs';
 import type { NotificationResponse } from '@/platform/pushService';
 
 import type { Account } from '../auth/account';
 import type { AuthService } from '../auth/authService';
+import { applyCompanionCommand } from '../companion/applyCommand';
 
 export interface OpenedReminder {
   subject: ReminderSubject;
@@ -25,10 +25,16 @@ export async function handleReminderResponse(
   if (!subject) return;
 
   if (action === 'done' && subject.kind === 'habit') {
-    const { habitId, date } = subject;
-    await account.store.write((transaction) =>
-      setHabitValue(transaction, { habitId, date, value: 1 }),
-    );
+    await applyCompanionCommand(account, {
+      commandId: account.dependencies.createId(),
+      userId: account.userId,
+      occurredAtMs: account.dependencies.clock.now().getTime(),
+      source: 'widget',
+      type: 'setHabitValue',
+      habitId: subject.habitId,
+      date: subject.date,
+      value: 1,
+    });
   } else {
     openedReminderStore.setState({ openedReminder: { subject, deliveredAt } });
   }

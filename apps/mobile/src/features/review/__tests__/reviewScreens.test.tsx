@@ -1,0 +1,113 @@
+import {
+  buildFinishedSession,
+  buildGoal,
+  buildHabit,
+  buildHabitLog,
+  buildJournalEntry,
+} from '@longarc/core/test/builders';
+import { receiveRow, renderRoutes } from '@test/renderScreen';
+import { createSignedInApp } from '@test/testApp';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { listJournalEntries } from '@/data/repositories/journal';
+
+import { EditEntryScreen, NewEntryScreen } from '../../journal/EntryEditorScreens';
+import { ReviewTabScreen } from '../ReviewTabScreen';
+
+const SCREENS = {
+  review: ReviewTabScreen,
+  'journal/new': NewEntryScreen,
+  'journal/[id]': EditEntryScreen,
+};
+
+async function openRoute(url, rows = {}) {
+  const app = await createSignedInApp({ rows });
+  await renderRoutes(app, SCREENS, url);
+  return {
+    ...app,
+    listEntries: () => app.store.read((context) => listJournalEntries(context, '', 60)),
+  };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function saveReflection(text, buttonName) {
+  fireEvent.changeText(await screen.findByLabelText('Your week'), text);
+  await pressButton(buttonName);
+  await screen.findByText('Saved in your journal');
+}
+
+it('updates the weekly entry when the review is saved again', async () => {
+  const app = await openRoute('/review?week=2027-01-06');
+
+  await saveReflection('A good week.', 'Save review');
+  await saveReflection('A very good week.', 'Update review');
+
+  expect(await app.listEntries()).toMatchObject([
+    { type: 'weekly', date: '2027-01-04', text: 'A very good week.' },
+  ]);
+});
+
+it('shows what a goal needs next week after the review is saved', async () => {
+  await openRoute('/review', { goal: [buildGoal({ targetMinutes: 600, dueDate: '2027-01-31' })] });
+
+  await saveReflection('A good week.', 'Save review');
+
+  expect(await screen.findByText('5 h keeps pace for Jan 31')).toBeOnTheScreen();
+});
+
+it('counts a day over the limit of a reduce habit as not met', async () => {
+  const habit = buildHabit({ name: 'Coffee', kind: 'reduce', type: 'numeric', target: 2 });
+  const habitLog = [buildHabitLog({ habitId: habit.id, value: 3 })];
+
+  await openRoute('/review', { habit: [habit], habitLog });
+
+  expect(await screen.findByText('3 of 4 days · 75%')).toBeOnTheScreen();
+});
+
+it('lists the sessions of a day when its bar is pressed', async () => {
+  await openRoute('/review', {
+    focusSession: [buildFinishedSession({ note: 'Found the thread.' })],
+  });
+
+  await pressButton('Thursday, 30 min, No life area 30 min');
+
+  expect(await screen.findByText('Found the thread.')).toBeOnTheScreen();
+});
+
+it('shows the session notes of the day in the editor', async () => {
+  const focusSession = [
+    buildFinishedSession({ startedAt: '2027-01-12T10:00:00Z', note: 'Found the thread.' }),
+  ];
+
+  await openRoute('/journal/new?date=2027-01-12', { focusSession });
+
+  expect(await screen.findByText('Found the thread.')).toBeOnTheScreen();
+});
+
+it('saves one entry for a double tap', async () => {
+  const app = await openRoute('/journal/new');
+  fireEvent.changeText(await screen.findByLabelText('Your day'), 'A good day.');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await waitFor(() => expect(saveButton).not.toBeOnTheScreen());
+  expect(await app.listEntries()).toHaveLength(1);
+});
+
+it('keeps and saves the text of an entry that another device deletes meanwhile', async () => {
+  const entry = buildJournalEntry();
+  const app = await openRoute(`/journal/${entry.id}`, { journalEntry: [entry] });
+  fireEvent.changeText(await screen.findByLabelText('Your day'), 'Still typing.');
+
+  await receiveRow(app, 'journalEntry', { ...entry, deleted: true });
+  const banner = await screen.findByText(/deleted on another device/);
+  await pressButton('Save');
+
+  await waitFor(() => expect(banner).not.toBeOnTheScreen());
+  expect(await app.listEntries()).toMatchObject([{ id: entry.id, text: 'Still typing.' }]);
+});
