@@ -36,7 +36,7 @@ export function addGoalsAndTasks(batch: SeedBatch) {
   const course = batch.addRow('goal', {
     title: 'Bookkeeping course',
     lifeAreaId: work,
-    targetMinutes: 5 * 60,
+    targetMinutes: 6 * 60,
     status: 'achieved',
     achievementOffered: true,
     createdAt,

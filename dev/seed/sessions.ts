@@ -5,13 +5,15 @@ import type { Preset } from '@longarc/core/rows/preset';
 import type { SeedGoalIds } from './goalsAndTasks';
 import { HISTORY_DAY_COUNT, type SeedBatch } from './seedBatch';
 
+/** A routine has no sessions within `gapDaysAgo`, an inclusive range of days before today. */
 const ROUTINES = [
   {
     goal: 'spanish',
     presetKind: 'creative',
     time: '07:15',
     weekdays: [1, 2, 4, 6, 7],
-    minutes: 27,
+    minutes: 30,
+    gapDaysAgo: [17, 23],
     energy: 3,
     titles: [
       'Listening practice',
@@ -25,7 +27,8 @@ const ROUTINES = [
     presetKind: 'deep',
     time: '08:10',
     weekdays: [1, 2, 3, 4],
-    minutes: 48,
+    minutes: 52,
+    gapDaysAgo: [44, 53],
     energy: 4,
     titles: [
       'Outline the chapter',
@@ -39,8 +42,9 @@ const ROUTINES = [
     goal: 'thesis',
     presetKind: 'deep',
     time: '14:30',
-    weekdays: [5],
+    weekdays: [1, 3, 5],
     minutes: 42,
+    gapDaysAgo: [30, HISTORY_DAY_COUNT],
     energy: 2,
     titles: ['Go through the feedback', 'Redraw the figures'],
   },
@@ -49,7 +53,8 @@ const ROUTINES = [
     presetKind: 'creative',
     time: '17:45',
     weekdays: [2, 6],
-    minutes: 28,
+    minutes: 30,
+    gapDaysAgo: [45, 51],
     energy: 3,
     titles: ['Intervals in the park', 'Steady run', 'Hill repeats'],
   },
@@ -60,7 +65,7 @@ const ROUTINES = [
     weekdays: [3, 7],
     minutes: 45,
     energy: 3,
-    endedDaysAgo: 36,
+    gapDaysAgo: [0, 35],
     titles: ['Watch the next lesson', 'Do the ledger exercises'],
   },
 ] as const;
@@ -90,7 +95,8 @@ export function addSessions(batch: SeedBatch, goalIds: SeedGoalIds, presets: Pre
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
     const date = batch.getDate(-daysAgo);
     for (const [routineIndex, routine] of ROUTINES.entries()) {
-      if ('endedDaysAgo' in routine && daysAgo < routine.endedDaysAgo) continue;
+      const [minGapDaysAgo, maxGapDaysAgo] = routine.gapDaysAgo;
+      if (daysAgo >= minGapDaysAgo && daysAgo <= maxGapDaysAgo) continue;
 
       // Varies from 0 to 16 without a random source, so that every run gives the same history.
       const variation = (daysAgo * daysAgo + daysAgo * 5 + routineIndex * 16 + 11) % 17;

@@ -3,8 +3,14 @@ import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
+interface GoalBadgeProps {
+  goal: GoalSummary;
+  /** Omits the minutes that a goal behind its pace needs, on a screen that shows them elsewhere. */
+  isCompact?: boolean;
+}
+
 /** Shows the pace of an active goal, and the status of any other. */
-export function GoalBadge({ goal: { status, pace } }: { goal: GoalSummary }) {
+export function GoalBadge({ goal: { status, pace }, isCompact }: GoalBadgeProps) {
   if (status === 'achieved')
     return <Badge icon="trophy" label={translate('goals.badge.achieved')} />;
   if (status === 'archived')
@@ -30,6 +36,7 @@ export function GoalBadge({ goal: { status, pace } }: { goal: GoalSummary }) {
       );
     case 'behind':
     case 'zeroAverage':
+      if (isCompact) return <Badge tone="warning" label={translate('goals.badge.needsMore')} />;
       return (
         <Badge
           tone="warning"

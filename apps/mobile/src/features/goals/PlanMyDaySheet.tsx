@@ -53,6 +53,8 @@ function DayPlanContent({ goals, onClose }: { goals: GoalSummary[]; onClose: () 
         label={translate('goals.list.addGoal')}
         onPress={() => {
           onClose();
+          // The editor closes onto Goals, where the new goal offers its first action.
+          router.navigate('/goals');
           router.navigate('/goal/new');
         }}
       />

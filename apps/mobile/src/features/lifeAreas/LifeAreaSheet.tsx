@@ -12,6 +12,7 @@ import { FormError } from '@/components/forms/FormError';
 import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 import { FormTextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/lists/ListGroup';
+import { confirmDiscard } from '@/components/overlays/dialogs';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/Text';
 import { translate } from '@/i18n/translate';
@@ -59,6 +60,15 @@ export function LifeAreaSheet({ lifeArea, allLifeAreas, onCreated, onClose }: Li
   }
   const submitForm = useFormSubmit(form, saveLifeArea);
 
+  function requestArchive(id: string) {
+    function archiveLifeArea() {
+      onClose();
+      setArchived.mutate({ id, archived: true });
+    }
+    if (isDirty) confirmDiscard(archiveLifeArea);
+    else archiveLifeArea();
+  }
+
   return (
     <Sheet
       title={translate(lifeArea ? 'lifeAreas.editLifeArea' : 'lifeAreas.newLifeArea')}
@@ -84,10 +94,7 @@ export function LifeAreaSheet({ lifeArea, allLifeAreas, onCreated, onClose }: Li
             variant="secondary"
             label={translate('lifeAreas.archive')}
             disabled={!canArchive}
-            onPress={() => {
-              onClose();
-              setArchived.mutate({ id: lifeArea.id, archived: true });
-            }}
+            onPress={() => requestArchive(lifeArea.id)}
           />
           <Text variant="caption" color="textSecondary" align="center">
             {translate(canArchive ? 'lifeAreas.archiveHint' : 'lifeAreas.lastLifeArea')}

@@ -1,10 +1,8 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
-import { useSetupStage } from '@/queries/onboarding';
 import { useAuthState } from '@/state/AppContext';
 
-import { FirstSyncScreen } from '../onboarding/FirstSyncScreen';
-import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { SetupGate } from '../onboarding/SetupGate';
 import { AccountProviders } from './AccountProviders';
 import { useSplashDismissal } from './useSplashDismissal';
 
@@ -20,17 +18,11 @@ export function SignedInLayout() {
   if (!account) return null;
   return (
     <AccountProviders key={account.userId} account={account}>
-      <SetupGate />
+      <SetupGate>
+        <MainStack />
+      </SetupGate>
     </AccountProviders>
   );
-}
-
-function SetupGate() {
-  const { data: stage, error } = useSetupStage();
-  if (error) throw error;
-  if (stage === undefined) return null;
-  if (stage === 'firstSync') return <FirstSyncScreen />;
-  return stage === 'onboarding' ? <OnboardingScreen /> : <MainStack />;
 }
 
 function MainStack() {

@@ -17,9 +17,12 @@ export function CustomLifeAreaSection({
 }: {
   selection: LifeAreaSelection;
 }) {
-  const name = useController({ control: form.control, name: 'name' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'name' });
   const color = useController({ control: form.control, name: 'color' });
-  const error = name.fieldState.error?.message;
+  const error = fieldState.error?.message;
   const submitForm = () => form.handleSubmit(addOption)();
   const label = translate('onboarding.lifeAreas.customName');
   return (
@@ -30,8 +33,9 @@ export function CustomLifeAreaSection({
             <TextInput
               aria-label={label}
               placeholder={label}
-              value={name.field.value}
-              onChangeText={name.field.onChange}
+              ref={ref}
+              value={value}
+              onChangeText={onChange}
               enterKeyHint="done"
               onSubmitEditing={submitForm}
               style={styles.input}

@@ -20,6 +20,7 @@ export const goals = {
     overdue: 'Past its date',
     onPace: 'On pace',
     behind: 'Needs %{needed} a day',
+    needsMore: 'Needs more',
     tooFewSessions: '%{needed} a day',
   },
   list: {
@@ -52,8 +53,6 @@ export const goals = {
     achieved: 'Goal achieved. Well done.',
     archived: 'Goal archived',
     deleted: 'Goal deleted',
-    created: 'Goal added',
-    open: 'Open',
   },
   missing: {
     title: 'This goal was deleted',
@@ -86,7 +85,7 @@ export const goals = {
   },
   chart: {
     summary: 'Chart of total focus time: %{progress} since %{date}. %{pace}.',
-    empty: 'Your first session starts the line.',
+    empty: 'Your chart and pace start with your first session.',
   },
   form: {
     title: 'Goal name',
@@ -105,10 +104,10 @@ export const goals = {
     forGoal: 'Break it down: %{title}',
     description: 'Turn this goal into a daily action',
     offerMessage:
-      'Pick your days, and Longarc works out how long each one takes. It shows up in Today, one tap from starting.',
+      'Pick your days and Longarc works out the time. It waits in Today, one tap from starting.',
     addSingleAction: 'Add a single action',
-    remainingByDate: '%{remaining} to go by %{date}. Which days will you work on it?',
-    remaining: '%{remaining} to go. Which days will you work on it?',
+    remainingByDate: '%{remaining} to go by %{date}. Which days suit you?',
+    remaining: '%{remaining} to go. Which days suit you?',
     actionTitle: 'Daily action',
     defaultActionTitle: 'Work on %{title}',
     dailyTime: 'Time each day',

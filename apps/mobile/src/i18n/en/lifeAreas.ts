@@ -11,7 +11,7 @@ export const lifeAreas = {
   name: 'Name',
   color: 'Colour',
   archive: 'Archive',
-  archiveHint: 'Archiving hides it from pickers. Its goals, tasks and history stay.',
+  archiveHint: 'Archiving keeps its goals, tasks and history.',
   lastLifeArea: 'Your last life area can’t be archived. Add another first.',
   archived: 'Archived',
   restore: 'Restore',

@@ -73,7 +73,7 @@ export function GoalDetailScreen() {
               />
               <GoalNotice goal={detail.goal} />
               <GoalTotalCard {...detail} />
-              {detail.goal.status === 'active' && <PaceTiles goal={detail.goal} />}
+              <PaceTiles goal={detail.goal} />
               <GoalActionsSection goal={detail.goal} onBreakDown={openBreakDown} />
               <RecentSessions {...detail} />
             </>

@@ -25,7 +25,7 @@ export function GoalTotalCard({ goal, history }: GoalDetail) {
             })}
           </Text>
         </Text>
-        <GoalBadge goal={goal} />
+        <GoalBadge goal={goal} isCompact />
       </View>
       {history ? (
         <GoalChart goal={goal} history={history} />

@@ -13,7 +13,7 @@ import { useToday } from '@/state/TodayContext';
 export function PaceTiles({ goal }: { goal: GoalSummary }) {
   const { today } = useToday();
   const { pace } = goal;
-  if (pace.status === 'reached') return null;
+  if (goal.status !== 'active' || goal.sessionCount === 0 || pace.status === 'reached') return null;
   return (
     <View>
       <StatTiles

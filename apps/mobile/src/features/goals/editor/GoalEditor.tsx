@@ -1,9 +1,7 @@
 import type { LifeArea } from '@longarc/core/rows/lifeArea';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
-import { showToast } from '@/components/overlays/toasts';
 import { EditorScreen } from '@/components/screen/EditorScreen';
 import { useDiscardGuard } from '@/components/screen/useDiscardGuard';
 import type { GoalProgress } from '@/data/repositories/goalProgress';
@@ -36,11 +34,7 @@ export function GoalEditor({ goal, defaultLifeAreaId }: GoalEditorProps) {
     if (goal) {
       await updateGoal.mutateAsync({ id: goal.id, ...pickDirtyValues(values, dirtyFields) });
     } else {
-      const { id } = await createGoal.mutateAsync(values);
-      showToast(translate('goals.toasts.created'), {
-        label: translate('goals.toasts.open'),
-        onPress: () => router.navigate(`/goal/${id}`),
-      });
+      await createGoal.mutateAsync(values);
     }
     closeEditor();
   }
