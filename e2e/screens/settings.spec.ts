@@ -16,7 +16,7 @@ test('settings list', async ({ openDevice }) => {
   const page = await openSettings(openDevice);
   await captureScreen(page, 'settings');
 
-  await pressButton(page, /^Daily focus target/);
+  await pressButton(page, /^Daily target/);
   await captureScreen(page, 'settings-daily-target');
   await pressButton(page, '1 h 30 min');
 

@@ -13,10 +13,14 @@ import { useProfile } from '@/queries/profile';
 
 import { useLastSyncText } from '../sync/useSyncState';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function ProfileCard() {
   const { displayName, email } = useProfile();
   const timeAgo = useLastSyncText();
-  const details = joinDetails([email, timeAgo && translate('sync.syncedAgo', { timeAgo })]);
+  const syncText = timeAgo && translate('sync.syncedAgo', { timeAgo });
+  // After a long address, the sync text wraps as a whole.
+  const details = joinDetails([email, syncText?.replaceAll(' ', NO_BREAK_SPACE)]);
   return (
     <Touchable
       aria-label={[translate('settings.profile.title'), displayName, details].join(', ')}

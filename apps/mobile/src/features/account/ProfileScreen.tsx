@@ -30,7 +30,7 @@ export function ProfileScreen() {
   return (
     <ScrollScreen header={<NavigationBar title={translate('settings.profile.title')} />}>
       <View style={styles.identity}>
-        <Avatar name={displayName} size={64} />
+        <Avatar name={displayName} size={56} />
         <Text variant="title" align="center" numberOfLines={2} style={styles.name}>
           {displayName}
         </Text>

@@ -53,12 +53,13 @@ export function CodeField<Values extends FieldValues, Output>({
           ref={ref}
           aria-label={translate('auth.code.label')}
           value={code}
-          onChangeText={(text) => onChange(extractDigits(text))}
+          onChangeText={(text) => onChange(applyCodeInput(code, text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmitEditing}
           inputMode="numeric"
           autoComplete="one-time-code"
+          autoFocus
           caretHidden
           style={styles.input}
         />
@@ -66,6 +67,14 @@ export function CodeField<Values extends FieldValues, Output>({
       <FieldMessage error={error?.message} />
     </View>
   );
+}
+
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function applyCodeInput(previousCode: string, text: string): string {
+  const appendedDigits = text.startsWith(previousCode)
+    ? extractDigits(text.slice(previousCode.length))
+    : '';
+  return appendedDigits.length === MAILED_CODE_LENGTH ? appendedDigits : extractDigits(text);
 }
 
 function extractDigits(text: string): string {
@@ -86,11 +95,13 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.error },
-  // iOS sends no touches to a view whose opacity is under 0.01.
   input: {
     position: 'absolute',
     width: '100%',
     height: '100%',
+    // With text this narrow, any tap puts the caret after the last digit.
+    fontSize: 1,
+    // iOS sends no touches to a view whose opacity is under 0.01.
     opacity: 0.02,
     color: 'transparent',
   },

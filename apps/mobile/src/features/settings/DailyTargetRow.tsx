@@ -13,19 +13,18 @@ export function DailyTargetRow() {
   const profile = useProfile();
   const updateProfile = useUpdateProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = translate('settings.dailyTarget');
   return (
     <>
       <ListRow
         icon="timer-outline"
         iconColor="primary"
-        title={title}
+        title={translate('settings.dailyTarget.label')}
         value={formatMinutes(profile.dailyTargetMin)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <DurationSheet
-          title={title}
+          title={translate('settings.dailyTarget.title')}
           valueMin={profile.dailyTargetMin}
           suggestionsMin={SUGGESTIONS_MIN}
           minutesSchema={profileSchema.shape.dailyTargetMin.unwrap()}

@@ -16,6 +16,7 @@ import { useLastSyncText, useSyncState, type SyncState } from './useSyncState';
 
 const STATE_MARKS: Record<SyncState, { icon: IconName; tone: Tone }> = {
   synced: { icon: 'cloud-done-outline', tone: 'primary' },
+  partlySynced: { icon: 'cloud-outline', tone: 'warning' },
   syncing: { icon: 'sync-outline', tone: 'primary' },
   offline: { icon: 'cloud-offline-outline', tone: 'warning' },
   failed: { icon: 'alert-circle-outline', tone: 'warning' },

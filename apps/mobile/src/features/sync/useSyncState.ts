@@ -1,13 +1,16 @@
 import { formatTimeAgo } from '@/i18n/dates';
+import { useRejectedChangeCount } from '@/queries/unsyncedChanges';
 import type { SyncStatus } from '@/services/sync/syncClient';
 import { useSyncStatus } from '@/state/AccountContext';
 import { useDependencies } from '@/state/AppContext';
 import { useToday } from '@/state/TodayContext';
 
-export type SyncState = 'synced' | 'syncing' | 'offline' | 'failed';
+export type SyncState = 'synced' | 'partlySynced' | 'syncing' | 'offline' | 'failed';
 
 export function useSyncState(): SyncState {
-  return useSyncStatus(getSyncState);
+  const hasRejectedChanges = useRejectedChangeCount() > 0;
+  const syncState = useSyncStatus(getSyncState);
+  return syncState === 'synced' && hasRejectedChanges ? 'partlySynced' : syncState;
 }
 
 /** Returns a text such as "5 min ago", or null before the first run since the app started. */

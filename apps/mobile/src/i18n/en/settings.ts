@@ -4,7 +4,7 @@ export const settings = {
   sections: { app: 'App', data: 'Your data', account: 'Account' },
   mode: { title: 'Mode', detail: 'Advanced adds teams', basic: 'Basic', advanced: 'Advanced' },
   lifeAreas: 'Life areas',
-  dailyTarget: 'Daily focus target',
+  dailyTarget: { label: 'Daily target', title: 'Daily focus target' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   profile: {
     title: 'Profile',
@@ -14,13 +14,13 @@ export const settings = {
     nameHint: 'People in your teams see this name.',
     signIn: 'Signing in',
     confirmed: 'Confirmed',
-    confirmHint: 'Invitations to teams open once your e-mail is confirmed.',
+    confirmHint: 'Team invitations need a confirmed e-mail.',
   },
   timeZone: {
     title: 'Time zone',
     hint: 'Your days and weeks start and end in this time zone.',
     search: 'Search a city or country',
-    noMatchesHint: 'Try your country or the nearest big city.',
+    noMatchesHint: 'Try a country or a big city.',
     thisPhone: 'This phone',
     offerTitle: 'This phone is on %{deviceCity} time',
     offerMessage: 'Today and your weeks still follow %{profileCity} time.',
@@ -41,8 +41,8 @@ export const settings = {
     message: 'Everything is synced. Your data leaves this phone and is back when you sign in.',
     unsyncedTitle: { one: '1 change hasn’t synced', other: '%{count} changes haven’t synced' },
     unsyncedMessage: {
-      one: 'It’s only on this phone. If you sign out now, it’s lost.',
-      other: 'They’re only on this phone. If you sign out now, they’re lost.',
+      one: 'It’s saved only on this phone, and will be lost if you sign out now.',
+      other: 'They’re saved only on this phone, and will be lost if you sign out now.',
     },
     confirmUnsynced: 'Sign out anyway',
     cancel: 'Stay signed in',
@@ -73,7 +73,7 @@ export const settings = {
     kinds: {
       everything: {
         title: 'Everything',
-        description: 'Goals, tasks, sessions, habits, journal and more',
+        description: 'All of your data in one file',
       },
       sessions: { title: 'Focus sessions', description: 'Times, goal, task, energy and note' },
       tasks: { title: 'Tasks', description: 'Open and done, with dates, tags and notes' },

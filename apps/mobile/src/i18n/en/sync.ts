@@ -8,7 +8,13 @@ export const sync = {
     other: '%{count} changes are saved on this phone and waiting to sync.',
   },
   offlineMessage: 'Keep working. Longarc syncs when you’re back online.',
-  states: { synced: 'Up to date', syncing: 'Syncing', offline: 'Offline', failed: 'Not synced' },
+  states: {
+    synced: 'Up to date',
+    partlySynced: 'Partly synced',
+    syncing: 'Syncing',
+    offline: 'Offline',
+    failed: 'Not synced',
+  },
   rejected: {
     title: 'Couldn’t sync',
     notice: { one: '1 change couldn’t sync', other: '%{count} changes couldn’t sync' },

@@ -111,14 +111,15 @@ describe('the offer to switch time zone', () => {
   });
 });
 
-it('confirms the address with a code pasted among other text', async () => {
+it('confirms the address with a code pasted after a wrong one', async () => {
   const onConfirmed = jest.fn();
   await renderScreen(await createSignedInApp(), () => (
     <ConfirmEmailSheet onConfirmed={onConfirmed} onClose={() => {}} />
   ));
   await screen.findByText(/We sent a code/);
 
-  await userEvent.paste(screen.getByLabelText('Code'), `Code: ${TEST_CODE}.`);
+  await userEvent.paste(screen.getByLabelText('Code'), '111111');
+  await userEvent.paste(screen.getByLabelText('Code'), `111111 ${TEST_CODE}`);
   await pressButton('Confirm');
 
   await waitFor(() => expect(onConfirmed).toHaveBeenCalledTimes(1));
