@@ -8,6 +8,7 @@ import { selectTaskSummaries, type TaskSummary } from './taskSummaries';
 
 export interface ProjectSummary extends Project {
   teamName: string | null;
+  lifeAreaName: string | null;
   /** The colour of its life area. */
   color: string | null;
 }
@@ -21,7 +22,6 @@ export interface ProjectProgress extends ProjectSummary {
 
 export interface ProjectDetail extends ProjectProgress {
   teamOwnerId: string | null;
-  lifeAreaName: string | null;
   /** The user's own time, since sessions are never shared. */
   focusedSec: number;
   remainingEstimateMin: number;
@@ -33,6 +33,7 @@ const IS_OPEN_TASK = and(IS_PROJECT_TASK, eq(tasks.status, 'open'));
 const SUMMARY_COLUMNS = {
   ...getTableColumns(projects),
   teamName: teams.name,
+  lifeAreaName: lifeAreas.name,
   color: lifeAreas.color,
 };
 
@@ -87,7 +88,6 @@ export async function findProjectDetail(
     .select({
       ...getProgressColumns(context),
       teamOwnerId: teams.ownerId,
-      lifeAreaName: lifeAreas.name,
       focusedSec: selectFocusedSec(inArray(focusSessions.taskId, taskIds)),
       remainingEstimateMin: sql<number>`(
         SELECT coalesce(sum(${tasks.estimateMin}), 0) FROM ${tasks} WHERE ${IS_OPEN_TASK})`,

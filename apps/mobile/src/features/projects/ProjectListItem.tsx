@@ -24,6 +24,7 @@ export function ProjectListItem({ project }: { project: ProjectProgress }) {
       title={project.name}
       subtitle={joinDetails([
         project.archived && project.teamName,
+        project.teamId === null && project.lifeAreaName,
         formatDoneCount(project),
         ownTaskCount > 0 &&
           translate('projects.ownTaskCount', { taskCount: formatNumber(ownTaskCount) }),

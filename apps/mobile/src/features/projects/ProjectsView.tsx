@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
   },
 });

@@ -7,7 +7,7 @@ export const inbox = {
   emptyMessage: 'Team invitations and tasks assigned to you arrive here.',
   invitations: {
     title: 'Invitations',
-    unnamedTitle: 'An invitation to a team',
+    unnamedTitle: 'Team invitation',
     confirmMessage: 'Confirm your e-mail to open it',
     confirm: 'Confirm e-mail',
     offlineMessage: 'You’re offline. Connect to open it.',
