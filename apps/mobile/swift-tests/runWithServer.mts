@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { createTestClock } from '@longarc/core/test/testClock';
 import { createDevServer } from '@longarc/dev/createDevServer';
 import { createRecordingMailer } from '@longarc/dev/standIns/recordingMailer';
 import { createTestDatabase } from '@longarc/server/test/testDatabase';
@@ -11,7 +12,8 @@ const [command, ...commandArguments] = process.argv.slice(2);
 const database = await createTestDatabase();
 const server = createDevServer({
   databaseUrl: database.url,
-  clock: { now: () => new Date() },
+  // Later than the instants that the Swift tests use, so that none counts as future.
+  clock: createTestClock('2027-01-14T20:00:00.000Z'),
   mailer: createRecordingMailer(),
 });
 

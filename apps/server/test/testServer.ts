@@ -42,6 +42,8 @@ export async function startTestServer() {
     mailer.sentMessages.length = 0;
   });
   afterAll(async () => {
+    // A request still in flight would keep its connection open for the 72 s of keepAliveTimeout.
+    server.server.closeAllConnections();
     await server.close();
     await database.drop();
   });

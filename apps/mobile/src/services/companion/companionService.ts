@@ -33,6 +33,7 @@ export function startCompanionService(account: Account): AccountService {
   if (bridge) {
     unsubscribeFunctions.push(
       bridge.subscribe(requestRefresh),
+      bridge.subscribe(sync.requestSync),
       provideCredentials(account, bridge),
     );
   }

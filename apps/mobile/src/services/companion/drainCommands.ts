@@ -1,5 +1,6 @@
-import { companionCommandSchema } from '@longarc/core/companion/command';
+import { companionCommandSchema, type CompanionCommand } from '@longarc/core/companion/command';
 
+import { findStoredRows } from '@/data/db/storedRows';
 import type { CompanionBridge } from '@/platform/companion';
 
 import type { Account } from '../auth/account';
@@ -8,31 +9,42 @@ import { applyCompanionCommand } from './applyCommand';
 
 /** Applies the commands that `bridge` has queued, and returns the ids to acknowledge. */
 export async function drainCommands(account: Account, bridge: CompanionBridge): Promise<string[]> {
-  const queuedCommands = await bridge.listCommands();
-  // A start's id is that of its session. Pushed ahead of its queued finish, the session would end
-  // one that is running on another device.
-  const releaseFunctions = queuedCommands.map(({ commandId }) => account.sync.holdRow(commandId));
-  try {
-    const acknowledgedIds: string[] = [];
-    for (const command of queuedCommands) {
-      if (await consumeCommand(account, command)) acknowledgedIds.push(command.commandId);
+  const acknowledgedIds: string[] = [];
+  const releaseFunctions: (() => void)[] = [];
+
+  async function consumeCommand(command: CompanionCommand): Promise<void> {
+    if (command.userId !== account.userId || (await isAwaitingPull(account, command))) return;
+    // Pushed ahead of its queued finish, a new session would end one on another device.
+    if (command.type === 'startSession' && !(await isSessionStored(account, command.commandId))) {
+      releaseFunctions.push(account.sync.holdRow(command.commandId));
     }
-    return acknowledgedIds;
-  } finally {
-    for (const releaseRow of releaseFunctions) releaseRow();
+    await applyCompanionCommand(account, command);
+    acknowledgedIds.push(command.commandId);
   }
+
+  for (const queuedCommand of await bridge.listCommands()) {
+    try {
+      await consumeCommand(companionCommandSchema.parse(queuedCommand));
+    } catch (error) {
+      // After a storage failure the commands stay queued and the rows held until the next drain.
+      if (!isExpectedError(error)) throw error;
+      account.dependencies.reportError(error);
+      acknowledgedIds.push(queuedCommand.commandId);
+    }
+  }
+  for (const releaseRow of releaseFunctions) releaseRow();
+  return acknowledgedIds;
 }
 
-/** Returns false for a command that stays queued for another account. */
-async function consumeCommand(account: Account, queuedCommand: unknown): Promise<boolean> {
-  try {
-    const command = companionCommandSchema.parse(queuedCommand);
-    await applyCompanionCommand(account, command);
-    return command.userId === account.userId;
-  } catch (error) {
-    // An invalid command must not block the queue. A storage failure leaves it queued for a retry.
-    if (!isExpectedError(error)) throw error;
-    account.dependencies.reportError(error);
-    return true;
-  }
+/** The watch can control a session that it read from the server before the phone has pulled it. */
+async function isAwaitingPull(account: Account, command: CompanionCommand): Promise<boolean> {
+  if (!('sessionId' in command)) return false;
+  const { lastSyncedAt } = account.sync.status.getState();
+  if (lastSyncedAt && lastSyncedAt.getTime() >= command.occurredAtMs) return false;
+  return !(await isSessionStored(account, command.sessionId));
+}
+
+async function isSessionStored({ store }: Account, id: string): Promise<boolean> {
+  const sessions = await store.read((context) => findStoredRows(context, 'focusSession', [id]));
+  return sessions.length > 0;
 }
