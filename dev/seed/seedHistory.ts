@@ -1,4 +1,5 @@
 import { addGoalsAndTasks } from './goalsAndTasks';
+import { addHabits } from './habits';
 import { addJournalEntries } from './journal';
 import { createSeedBatch } from './seedBatch';
 import type { SeedOptions, SeedUser } from './seedClient';
@@ -10,5 +11,6 @@ export async function seedHistory(options: SeedOptions, user: SeedUser): Promise
   const goalIds = addGoalsAndTasks(batch);
   addSessions(batch, goalIds, await user.pullRows('preset'));
   addJournalEntries(batch);
+  addHabits(batch, user.profile.id);
   await user.pushChanges(batch.changes);
 }

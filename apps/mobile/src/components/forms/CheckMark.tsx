@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Icon } from '../Icon';
+import { useCheckSpringStyle } from './useCheckSpringStyle';
 
 const SIZE = 24;
 const BORDER_WIDTH = 2;
@@ -16,16 +16,7 @@ interface CheckMarkProps {
 /** The drawing of a checkbox. The pressable around it carries the role and the state. */
 export function CheckMark({ isChecked, tint, shape = 'circle' }: CheckMarkProps) {
   const borderRadius = shape === 'circle' ? SIZE / 2 : 7;
-  const progress = useSharedValue(Number(isChecked));
-  useEffect(() => {
-    progress.set(
-      withSpring(Number(isChecked), { duration: 300, dampingRatio: isChecked ? 0.55 : 1 }),
-    );
-  }, [isChecked, progress]);
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ scale: 0.4 + 0.6 * progress.get() }],
-  }));
+  const fillStyle = useCheckSpringStyle(isChecked);
 
   return (
     <View style={[styles.outline, { borderRadius, borderColor: tint }]}>

@@ -21,6 +21,7 @@ interface SortableListGroupProps<Item> {
   onReorder: (items: Item[]) => void;
   /** A last row that cannot be moved. */
   footer?: ReactNode;
+  separatorInset?: number;
 }
 
 /** A group of rows inside a `ScrollScreen`, reordered by a long press and drag. */
@@ -29,6 +30,7 @@ export function SortableListGroup<Item extends { id: string }>({
   renderItem,
   onReorder,
   footer,
+  separatorInset,
 }: SortableListGroupProps<Item>) {
   const scrollRef = useScreenScrollRef();
   const lastRowIndex = footer ? items.length : items.length - 1;
@@ -52,12 +54,16 @@ export function SortableListGroup<Item extends { id: string }>({
         },
       };
       return (
-        <ListGroupCell isFirst={index === 0} isLast={index === lastRowIndex}>
+        <ListGroupCell
+          isFirst={index === 0}
+          isLast={index === lastRowIndex}
+          separatorInset={separatorInset}
+        >
           {renderItem(item, reorderActions)}
         </ListGroupCell>
       );
     },
-    [renderItem, lastRowIndex],
+    [renderItem, lastRowIndex, separatorInset],
   );
 
   return (

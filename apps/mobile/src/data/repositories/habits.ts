@@ -20,9 +20,9 @@ const EFFECTIVE_START_DATE = sql<CalendarDate | null>`coalesce(
     ORDER BY log.date LIMIT 1),
   habit.startDate)`;
 
-/** Lists the habits in the user's order, archived ones included. */
+/** Lists build habits and then reduce habits in the user's order, archived ones included. */
 export function listHabits(context: ReadContext): Promise<Habit[]> {
-  return selectHabits(context).orderBy(habits.order, habits.name);
+  return selectHabits(context).orderBy(habits.kind, habits.order, habits.name);
 }
 
 export async function listActiveHabits(context: ReadContext): Promise<Habit[]> {
@@ -31,6 +31,12 @@ export async function listActiveHabits(context: ReadContext): Promise<Habit[]> {
 
 export async function findHabit(context: ReadContext, habitId: string): Promise<Habit | null> {
   return (await selectHabits(context, eq(habits.id, habitId)).get()) ?? null;
+}
+
+export async function getHabit(context: ReadContext, habitId: string): Promise<Habit> {
+  const habit = await findHabit(context, habitId);
+  if (!habit) throw new UserError(translate('common.errors.rowMissing'));
+  return habit;
 }
 
 /** Adds a habit at the end of the list. */
@@ -47,11 +53,14 @@ export async function updateHabit(
   transaction: Transaction,
   { id, patch, today }: { id: string; patch: RowPatch<'habit'>; today: CalendarDate },
 ): Promise<Habit> {
-  const habit = await findHabit(transaction, id);
-  if (!habit) throw new UserError(translate('common.errors.rowMissing'));
-
+  const habit = await getHabit(transaction, id);
   const pastSchedules = buildPastSchedules(habit, { ...habit, ...patch }, today);
   return updateRow(transaction, 'habit', id, { ...patch, pastSchedules });
+}
+
+export async function reorderHabits(transaction: Transaction, habitIds: string[]): Promise<void> {
+  for (const [order, id] of habitIds.entries())
+    await updateRow(transaction, 'habit', id, { order });
 }
 
 function selectHabits({ db }: ReadContext, condition?: SQL) {

@@ -1,7 +1,103 @@
+import { addCalendarDays, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { DateSheet } from '@/components/overlays/DateSheet';
+import { QueryView } from '@/components/QueryView';
+import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
+import { formatDate } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
+import { useHabitOverview } from '@/queries/habits';
+import { useToday } from '@/state/TodayContext';
 
 import { TabScreen } from '../navigation/TabScreen';
+import { HabitArchiveRow } from './HabitArchiveRow';
+import { HabitSections } from './HabitSections';
+import { HabitsEmptyState } from './HabitsEmptyState';
+import { useSelectedDate } from './useSelectedDate';
+import { WeekStrip } from './WeekStrip';
 
 export function HabitsScreen() {
-  return <TabScreen title={translate('common.tabs.habits')}>{null}</TabScreen>;
+  const { today } = useToday();
+  const [date, selectDate] = useSelectedDate();
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const overviewQuery = useHabitOverview(date);
+  const hasHabits = Boolean(overviewQuery.data?.summaries.length);
+
+  return (
+    <TabScreen
+      title={translate('common.tabs.habits')}
+      overline={formatDate(date, 'full')}
+      actions={
+        <>
+          {hasHabits && (
+            <IconButton
+              icon="calendar-outline"
+              label={translate('habits.list.chooseDay')}
+              onPress={() => setIsChoosingDate(true)}
+            />
+          )}
+          <IconButton
+            icon="add"
+            label={translate('habits.form.newTitle')}
+            onPress={() => router.navigate('/habit/new')}
+          />
+        </>
+      }
+    >
+      <QueryView
+        query={overviewQuery}
+        skeleton={
+          <>
+            <CardSkeleton height={86} />
+            <ListSkeleton />
+          </>
+        }
+      >
+        {({ summaries, archivedHabits }) => (
+          <>
+            {hasHabits ? (
+              <WeekStrip
+                selectedDate={date}
+                days={summaries.flatMap(({ weekDays }) => weekDays)}
+                onSelect={selectDate}
+              />
+            ) : (
+              <HabitsEmptyState />
+            )}
+            {date !== today && (
+              <Button
+                variant="tonal"
+                size="small"
+                label={translate('habits.list.backToToday')}
+                onPress={() => selectDate(today)}
+              />
+            )}
+            <HabitSections summaries={summaries} isToday={date === today} />
+            {archivedHabits.length > 0 && <HabitArchiveRow habits={archivedHabits} />}
+          </>
+        )}
+      </QueryView>
+      {isChoosingDate && (
+        <DateSheet
+          title={translate('habits.list.chooseDay')}
+          value={date}
+          today={today}
+          maximumDate={today}
+          shortcuts={listDateShortcuts(today)}
+          onSelect={selectDate}
+          onClose={() => setIsChoosingDate(false)}
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+function listDateShortcuts(today: CalendarDate) {
+  return [
+    { label: translate('common.dates.today'), date: today },
+    { label: translate('common.dates.yesterday'), date: addCalendarDays(today, -1) },
+  ];
 }

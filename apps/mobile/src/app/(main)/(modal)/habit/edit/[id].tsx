@@ -1,0 +1,3 @@
+import { HabitEditorScreen } from '@/features/habits/HabitEditorScreen';
+
+export default HabitEditorScreen;

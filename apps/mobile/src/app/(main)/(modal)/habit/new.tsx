@@ -1,0 +1,3 @@
+import { HabitCreationScreen } from '@/features/habits/HabitCreationScreen';
+
+export default HabitCreationScreen;

@@ -1,0 +1,3 @@
+import { HabitDetailScreen } from '@/features/habits/HabitDetailScreen';
+
+export default HabitDetailScreen;

@@ -1,0 +1,247 @@
+import { addCalendarDays, listDates } from '@longarc/core/dates/calendarDate';
+import { deriveHabitLogId } from '@longarc/core/sync/derivedIds';
+import { buildHabit, buildHabitLog } from '@longarc/core/test/builders';
+import { createSignedInApp } from '@test/testApp';
+
+import { editHabitDay } from '../habitDayEdits';
+import { listHabitCompletion, listHabitDays } from '../habitDays';
+import { restoreHabitLogs, setHabitValue } from '../habitLogs';
+import { findHabit, listHabits, reorderHabits, updateHabit } from '../habits';
+import { skipHabitRange, unarchiveHabit, unskipHabitRange } from '../habitSkips';
+import { readStreaks } from '../habitStreaks';
+import { findHabitHistory } from '../habitSummaries';
+
+const YESTERDAY = '2027-01-13';
+const TODAY = '2027-01-14';
+const NUMERIC = { type: 'numeric', target: 5 };
+
+const buildMetLogs = (startDate, endDate) =>
+  listDates(startDate, endDate).map((date) => ({ date }));
+
+async function createAppWithHabit(overrides = {}, logs = [], otherHabits = []) {
+  const habit = buildHabit(overrides);
+  const habitId = habit.id;
+  const habitLog = logs
+    .map((values) => buildHabitLog({ habitId, ...values }))
+    .map((log) => ({ ...log, id: deriveHabitLogId(log) }));
+  const { store } = await createSignedInApp({ rows: { habit: [habit, ...otherHabits], habitLog } });
+  const listDays = (date = TODAY) => store.read((context) => listHabitDays(context, date, TODAY));
+  return {
+    habit,
+    store,
+    listDays,
+    getDay: async (date?) => (await listDays(date))[0],
+    getHistory: () => store.read((context) => findHabitHistory(context, habitId, TODAY, 'UTC')),
+    runWrite: (operation, input) => store.write((transaction) => operation(transaction, input)),
+    editDay: (edit, date = TODAY) =>
+      store.write((transaction) => editHabitDay(transaction, { habitId, date }, edit, TODAY)),
+  };
+}
+
+describe('checking in', () => {
+  it('counts every one of three simultaneous taps', async () => {
+    const { editDay, getDay } = await createAppWithHabit(NUMERIC);
+
+    await Promise.all([1, 2, 3].map(() => editDay({ type: 'tap' })));
+
+    expect((await getDay()).value).toBe(3);
+  });
+
+  it('leaves today undecided when a slip is unticked', async () => {
+    const { editDay } = await createAppWithHabit({ kind: 'reduce', target: 0 }, [{ value: 1 }]);
+
+    expect((await editDay({ type: 'tap' })).day.status).toBe('pending');
+  });
+
+  it.each([
+    ['no log', [], { source: null }],
+    ['the earlier value', [{ value: 2 }], { value: 2 }],
+    ['the skip', [{ value: 0, skipped: true }], { status: 'skipped' }],
+    ['the health value', [{ value: 4, source: 'health' }], { value: 4, source: 'health' }],
+  ])('returns to %s on Undo', async (_description, logs, expectedDay) => {
+    const { editDay, runWrite, getDay } = await createAppWithHabit(NUMERIC, logs);
+    const { previousLogs } = await editDay({ type: 'setValue', value: 9 });
+
+    await runWrite(restoreHabitLogs, previousLogs);
+
+    expect(await getDay()).toMatchObject(expectedDay);
+  });
+
+  it('writes nothing for a deleted habit', async () => {
+    const { habit, runWrite } = await createAppWithHabit({ deleted: true });
+
+    expect(await runWrite(setHabitValue, { habitId: habit.id, date: TODAY, value: 1 })).toEqual([]);
+  });
+
+  it('refuses a negative value', async () => {
+    const { editDay } = await createAppWithHabit(NUMERIC);
+
+    await expect(editDay({ type: 'setValue', value: -1 })).rejects.toThrow('between 0 and');
+  });
+});
+
+describe('the start date', () => {
+  it.each([
+    ['moves back to an earlier check-in', TODAY, {}, YESTERDAY],
+    ['ignores an earlier health log', TODAY, { source: 'health' }, TODAY],
+    ['ignores an earlier skip', TODAY, { skipped: true }, TODAY],
+    ['ignores an undone check-in', TODAY, { deleted: true }, TODAY],
+    ['is the first log when none is stored', null, { source: 'health' }, YESTERDAY],
+  ])('%s', async (_description, startDate, log, expectedDate) => {
+    const { habit, store } = await createAppWithHabit({ startDate }, [{ date: YESTERDAY, ...log }]);
+
+    expect((await store.read((context) => findHabit(context, habit.id))).startDate).toBe(
+      expectedDate,
+    );
+  });
+});
+
+describe('editing', () => {
+  it('keeps yesterday met when the target is raised', async () => {
+    const { habit, runWrite, getDay } = await createAppWithHabit(NUMERIC, [
+      { date: YESTERDAY, value: 5 },
+    ]);
+
+    await runWrite(updateHabit, { id: habit.id, patch: { target: 10 }, today: TODAY });
+
+    expect(await getDay(YESTERDAY)).toMatchObject({ target: 5, status: 'met' });
+  });
+
+  it('stores a new order', async () => {
+    const yoga = buildHabit({ name: 'Yoga' });
+    const { habit, runWrite, store } = await createAppWithHabit({}, [], [yoga]);
+
+    await runWrite(reorderHabits, [yoga.id, habit.id]);
+
+    expect(await store.read(listHabits)).toMatchObject([{ name: 'Yoga' }, { name: 'Stretch' }]);
+  });
+});
+
+describe('skipping', () => {
+  const range = { habitId: null, startDate: YESTERDAY, endDate: '2027-01-20', today: TODAY };
+
+  it('leaves a day that is already met', async () => {
+    const { runWrite, getDay } = await createAppWithHabit({}, [{ date: YESTERDAY }]);
+
+    await runWrite(skipHabitRange, range);
+
+    expect((await getDay(YESTERDAY)).status).toBe('met');
+  });
+
+  it('covers every habit when habitId is null', async () => {
+    const { runWrite, listDays } = await createAppWithHabit({}, [], [buildHabit({ name: 'Yoga' })]);
+
+    await runWrite(skipHabitRange, range);
+
+    expect(await listDays(range.endDate)).toMatchObject([
+      { status: 'skipped' },
+      { status: 'skipped' },
+    ]);
+  });
+
+  it('covers only the habit of habitId', async () => {
+    const { habit, runWrite, listDays } = await createAppWithHabit(
+      {},
+      [],
+      [buildHabit({ name: 'Yoga' })],
+    );
+
+    await runWrite(skipHabitRange, { ...range, habitId: habit.id });
+
+    expect(await listDays()).toMatchObject([{ status: 'skipped' }, { status: 'pending' }]);
+  });
+
+  it('reports the last skipped date', async () => {
+    const { runWrite, getHistory } = await createAppWithHabit();
+
+    await runWrite(skipHabitRange, range);
+
+    expect((await getHistory()).skippedUntilDate).toBe(range.endDate);
+  });
+
+  it('brings a typed number back when the skip ends', async () => {
+    const { runWrite, getDay } = await createAppWithHabit(NUMERIC, [{ value: 2 }]);
+    await runWrite(skipHabitRange, range);
+
+    await runWrite(unskipHabitRange, range);
+
+    expect(await getDay()).toMatchObject({ value: 2, status: 'pending' });
+  });
+});
+
+describe('archiving', () => {
+  const archivedOnSaturday = { archived: true, updatedAt: '2027-01-09T10:00:00.000Z' };
+
+  it('leaves an archived habit out of the check-ins', async () => {
+    expect(await (await createAppWithHabit(archivedOnSaturday)).listDays()).toEqual([]);
+  });
+
+  it('adds no days to the streak of an archived reduce habit', async () => {
+    const { getHistory } = await createAppWithHabit({
+      ...archivedOnSaturday,
+      kind: 'reduce',
+      target: 0,
+    });
+
+    expect((await getHistory()).currentStreak).toBe(5);
+  });
+
+  it('continues the streak after a restore', async () => {
+    const logs = buildMetLogs('2027-01-04', '2027-01-08');
+    const { habit, runWrite, getHistory } = await createAppWithHabit(archivedOnSaturday, logs);
+
+    await runWrite(unarchiveHabit, { id: habit.id, timeZone: 'UTC' });
+
+    expect(await getHistory()).toMatchObject({ habit: { archived: false }, currentStreak: 5 });
+  });
+});
+
+describe('streaks', () => {
+  const startDate = addCalendarDays(TODAY, -499);
+
+  it('counts a streak that spans many pages', async () => {
+    const { habit, store } = await createAppWithHabit(
+      { startDate },
+      buildMetLogs(startDate, TODAY),
+    );
+
+    const streaks = await store.read((context) => readStreaks(context, habit, TODAY, TODAY));
+
+    expect(streaks.currentStreak).toBe(500);
+  });
+
+  it('stops reading at the latest break', async () => {
+    const { habit, store } = await createAppWithHabit(
+      { startDate },
+      buildMetLogs(startDate, '2027-01-10'),
+    );
+
+    const queryCount = await store.read(async (context) => {
+      const select = jest.fn((fields) => context.db.select(fields));
+      await readStreaks({ ...context, db: { select } }, habit, TODAY, TODAY);
+      return select.mock.calls.length;
+    });
+
+    expect(queryCount).toBe(1);
+  });
+
+  it('counts the whole of a best streak that began over a year ago', async () => {
+    const logs = buildMetLogs(startDate, addCalendarDays(startDate, 199));
+    const { getHistory } = await createAppWithHabit({ startDate }, logs);
+
+    expect(await getHistory()).toMatchObject({ currentStreak: 0, bestStreak: 200 });
+  });
+});
+
+it('lists the completion of the habits that had started by that week', async () => {
+  const laterHabit = buildHabit({ startDate: TODAY });
+  const { store } = await createAppWithHabit({}, buildMetLogs('2027-01-04', '2027-01-08'), [
+    laterHabit,
+  ]);
+
+  const completion = await store.read((context) =>
+    listHabitCompletion(context, '2027-01-04', '2027-01-10', TODAY),
+  );
+
+  expect(completion).toMatchObject([{ metCount: 5, scheduledCount: 7 }]);
+});

@@ -1,0 +1,84 @@
+import { addCalendarDays, getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import type { HabitDay } from '@longarc/core/habits/habitDay';
+import { getArchiveDate } from '@longarc/core/habits/schedule';
+import type { Streaks } from '@longarc/core/habits/streaks';
+import type { Habit } from '@longarc/core/rows/habit';
+
+import type { ReadContext } from '../db/localStore';
+import { readHabitDays } from './habitDays';
+import { findHabit, listHabits } from './habits';
+import { findLastSkippedDate } from './habitSkips';
+import { readStreaks } from './habitStreaks';
+
+const GRID_WEEK_COUNT = 7;
+const BEST_STREAK_DAY_COUNT = 365;
+
+export interface HabitSummary {
+  id: string;
+  day: HabitDay;
+  /** Monday to Sunday of the week of `day`. */
+  weekDays: HabitDay[];
+  currentStreak: number;
+}
+
+export interface HabitOverview {
+  summaries: HabitSummary[];
+  archivedHabits: Habit[];
+}
+
+export interface HabitHistory extends Streaks {
+  habit: Habit;
+  /** Seven whole weeks that end with the current one. */
+  days: HabitDay[];
+  /** Whether the habit is older than the year over which `bestStreak` is measured. */
+  hasOlderHistory: boolean;
+  skippedUntilDate: CalendarDate | null;
+}
+
+export async function readHabitOverview(
+  context: ReadContext,
+  date: CalendarDate,
+  today: CalendarDate,
+): Promise<HabitOverview> {
+  const habits = await listHabits(context);
+  const activeHabits = habits.filter(({ archived }) => !archived);
+  const weekStart = getWeekStart(date);
+  const days = await readHabitDays(
+    context,
+    activeHabits,
+    weekStart,
+    addCalendarDays(weekStart, 6),
+    today,
+  );
+
+  const summaries: HabitSummary[] = [];
+  for (const day of days.filter((weekDay) => weekDay.date === date)) {
+    const { currentStreak } = await readStreaks(context, day.habit, today, today);
+    const weekDays = days.filter(({ habit }) => habit === day.habit);
+    summaries.push({ id: day.habit.id, day, weekDays, currentStreak });
+  }
+  return { summaries, archivedHabits: habits.filter(({ archived }) => archived) };
+}
+
+/** An archived habit's history is shown as it stood on the day of archiving. */
+export async function findHabitHistory(
+  context: ReadContext,
+  habitId: string,
+  currentDate: CalendarDate,
+  timeZone: string,
+): Promise<HabitHistory | null> {
+  const habit = await findHabit(context, habitId);
+  if (!habit) return null;
+
+  const today = getArchiveDate(habit, timeZone) ?? currentDate;
+  const endDate = addCalendarDays(getWeekStart(today), 6);
+  const startDate = addCalendarDays(endDate, 1 - GRID_WEEK_COUNT * 7);
+  const streakSinceDate = addCalendarDays(today, -BEST_STREAK_DAY_COUNT);
+  return {
+    habit,
+    days: await readHabitDays(context, [habit], startDate, endDate, today),
+    ...(await readStreaks(context, habit, streakSinceDate, today)),
+    hasOlderHistory: (habit.startDate ?? today) < streakSinceDate,
+    skippedUntilDate: await findLastSkippedDate(context, habitId, today),
+  };
+}

@@ -1,0 +1,131 @@
+import { buildHabit } from '@longarc/core/test/builders';
+import { receiveRow, renderRoutes } from '@test/renderScreen';
+import { createSignedInApp } from '@test/testApp';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { listHabits } from '@/data/repositories/habits';
+
+import { HabitCreationScreen } from '../HabitCreationScreen';
+import { HabitDetailScreen } from '../HabitDetailScreen';
+import { HabitEditorScreen } from '../HabitEditorScreen';
+import { HabitsScreen } from '../HabitsScreen';
+
+const SCREENS = {
+  habits: HabitsScreen,
+  'habit/new': HabitCreationScreen,
+  'habit/[id]': HabitDetailScreen,
+  'habit/edit/[id]': HabitEditorScreen,
+};
+
+const reading = buildHabit({ name: 'Read', type: 'numeric', target: 20, unit: 'pages' });
+
+async function renderHabitRoute(url, habits = []) {
+  const app = await createSignedInApp({ rows: { habit: habits } });
+  await renderRoutes(app, SCREENS, url);
+  return app;
+}
+
+async function pressControl(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe('Habits', () => {
+  it('takes a check-in back with Undo', async () => {
+    await renderHabitRoute('/habits', [buildHabit()]);
+    await pressControl('Stretch', 'checkbox');
+    await screen.findByText('1 of 1 met');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('0 of 1 met')).toBeOnTheScreen();
+  });
+
+  it('checks in on the day that is chosen in the week strip', async () => {
+    await renderHabitRoute('/habits', [buildHabit()]);
+    await pressControl(/January 12/, 'radio');
+    await screen.findByText('Not done');
+
+    await pressControl('Stretch', 'checkbox');
+
+    expect(await screen.findByLabelText('Tuesday, January 12, 1 of 1 met')).toBeOnTheScreen();
+  });
+
+  it('explains an unreadable number and keeps it in the field', async () => {
+    await renderHabitRoute('/habits', [reading]);
+    await pressControl('Log Read');
+    await userEvent.paste(await screen.findByLabelText('Amount'), '4,5,6');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText(/Enter a positive number/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4,5,6');
+  });
+});
+
+describe('Habit detail', () => {
+  it('skips a past day', async () => {
+    await renderHabitRoute(`/habit/${reading.id}`, [reading]);
+    await userEvent.press(await screen.findByLabelText('Tuesday, January 12, Not met'));
+
+    await pressControl(/^Skip this day/);
+
+    expect(await screen.findByLabelText('Tuesday, January 12, Skipped')).toBeOnTheScreen();
+  });
+
+  it('says so when another device deletes the habit', async () => {
+    const app = await renderHabitRoute(`/habit/${reading.id}`, [reading]);
+    await screen.findByText('Read');
+
+    await receiveRow(app, 'habit', { ...reading, deleted: true });
+
+    expect(await screen.findByText('This habit was deleted')).toBeOnTheScreen();
+  });
+});
+
+describe('Habit editor', () => {
+  it('refuses a target of 0', async () => {
+    await renderHabitRoute('/habit/new?suggestion=read');
+    await userEvent.paste(await screen.findByLabelText('Daily target'), '0');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Enter a target greater than 0.')).toBeOnTheScreen();
+  });
+
+  it('gives a reduce check habit a limit of 0', async () => {
+    const { store } = await renderHabitRoute('/habit/new?suggestion=coffee');
+    await pressControl('Yes or no', 'radio');
+
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await store.read(listHabits)).toMatchObject([
+        { kind: 'reduce', target: 0, unit: null },
+      ]),
+    );
+  });
+
+  it('keeps a target that another device changed while it was open', async () => {
+    const app = await renderHabitRoute(`/habit/edit/${reading.id}`, [reading]);
+    await userEvent.paste(await screen.findByLabelText('Name'), 'Read fiction');
+    await receiveRow(app, 'habit', { ...reading, target: 30 });
+
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await app.store.read(listHabits)).toMatchObject([
+        { name: 'Read fiction', target: 30 },
+      ]),
+    );
+  });
+
+  it('asks the system nothing when health consent is declined', async () => {
+    const { dependencies } = await renderHabitRoute('/habit/new?suggestion=walk');
+    await pressControl('Health link, Off');
+
+    await pressControl('Not now');
+
+    expect(await screen.findByRole('button', { name: 'Health link, Off' })).toBeOnTheScreen();
+    expect(dependencies.healthSource.calls).toEqual([]);
+  });
+});

@@ -1,0 +1,47 @@
+import type { HabitDay } from '@longarc/core/habits/habitDay';
+import { useState } from 'react';
+import type { AccessibilityActionEvent } from 'react-native';
+
+import type { ReorderActions } from '@/components/lists/SortableListGroup';
+import type { SwipeAction } from '@/components/lists/SwipeableRow';
+import { translate } from '@/i18n/translate';
+import { useEditHabitDay } from '@/queries/habitLogs';
+
+import { HabitDaySheet } from './HabitDaySheet';
+
+/** Returns a row's swipe actions, their accessibility equivalents, and the sheet that one opens. */
+export function useHabitDayActions(day: HabitDay, reorderActions?: ReorderActions) {
+  const { mutate: editDay } = useEditHabitDay(day);
+  const [isEditing, setIsEditing] = useState(false);
+  const skipEdit = day.status === 'skipped' ? 'unskip' : 'skip';
+
+  const editAction: SwipeAction = {
+    label: translate('habits.day.editShort'),
+    icon: 'create-outline',
+    tone: 'neutral',
+    onPress: () => setIsEditing(true),
+  };
+  const skipAction: SwipeAction = {
+    label: translate(`habits.day.${skipEdit}Short`),
+    icon: 'play-skip-forward-outline',
+    tone: 'primary',
+    onPress: () => editDay({ type: skipEdit }),
+  };
+  const swipeActions = day.isScheduled ? [editAction, skipAction] : [editAction];
+
+  return {
+    swipeActions,
+    accessibilityProps: {
+      accessibilityActions: [
+        ...swipeActions.map(({ label }) => ({ name: label, label })),
+        ...(reorderActions?.accessibilityActions ?? []),
+      ],
+      onAccessibilityAction(event: AccessibilityActionEvent) {
+        const action = swipeActions.find(({ label }) => label === event.nativeEvent.actionName);
+        if (action) action.onPress();
+        else reorderActions?.onAccessibilityAction(event);
+      },
+    },
+    sheet: isEditing && <HabitDaySheet day={day} onClose={() => setIsEditing(false)} />,
+  };
+}
