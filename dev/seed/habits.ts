@@ -37,7 +37,7 @@ const HABITS: SeedHabit[] = [
     healthMetric: 'steps',
     // The first two match the preview's health store, which overwrites today and yesterday.
     values: [
-      6_240, 6_240, 9_105, 8_412, 11_870, 13_026, 8_233, 5_118, 9_644, 8_790, 10_352, 8_061, 9_477,
+      6_240, 9_360, 9_105, 8_412, 11_870, 13_026, 8_233, 5_118, 9_644, 8_790, 10_352, 8_061, 9_477,
       12_208, 8_530, 9_019, 8_846,
     ],
   },

@@ -24,7 +24,7 @@ test('acceptance 9: a steps habit stays manual and shows the banner when health 
   await setHealthAnswer(page, 'denied');
 
   await createLinkedStepsHabit(page);
-  await pressButton(page, 'Walk, 0 of 8,000 steps');
+  await pressButton(page, 'Walk, 0 of 8,000 steps, Health link needs attention');
   await pressButton(page, 'Log today’s steps');
   await page.getByRole('textbox', { name: 'Amount' }).fill('8 200');
   await pressButton(page, 'Save');

@@ -30,6 +30,7 @@ test('habits list', async ({ openDevice }) => {
   await pressButton(page, 'Save');
   await captureWithText(page, 'Enter a positive number', 'habits-amount-error');
   await closeSheet(page);
+  await pressButton(page, 'Discard');
 
   await page.getByRole('radio', { name: /12 January/ }).click();
   await captureWithText(page, 'Back to today', 'habits-past-day');

@@ -12,18 +12,24 @@ import { CORNER_RADIUS, MIN_TARGET_SIZE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import { translate } from '@/i18n/translate';
 import { useEditHabitDay } from '@/queries/habitLogs';
+import { useToday } from '@/state/TodayContext';
 
 import { HabitDaySheet } from './HabitDaySheet';
 
 /** The ring that shows a day's progress. A tap ticks, adds one, or opens the number field. */
 export function CheckInButton({ day }: { day: HabitDay }) {
   const { colors } = useTheme();
+  const { today } = useToday();
   const { mutate: editDay } = useEditHabitDay(day);
   const [isEditing, setIsEditing] = useState(false);
   const isCheck = day.habit.type === 'check';
   const isSkipped = day.status === 'skipped';
-  const isComplete = !isSkipped && day.habit.kind === 'build' && isTargetMet(day);
-  const isOverLimit = !isSkipped && day.habit.kind === 'reduce' && !isTargetMet(day);
+  const isBuild = day.habit.kind === 'build';
+  // A limit can still be exceeded today, so it is shown as kept only once the day has ended.
+  const isComplete = isBuild
+    ? !isSkipped && isTargetMet(day)
+    : day.status === 'met' && day.date < today;
+  const isOverLimit = !isBuild && !isSkipped && !isTargetMet(day);
   const color = isOverLimit ? 'warning' : 'primary';
   const fraction = isCheck ? day.value : day.value / day.target;
 
@@ -42,12 +48,11 @@ export function CheckInButton({ day }: { day: HabitDay }) {
           fraction={isSkipped ? 0 : fraction}
           tint={colors[color]}
         >
-          <Icon
-            name={getIcon(day)}
-            size={20}
-            color={isCheck && day.habit.kind === 'build' ? 'outline' : color}
+          <Icon name={getIcon(day)} size={20} color={isCheck && isBuild ? 'outline' : color} />
+          <CompletionMark
+            icon={isBuild ? 'checkmark' : 'shield-checkmark-outline'}
+            isVisible={isComplete}
           />
-          <CompletionMark isVisible={isComplete} />
         </CircularProgress>
       </Touchable>
       {isEditing && <HabitDaySheet day={day} onClose={() => setIsEditing(false)} />}
@@ -55,14 +60,14 @@ export function CheckInButton({ day }: { day: HabitDay }) {
   );
 }
 
-function CompletionMark({ isVisible }: { isVisible: boolean }) {
+function CompletionMark({ icon, isVisible }: { icon: IconName; isVisible: boolean }) {
   const { colors } = useTheme();
   const springStyle = useCheckSpringStyle(isVisible);
   return (
     <Animated.View
       style={[styles.completionMark, { backgroundColor: colors.primary }, springStyle]}
     >
-      <Icon name="checkmark" size={24} color="onPrimary" />
+      <Icon name={icon} size={22} color="onPrimary" />
     </Animated.View>
   );
 }

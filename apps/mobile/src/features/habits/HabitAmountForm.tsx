@@ -24,7 +24,13 @@ import { createNumberTextSchema } from './numberTextSchema';
 
 const amountFormSchema = z.object({ amount: createNumberTextSchema(habitLogSchema.shape.value) });
 
-export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () => void }) {
+interface HabitAmountFormProps {
+  day: HabitDay;
+  onEdit: () => void;
+  onSaved: () => void;
+}
+
+export function HabitAmountForm({ day, onEdit, onSaved }: HabitAmountFormProps) {
   const { mutateAsync: editDay } = useEditHabitDay(day, { hasInlineError: true });
   const form = useForm({
     resolver: zodResolver(amountFormSchema),
@@ -34,6 +40,7 @@ export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () =
   const isFromHealth = day.source === 'health';
   // Saving Health's own number as a manual one would freeze it for the rest of the day.
   const isUnchangedHealthValue = isFromHealth && !fieldState.isDirty;
+  const stepSize = day.target >= 1_000 ? 100 : 1;
   const label = translate('habits.day.amount');
 
   const submitForm = useFormSubmit(form, async ({ amount }) => {
@@ -41,8 +48,13 @@ export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () =
     onSaved();
   });
 
+  function changeAmount(text: string) {
+    field.onChange(text);
+    onEdit();
+  }
+
   function addToAmount(step: number) {
-    field.onChange(formatNumber(Math.max(0, (parseTypedNumber(field.value) ?? 0) + step)));
+    changeAmount(formatNumber(Math.max(0, (parseTypedNumber(field.value) ?? 0) + step)));
   }
 
   return (
@@ -55,7 +67,7 @@ export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () =
           variant="tonal"
           icon="remove"
           label={translate('common.decrease', { label })}
-          onPress={() => addToAmount(-1)}
+          onPress={() => addToAmount(-stepSize)}
           style={styles.stepButton}
         />
         <View style={styles.amount}>
@@ -63,7 +75,7 @@ export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () =
             aria-label={label}
             variant="display"
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={changeAmount}
             inputMode="decimal"
             enterKeyHint="done"
             autoFocus={requiresNumberEntry(day) && !isFromHealth}
@@ -82,7 +94,7 @@ export function HabitAmountForm({ day, onSaved }: { day: HabitDay; onSaved: () =
           variant="tonal"
           icon="add"
           label={translate('common.increase', { label })}
-          onPress={() => addToAmount(1)}
+          onPress={() => addToAmount(stepSize)}
           style={styles.stepButton}
         />
       </FieldFrame>

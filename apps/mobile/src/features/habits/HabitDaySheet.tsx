@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { HabitDay } from '@longarc/core/habits/habitDay';
+import { useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { OptionList } from '@/components/forms/OptionList';
@@ -19,6 +20,7 @@ import { HabitAmountForm } from './HabitAmountForm';
 export function HabitDaySheet({ day, onClose }: { day: HabitDay; onClose: () => void }) {
   const { today } = useToday();
   const { mutate: editDay } = useEditHabitDay(day);
+  const [isAmountEdited, setIsAmountEdited] = useState(false);
   const { habit } = day;
   const isFuture = day.date > today;
   const isSkipped = day.status === 'skipped';
@@ -31,9 +33,15 @@ export function HabitDaySheet({ day, onClose }: { day: HabitDay; onClose: () => 
   }
 
   return (
-    <Sheet title={joinDetails([formatRelativeDate(day.date, today), habit.name])} onClose={onClose}>
+    <Sheet
+      title={joinDetails([formatRelativeDate(day.date, today), habit.name])}
+      hasUnsavedChanges={isAmountEdited}
+      onClose={onClose}
+    >
       {notice && <Banner tone="neutral" icon="information-circle-outline" message={notice} />}
-      {!isFuture && habit.type === 'numeric' && <HabitAmountForm day={day} onSaved={onClose} />}
+      {!isFuture && habit.type === 'numeric' && (
+        <HabitAmountForm day={day} onEdit={() => setIsAmountEdited(true)} onSaved={onClose} />
+      )}
       {!isFuture && habit.type === 'check' && (
         <OptionList
           options={[

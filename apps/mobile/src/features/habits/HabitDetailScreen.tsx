@@ -92,7 +92,7 @@ function HistoryView({ history, onEditDate }: HistoryViewProps) {
             value: translate('habits.dayCount', { count: bestStreak }),
           },
           {
-            label: translate('habits.detail.period'),
+            label: translate('habits.detail.completion'),
             value: percent === null ? '–' : formatPercent(percent),
           },
         ]}

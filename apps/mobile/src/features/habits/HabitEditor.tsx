@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
 import { FormError } from '@/components/forms/FormError';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 import { FormTextField } from '@/components/forms/TextField';
 import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { Section } from '@/components/lists/Section';
@@ -15,12 +16,7 @@ import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
 import type { HabitDefinition } from './habitDescription';
-import {
-  habitFormSchema,
-  pickEditedValues,
-  toHabitFormValues,
-  type HabitFormValues,
-} from './habitFormSchema';
+import { habitFormSchema, toHabitFormValues, type HabitFormValues } from './habitFormSchema';
 import { HabitOptionFields } from './HabitOptionFields';
 import { HabitTrackingFields } from './HabitTrackingFields';
 
@@ -39,7 +35,7 @@ export function HabitEditor({ habitId, initialHabit }: HabitEditorProps) {
     defaultValues: toHabitFormValues(initialHabit),
   });
   const { control } = form;
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const weekdays = useController({ control, name: 'weekdays' });
   const closeEditor = useDiscardGuard(isDirty);
   const isNew = habitId === null;
@@ -47,7 +43,11 @@ export function HabitEditor({ habitId, initialHabit }: HabitEditorProps) {
   const submitForm = useFormSubmit(form, async (values) => {
     if (isNew) await createHabit.mutateAsync({ ...values, startDate: today });
     else
-      await updateHabit.mutateAsync({ id: habitId, patch: pickEditedValues(form, values), today });
+      await updateHabit.mutateAsync({
+        id: habitId,
+        patch: pickDirtyValues(values, dirtyFields),
+        today,
+      });
     closeEditor();
   });
 

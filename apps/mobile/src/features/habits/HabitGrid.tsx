@@ -85,7 +85,7 @@ function describeDay(day: HabitDay): string {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: SPACE.md, paddingRight: 10 },
+  card: { paddingTop: SPACE.md, paddingLeft: SPACE.md, paddingRight: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekLabel: { width: 46 },
   weekday: { flex: 1, marginBottom: 2 },

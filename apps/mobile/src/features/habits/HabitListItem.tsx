@@ -14,12 +14,16 @@ import { formatWeekdays } from '@/i18n/dates';
 import { formatHabitProgress } from '@/i18n/habitText';
 import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
+import { useHealthStatus } from '@/queries/health';
 
 import { CheckInButton } from './CheckInButton';
 import { useHabitDayActions } from './useHabitDayActions';
 import { WeekSegments } from './WeekSegments';
 
 export const HABIT_TEXT_INSET = SPACE.lg + MIN_TARGET_SIZE + SPACE.md;
+
+/** The states that the user can fix, with the banner on the habit's screen. */
+const BLOCKED_HEALTH_STATUSES = ['denied', 'undetermined', 'noData'];
 
 interface HabitListItemProps {
   day: HabitDay;
@@ -37,6 +41,8 @@ export function HabitListItem({
 }: HabitListItemProps) {
   const { habit } = day;
   const { swipeActions, accessibilityProps, sheet } = useHabitDayActions(day, reorderActions);
+  const healthStatus = useHealthStatus(habit.healthMetric);
+  const isHealthBlocked = BLOCKED_HEALTH_STATUSES.some((status) => status === healthStatus);
   const isMissed = day.status === 'missed';
   const hasStreak = !isMissed && currentStreak > 0;
   const progress =
@@ -44,6 +50,7 @@ export function HabitListItem({
   const labelParts = [
     habit.name,
     progress,
+    isHealthBlocked && translate('habits.progress.healthBlocked'),
     isMissed && translate('habits.status.missed'),
     hasStreak && translate('habits.streakLabel', { count: currentStreak }),
     weekDays && describeWeek(weekDays),
@@ -66,6 +73,11 @@ export function HabitListItem({
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {progress}
             </Text>
+            {isHealthBlocked && (
+              <Text variant="caption" color="warning">
+                {translate('habits.progress.healthBlocked')}
+              </Text>
+            )}
             {weekDays && <WeekSegments days={weekDays} />}
           </View>
           {isMissed && <Badge tone="warning" label={translate('habits.status.missed')} />}

@@ -38,29 +38,25 @@ export function HabitTrackingFields({ form, isNew }: { form: HabitFormHandle; is
             />
           )}
           {type.value === 'numeric' && (
-            <View style={styles.row}>
-              <View style={styles.column}>
-                <FormTextField
-                  control={control}
-                  name="target"
-                  label={translate(`habits.form.target.${kind.value}`)}
-                  inputMode="decimal"
-                  enterKeyHint="next"
-                  onSubmitEditing={() => form.setFocus('unit')}
-                />
-              </View>
-              <View style={styles.column}>
-                <FormTextField
-                  control={control}
-                  name="unit"
-                  label={translate('habits.form.unit')}
-                  placeholder={translate('common.optional')}
-                  autoCapitalize="none"
-                  enterKeyHint="done"
-                  readOnly={healthMetric !== null}
-                />
-              </View>
-            </View>
+            <>
+              <FormTextField
+                control={control}
+                name="target"
+                label={translate(`habits.form.target.${kind.value}`)}
+                inputMode="decimal"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('unit')}
+              />
+              <FormTextField
+                control={control}
+                name="unit"
+                label={translate('habits.form.unit')}
+                placeholder={translate('habits.form.unitExample')}
+                autoCapitalize="none"
+                enterKeyHint="done"
+                readOnly={healthMetric !== null}
+              />
+            </>
           )}
         </View>
         <FieldMessage hint={translate(`habits.form.hints.${kind.value}.${type.value}`)} />
@@ -71,6 +67,4 @@ export function HabitTrackingFields({ form, isNew }: { form: HabitFormHandle; is
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.sm },
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  column: { flex: 1 },
 });

@@ -23,7 +23,7 @@ export function LogTodayButton({ day, onEdit }: { day: HabitDay; onEdit: () => v
   }
   return (
     <Button
-      variant={kind === 'build' ? 'primary' : 'secondary'}
+      variant={kind === 'build' && day.isScheduled ? 'primary' : 'secondary'}
       label={translate(`habits.detail.tick.${kind}`)}
       onPress={() => editDay({ type: 'setValue', value: 1 })}
     />

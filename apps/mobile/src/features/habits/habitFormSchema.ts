@@ -1,6 +1,5 @@
 import { CHECK_TARGETS } from '@longarc/core/habits/checkIn';
 import { habitSchema, numericTargetSchema } from '@longarc/core/rows/habit';
-import { listChangedFields } from '@longarc/core/sync/changedFields';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -54,19 +53,4 @@ export function toHabitFormValues(habit: HabitDefinition): HabitFormValues {
     reminderTime: habit.reminderTime,
     healthMetric: habit.healthMetric,
   };
-}
-
-/** Keeps the fields that the user changed, so that a save overwrites no edit from another device. */
-export function pickEditedValues(
-  form: HabitFormHandle,
-  values: HabitDefinition,
-): Partial<HabitDefinition> {
-  const editedFields = listChangedFields(
-    'habit',
-    { ...form.formState.defaultValues },
-    form.getValues(),
-  );
-  return Object.fromEntries(
-    Object.entries(values).filter(([field]) => editedFields.includes(field)),
-  );
 }

@@ -10,7 +10,7 @@ export const health = {
   terms: {
     what: {
       title: 'What is read',
-      text: 'One total a day for each metric you choose. Longarc never writes health data.',
+      text: 'Only what you choose, kept as one total a day. Longarc never writes health data.',
     },
     why: { title: 'Why', text: 'To fill in the habits you link, also while the app is closed.' },
     where: {
@@ -41,16 +41,16 @@ export const health = {
   banner: {
     denied: {
       title: 'Longarc can’t read your %{noun}',
-      message: 'You can still log it yourself. To link it, allow %{name} in %{provider}.',
+      message: 'You can still check in yourself. To use the link, allow %{name} in %{provider}.',
     },
     noData: {
       title: 'No %{noun} found in the last 7 days',
       message:
-        'You can still log it yourself. Check that %{name} is allowed for Longarc in %{provider}.',
+        'You can still check in yourself. Check that %{name} is allowed for Longarc in %{provider}.',
     },
     undetermined: {
       title: 'This phone isn’t linked yet',
-      message: 'Allow Longarc to read your %{noun} from %{provider}, or keep logging it yourself.',
+      message: 'Allow Longarc to read your %{noun} from %{provider}, or keep checking in yourself.',
     },
     unavailable: {
       title: '%{provider} isn’t available',
