@@ -105,6 +105,25 @@ test('plan my day', async ({ openDevice }) => {
   await captureScreen(page, 'goals-plan-my-day');
 });
 
+test('plan my day with nothing left', async ({ openDevice }) => {
+  const user = await createUser((batch, lifeAreaId) =>
+    addGoal(
+      batch,
+      { lifeAreaId, title: 'Thesis draft', targetMinutes: 3_600, dueDate: batch.getDate(70) },
+      [0],
+    ),
+  );
+  const page = await openDevice(user);
+  await pressButton(page, 'Plan my day');
+  await captureScreen(page, 'goals-plan-my-day-covered');
+
+  await pressButton(page, 'Done');
+  await openTab(page, 'Goals');
+  await getGoalCard(page, 'Thesis draft').click();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'goal-first-session-offline');
+});
+
 test('life areas', async ({ openDevice }) => {
   const page = await openDevice(await createUserWithHistory());
   await openTab(page, 'Goals');

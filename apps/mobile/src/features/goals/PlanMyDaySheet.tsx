@@ -1,5 +1,4 @@
 import { listGoalsNeedingTime } from '@longarc/core/goals/dayPlan';
-import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -30,34 +29,13 @@ function DayPlanContent({ goals, onClose }: { goals: GoalSummary[]; onClose: () 
   const items = listGoalsNeedingTime(goals, today);
   if (items.length > 0) return <DayPlanForm items={items} onClose={onClose} />;
 
-  if (goals.length > 0) {
-    return (
-      <EmptyState
-        icon="checkmark-done"
-        title={translate('goals.planMyDay.coveredTitle')}
-        message={translate('goals.planMyDay.coveredMessage')}
-      >
-        <Button size="small" label={translate('common.actions.done')} onPress={onClose} />
-      </EmptyState>
-    );
-  }
   return (
     <EmptyState
-      icon="flag-outline"
-      title={translate('goals.planMyDay.noGoalsTitle')}
-      message={translate('goals.planMyDay.noGoalsMessage')}
+      icon="checkmark-done"
+      title={translate('goals.planMyDay.coveredTitle')}
+      message={translate('goals.planMyDay.coveredMessage')}
     >
-      <Button
-        size="small"
-        icon="add"
-        label={translate('goals.list.addGoal')}
-        onPress={() => {
-          onClose();
-          // The editor closes onto Goals, where the new goal offers its first action.
-          router.navigate('/goals');
-          router.navigate('/goal/new');
-        }}
-      />
+      <Button size="small" label={translate('common.actions.done')} onPress={onClose} />
     </EmptyState>
   );
 }

@@ -129,7 +129,5 @@ export const goals = {
     planned: { one: '1 action planned for today', other: '%{count} actions planned for today' },
     coveredTitle: 'Your goals have had their time today',
     coveredMessage: 'Anything more puts you ahead.',
-    noGoalsTitle: 'Start with a goal',
-    noGoalsMessage: 'Then Longarc can propose what to work on each day.',
   },
 } as const;
