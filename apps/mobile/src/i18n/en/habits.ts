@@ -127,7 +127,7 @@ export const habits = {
     unit: 'Unit (optional)',
     unitExample: 'pages, cups, minutes',
     weekdays: 'Days',
-    appliesFromToday: 'Changes apply from today. Earlier days stay as they were.',
+    appliesFromToday: 'Changes apply from today, not to past days.',
     options: 'Options',
     reminder: 'Reminder',
     removeReminder: 'No reminder',

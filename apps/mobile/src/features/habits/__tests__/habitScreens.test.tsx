@@ -119,6 +119,21 @@ describe('Habit editor', () => {
     );
   });
 
+  it('saves a reminder time together with a changed weekday', async () => {
+    const { store } = await renderHabitRoute(`/habit/edit/${reading.id}`, [reading]);
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Reminder, Off');
+    await pressControl('Done');
+
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await store.read(listHabits)).toMatchObject([
+        { reminderTime: '09:00', weekdays: [1, 2, 3, 4, 5, 6] },
+      ]),
+    );
+  });
+
   it('asks the system nothing when health consent is declined', async () => {
     const { dependencies } = await renderHabitRoute('/habit/new?suggestion=walk');
     await pressControl('Health link, Off');
