@@ -59,6 +59,7 @@ test('focus paused, its options and the session bar', async ({ openDevice }) => 
   await pressButton(page, 'Start focus on Call the bank');
   await captureWithText(page, 'Keep going', 'focus-finish-first');
   await pressButton(page, 'Finish and start');
+  await captureWithText(page, 'Count toward a goal', 'focus-no-goal');
   await pressButton(page, 'Finish');
   await captureWithText(page, 'Under a minute', 'focus-under-a-minute');
 });
@@ -73,15 +74,15 @@ test('focus forgotten, with a long title and a goal reached', async ({ openDevic
   await skipTime(page, 170 * 60);
   await captureWithText(page, 'Overtime', 'focus-long-overtime');
   await pressButton(page, 'Finish');
-  await captureWithText(page, 'Keep it all', 'focus-finish-overtime');
-  await pressButton(page, 'Keep it all');
+  await captureWithText(page, 'Keep all', 'focus-finish-overtime');
+  await pressButton(page, 'Keep all');
   await captureWithText(page, 'Mark as achieved', 'focus-goal-reached');
   await pressButton(page, 'Mark as achieved');
   await captureWithText(page, 'Well done', 'focus-goal-achieved');
 
   await page.goto('/history');
   await page.getByRole('button', { name: 'of overtime' }).click();
-  await captureWithText(page, 'Keep it all', 'history-trim');
+  await captureWithText(page, 'Keep all', 'history-trim');
 });
 
 test('focus on first use', async ({ openDevice }) => {

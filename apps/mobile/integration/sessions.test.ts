@@ -108,7 +108,16 @@ describe('on one device', () => {
     });
   });
 
-  it('starts one session for a double tap', async () => {
+  it('ignores the second tap of a double tap', async () => {
+    const { phone } = await signInTwoDevices(api);
+    await startSessionAt(phone, '09:00');
+
+    await startSessionAt(phone, '09:00');
+
+    expect(await listSessions(phone)).toHaveLength(1);
+  });
+
+  it('creates one session for two concurrent starts', async () => {
     const { phone } = await signInTwoDevices(api);
 
     await Promise.all([startSessionAt(phone, '09:00'), startSessionAt(phone, '09:00')]);

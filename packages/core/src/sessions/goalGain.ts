@@ -16,6 +16,7 @@ export function calculateGoalGain(
   return {
     earlierSec,
     totalSec,
+    remainingSec: Math.max(0, goal.targetMinutes * 60 - totalSec),
     earlierFraction: calculateProgressFraction(earlierSec, goal.targetMinutes),
     fraction: calculateProgressFraction(totalSec, goal.targetMinutes),
   };

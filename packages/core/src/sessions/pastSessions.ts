@@ -24,6 +24,12 @@ export function getSessionPeriod({
   return { startedAt, endedAt: endedAt ?? startedAt, pausedTotalSec };
 }
 
+export function isSamePeriod(a: SessionPeriod, b: SessionPeriod): boolean {
+  return (
+    a.startedAt === b.startedAt && a.endedAt === b.endedAt && a.pausedTotalSec === b.pausedTotalSec
+  );
+}
+
 /** Returns the half hour that ends at the last whole minute before `now`. */
 export function createDefaultPeriod(now: Date): SessionPeriod {
   const endMs = now.getTime() - (now.getTime() % 60_000);

@@ -11,14 +11,3 @@ export function listChangedFields(table: SyncedTable, previous: Fields, next: Fi
   const changesTiming = table === 'focusSession' && fields.some(isTimingField);
   return changesTiming ? [...new Set([...fields, ...TIMING_FIELDS])] : fields;
 }
-
-/** Returns the entries of `next` that differ from `previous`, so that an editor saves only those. */
-export function pickChangedValues<Values extends object>(
-  previous: NoInfer<Values>,
-  next: Values,
-): Partial<Values> {
-  const entries = Object.entries(next).filter(
-    ([field, value]) => JSON.stringify(previous[field as keyof Values]) !== JSON.stringify(value),
-  );
-  return Object.fromEntries(entries) as Partial<Values>;
-}

@@ -26,7 +26,7 @@ import { useStartSession } from './useStartSession';
 
 export function BreakView({ currentBreak }: { currentBreak: Break }) {
   const { data: nextSetup } = useSessionSetup({ repeatsLastSession: true });
-  const startSession = useStartSession({ opensFocus: false });
+  const startSession = useStartSession();
   const endBreak = useEndBreak();
 
   return (

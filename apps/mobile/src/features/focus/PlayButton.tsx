@@ -14,15 +14,16 @@ interface PlayButtonProps {
   title: string;
   selection: SetupSelection;
   /** Replaces the button with a badge that opens the active session. */
-  isInFocus?: boolean;
+  isInFocus: boolean;
 }
 
 /** Starts a session in one tap, and opens Focus. */
-export function PlayButton({ title, selection, isInFocus = false }: PlayButtonProps) {
-  const startSession = useStartSession({ opensFocus: true });
+export function PlayButton({ title, selection, isInFocus }: PlayButtonProps) {
+  const openFocus = () => router.navigate('/focus');
+  const startSession = useStartSession(openFocus);
   if (isInFocus) {
     return (
-      <Touchable onPress={() => router.navigate('/focus')} style={styles.badgeTarget}>
+      <Touchable onPress={openFocus} style={styles.badgeTarget}>
         <Badge label={translate('focus.inFocus')} />
       </Touchable>
     );

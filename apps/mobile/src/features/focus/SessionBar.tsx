@@ -18,7 +18,7 @@ export function SessionBar({ session }: { session: SessionSummary }) {
   return (
     <GradientSurface gradient="summaryCard" style={styles.bar}>
       <Touchable
-        aria-label={translate('focus.openSession', { name: session.name })}
+        accessibilityHint={translate('focus.openHint')}
         onPress={() => router.navigate('/focus')}
         style={styles.status}
       >

@@ -40,9 +40,10 @@ function TaskSearch({ selectedTaskId, onSelect, onClose }: TaskPickerSheetProps)
   const tasksQuery = useLinkableTasks(searchTerm);
 
   function toOption(task: TaskSummary): Option<string | null> {
+    const date = task.plannedDate ?? task.dueDate;
     const description = joinDetails([
       task.status === 'done' && translate('focus.links.doneTask'),
-      task.plannedDate && formatRelativeDate(task.plannedDate, today),
+      date && formatRelativeDate(date, today),
       task.goalTitle ?? task.projectName,
     ]);
     return { value: task.id, label: task.title, description, dotColor: task.color };

@@ -43,7 +43,7 @@ export function TimerDial({
         variant="timer"
         color={digitColor}
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.1 }}
+        style={{ fontSize, lineHeight: fontSize * 1.1, letterSpacing: fontSize * -0.03 }}
       >
         {digits}
       </Text>

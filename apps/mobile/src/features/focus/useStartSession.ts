@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 
 import { playHaptic } from '@/components/haptics';
 import { resolveSetup, type SetupSelection } from '@/data/repositories/sessionSetup';
@@ -8,12 +7,12 @@ import { useAccount } from '@/state/AccountContext';
 import { askToFinishFirst } from '@/state/finishFirstPrompt';
 
 /** Returns a function that starts a session at once, asking first when another one is active. */
-export function useStartSession({ opensFocus }: { opensFocus: boolean }) {
+export function useStartSession(onStarted?: () => void) {
   const account = useAccount();
 
   function handleStarted() {
     playHaptic('impact');
-    if (opensFocus) router.navigate('/focus');
+    onStarted?.();
   }
 
   return useMutation({

@@ -4,6 +4,7 @@ import {
   createDefaultPeriod,
   findPeriodError,
   getSessionPeriod,
+  isSamePeriod,
   type SessionPeriod,
 } from '@longarc/core/sessions/pastSessions';
 import { useState } from 'react';
@@ -17,7 +18,7 @@ import type { Clock } from '@/platform/clock';
 import { useAddPastSession, useUpdateSession } from '@/queries/sessions';
 import { useDependencies } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
-import { pickChangedValues } from '@longarc/core/sync/changedFields';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 
 type FormValues = z.output<ReturnType<typeof createFormSchema>>;
 
@@ -30,19 +31,17 @@ export function useSessionForm(session: SessionSummary | null, initialGoalId: st
     session ? getSessionValues(session) : createBlankValues(clock.now(), initialGoalId),
   );
   const form = useForm({
-    resolver: zodResolver(createFormSchema(clock)),
+    resolver: zodResolver(createFormSchema(clock, defaultValues.period)),
     mode: 'onChange',
     defaultValues,
   });
-  const closeEditor = useDiscardGuard(form.formState.isDirty);
+  const { dirtyFields, isDirty } = form.formState;
+  const closeEditor = useDiscardGuard(isDirty);
 
   const submitForm = useFormSubmit(form, async (values) => {
     const note = values.note.trim() || null;
     if (session) {
-      const { links, ...patch } = pickChangedValues(
-        { ...defaultValues, note: defaultValues.note.trim() || null },
-        { ...values, note },
-      );
+      const { links, ...patch } = pickDirtyValues({ ...values, note }, dirtyFields);
       await updateSession.mutateAsync({ id: session.id, ...patch, ...links });
     } else {
       const { period, energy, links } = values;
@@ -54,9 +53,11 @@ export function useSessionForm(session: SessionSummary | null, initialGoalId: st
   return { form, submitForm, closeEditor };
 }
 
-function createFormSchema(clock: Clock) {
+function createFormSchema(clock: Clock, initialPeriod: SessionPeriod) {
   return z.object({
     period: z.custom<SessionPeriod>().superRefine((period, context) => {
+      // Stored times are not refused, so that a session under a minute can still get a note.
+      if (isSamePeriod(period, initialPeriod)) return;
       const message = findPeriodError(period, clock.now());
       if (message) context.addIssue({ code: 'custom', message });
     }),

@@ -2,7 +2,6 @@ import { Button } from '@/components/Button';
 import type { SavedStartSummary } from '@/data/repositories/savedStarts';
 import { translate } from '@/i18n/translate';
 import { useDeleteSavedStart, useUpdateSavedStart } from '@/queries/savedStarts';
-import { pickChangedValues } from '@longarc/core/sync/changedFields';
 
 import { SavedStartFormSheet } from './SavedStartFormSheet';
 
@@ -25,10 +24,9 @@ export function EditSavedStartSheet({ savedStart, onClose }: EditSavedStartSheet
     <SavedStartFormSheet
       title={translate('presets.savedStarts.edit')}
       defaultValues={defaultValues}
-      onSave={(values) => {
-        const { links, ...patch } = pickChangedValues(defaultValues, values);
-        return updateSavedStart.mutateAsync({ id, ...patch, ...links });
-      }}
+      onSave={(_values, { links, ...patch }) =>
+        updateSavedStart.mutateAsync({ id, ...patch, ...links })
+      }
       onClose={onClose}
     >
       <Button

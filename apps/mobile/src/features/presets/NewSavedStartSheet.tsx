@@ -27,7 +27,7 @@ export function NewSavedStartSheet({ selection, onClose }: NewSavedStartSheetPro
     <SavedStartFormSheet
       title={translate('presets.savedStarts.new')}
       defaultValues={{
-        label: details.taskTitle ?? details.goalTitle ?? '',
+        label: details.taskTitle ?? details.goalTitle ?? preset.name,
         presetId: preset.id,
         links: initialLinks,
       }}

@@ -1,5 +1,6 @@
 import type { Preset } from '@longarc/core/rows/preset';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { ChoiceTile } from '@/components/forms/ChoiceTile';
 import { Icon } from '@/components/Icon';
@@ -10,6 +11,9 @@ import { translate } from '@/i18n/translate';
 
 import { PRESET_ICONS } from './presetOptions';
 
+/** How far from the left edge a preselected tile is shown, which leaves room for the one before it. */
+const REVEAL_OFFSET = 150;
+
 export interface PresetPickerProps {
   presets: Preset[];
   selectedId: string | null;
@@ -18,8 +22,15 @@ export interface PresetPickerProps {
 
 /** Tiles that fill the row, and scroll under the screen's margins when there are more. */
 export function PresetPicker({ presets, selectedId, onSelect }: PresetPickerProps) {
+  const scrollView = useRef<ScrollView>(null);
+
+  function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollView.current?.scrollTo({ x: Math.max(0, layout.x - REVEAL_OFFSET), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label={translate('presets.title')}
@@ -34,6 +45,7 @@ export function PresetPicker({ presets, selectedId, onSelect }: PresetPickerProp
           aria-label={`${name}, ${formatMinutes(durationMin)}`}
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}
+          onLayout={(event) => id === selectedId && revealTile(event)}
           style={styles.tile}
         >
           <Icon name={PRESET_ICONS[kind]} color={id === selectedId ? 'primary' : 'textSecondary'} />

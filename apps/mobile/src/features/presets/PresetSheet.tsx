@@ -15,7 +15,7 @@ import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useCreatePreset, useUpdatePreset } from '@/queries/presets';
 import { useFormSubmit } from '@/state/useFormSubmit';
-import { pickChangedValues } from '@longarc/core/sync/changedFields';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 
 import { DeletePresetButton } from './DeletePresetButton';
 import { SUGGESTED_LENGTHS_MIN } from './presetOptions';
@@ -33,13 +33,14 @@ export function PresetSheet({ preset, onClose }: { preset: Preset | null; onClos
     resolver: zodResolver(formSchema),
     defaultValues: { name: preset?.name ?? '', durationMin: String(preset?.durationMin ?? 25) },
   });
-  const { control, formState } = form;
+  const { control } = form;
+  const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const typedMin = parseDurationMin(useWatch({ control, name: 'durationMin' }));
   const original = preset?.builtIn && BUILT_IN_PRESETS.find(({ kind }) => kind === preset.kind);
 
   const submitForm = useFormSubmit(form, async (values) => {
     if (preset)
-      await updatePreset.mutateAsync({ id: preset.id, ...pickChangedValues(preset, values) });
+      await updatePreset.mutateAsync({ id: preset.id, ...pickDirtyValues(values, dirtyFields) });
     else await createPreset.mutateAsync(values);
     onClose();
   });
@@ -51,7 +52,7 @@ export function PresetSheet({ preset, onClose }: { preset: Preset | null; onClos
   return (
     <Sheet
       title={translate(preset ? 'presets.edit' : 'presets.new')}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={isDirty}
       onClose={onClose}
     >
       <FormTextField
@@ -82,11 +83,7 @@ export function PresetSheet({ preset, onClose }: { preset: Preset | null; onClos
         ))}
       </ChipRow>
       <FormError control={control} />
-      <Button
-        label={translate('common.actions.save')}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={translate('common.actions.save')} isBusy={isSubmitting} onPress={submitForm} />
       {original && (
         <Button
           variant="plain"
@@ -99,7 +96,6 @@ export function PresetSheet({ preset, onClose }: { preset: Preset | null; onClos
           onPress={() => {
             fillField('name', original.name);
             fillField('durationMin', original.durationMin);
-            return submitForm();
           }}
         />
       )}

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/forms/FormError';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { SessionLinks } from '@/data/repositories/sessionLinks';
@@ -25,7 +26,7 @@ type FormValues = z.output<typeof formSchema>;
 interface SavedStartFormSheetProps {
   title: string;
   defaultValues: FormValues;
-  onSave: (values: FormValues) => Promise<unknown>;
+  onSave: (values: FormValues, changedValues: Partial<FormValues>) => Promise<unknown>;
   onClose: () => void;
   /** Shown under the Save button. */
   children?: ReactNode;
@@ -40,16 +41,17 @@ export function SavedStartFormSheet({
 }: SavedStartFormSheetProps) {
   const { data: presets = [] } = usePresets();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
-  const { control, formState } = form;
+  const { control } = form;
+  const { dirtyFields, isDirty, isSubmitting } = form.formState;
   const presetField = useController({ control, name: 'presetId' }).field;
   const linksField = useController({ control, name: 'links' }).field;
   const submitForm = useFormSubmit(form, async (values) => {
-    await onSave(values);
+    await onSave(values, pickDirtyValues(values, dirtyFields));
     onClose();
   });
 
   return (
-    <Sheet title={title} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+    <Sheet title={title} hasUnsavedChanges={isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="label"
@@ -63,11 +65,7 @@ export function SavedStartFormSheet({
       />
       <SessionLinkFields links={linksField.value} onChange={linksField.onChange} />
       <FormError control={control} />
-      <Button
-        label={translate('common.actions.save')}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={translate('common.actions.save')} isBusy={isSubmitting} onPress={submitForm} />
       {children}
     </Sheet>
   );

@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { ColorDot } from '@/components/ColorDot';
+import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/lists/ListRow';
 import type { ReorderActions } from '@/components/lists/SortableListGroup';
 import { SPACE } from '@/components/theme/tokens';
 import type { SavedStartSummary } from '@/data/repositories/savedStarts';
 import { formatMinutes } from '@/i18n/numbers';
 import { joinDetails } from '@/i18n/text';
+import { translate } from '@/i18n/translate';
 
-import { PlayButton } from '../focus/PlayButton';
+import { useStartSession } from '../focus/useStartSession';
 
 interface SavedStartListItemProps {
   savedStart: SavedStartSummary;
@@ -22,6 +25,8 @@ export function SavedStartListItem({
   onEdit,
 }: SavedStartListItemProps) {
   const { label, color, presetName, taskTitle, goalTitle, setup } = savedStart;
+  // Focus is under this screen already, and navigating would open it a second time.
+  const startSession = useStartSession(() => router.dismissTo('/focus'));
   return (
     <View style={styles.row}>
       <ListRow
@@ -37,7 +42,12 @@ export function SavedStartListItem({
         onPress={onEdit}
         style={styles.labels}
       />
-      <PlayButton title={label} selection={setup} />
+      <IconButton
+        variant="tonal"
+        icon="play"
+        label={translate('focus.startOnTask', { title: label })}
+        onPress={() => startSession(setup)}
+      />
     </View>
   );
 }

@@ -9,4 +9,4 @@ export const PRESET_ICONS: Record<Preset['kind'], IconName> = {
   custom: 'timer-outline',
 };
 
-export const SUGGESTED_LENGTHS_MIN = [10, 25, 45, 60, 90];
+export const SUGGESTED_LENGTHS_MIN = [10, 25, 45, 90];

@@ -1,7 +1,7 @@
 export const focus = {
   title: 'Focus',
   startOnTask: 'Start focus on %{title}',
-  openSession: 'Open session: %{name}',
+  openHint: 'Opens the timer',
   inFocus: 'In focus',
   start: 'Start',
   pause: 'Pause',
@@ -81,7 +81,7 @@ export const focus = {
   },
   finishFirst: {
     title: 'Finish your current session first?',
-    message: 'One session runs at a time, across all your devices.',
+    message: 'Only one session can run at a time.',
     confirm: 'Finish and start',
     cancel: 'Keep going',
   },

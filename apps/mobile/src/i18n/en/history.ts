@@ -17,9 +17,9 @@ export const history = {
   overtime: {
     title: '%{length} of overtime',
     message: 'If the timer ran on without you, you can trim it.',
-    keep: 'Keep it all',
-    trim: 'Cut back to %{length}',
-    setEnd: 'Set the end time',
+    keep: 'Keep all',
+    trim: 'Cut to %{length}',
+    setEnd: 'Set end',
   },
   editor: {
     newTitle: 'Past session',

@@ -9,7 +9,7 @@ export const presets = {
   name: 'Name',
   length: 'Length in minutes',
   reset: 'Reset to %{name}, %{length}',
-  builtInHint: 'Built-in presets can be edited and reset, but not deleted.',
+  builtInHint: 'Built-in presets can be reset, but not deleted.',
   delete: 'Delete preset',
   deleted: 'Preset deleted',
   inUse: {
@@ -21,9 +21,9 @@ export const presets = {
   },
   savedStarts: {
     title: 'Saved Starts',
-    description: 'A preset, task and goal that start together in one tap.',
+    description: 'A preset, task and goal, started in one tap.',
     editAll: 'Edit Saved Starts',
-    reorderHint: 'Hold and drag to reorder. The first four appear in the widget.',
+    reorderHint: 'Hold and drag to reorder. Widgets show the top four.',
     emptyTitle: 'No Saved Starts yet',
     emptyMessage: 'Pin the sessions you come back to, like morning pages or language practice.',
     new: 'New Saved Start',

@@ -24,6 +24,8 @@ import {
 
 import type { Account } from '../auth/account';
 
+const REPEATED_START_WINDOW_MS = 3_000;
+
 interface StartCallbacks {
   /** Runs as soon as the timer has started on this device, before the server answers. */
   onStarted: () => void;
@@ -42,6 +44,7 @@ export async function startSession(
 ): Promise<void> {
   const { store, sync, dependencies } = account;
   const localSession = await store.read(findActiveSession);
+  if (localSession && isRepeatedStart(localSession, setup, dependencies.clock.now())) return;
   if (localSession && !(await confirmFinish(localSession))) return;
 
   const id = dependencies.createId();
@@ -50,7 +53,7 @@ export async function startSession(
     const session = await store.write(async (transaction) => {
       if (localSession)
         await runSessionAction(transaction, { id: localSession.id, action: 'finish' });
-      // A double tap, or a pull since the read above, may have added an active session.
+      // A concurrent start, or a pull since the read above, may have added an active session.
       if (await findActiveSession(transaction)) return null;
       return insertRunningSession(transaction, { ...setup, id, source: 'phone' });
     });
@@ -62,6 +65,16 @@ export async function startSession(
   } finally {
     releaseRow();
   }
+}
+
+/** Whether `session` was started with `setup` just now, as by the first tap of a double tap. */
+function isRepeatedStart(session: FocusSession, setup: SessionSetup, now: Date): boolean {
+  return (
+    Math.abs(now.getTime() - Date.parse(session.startedAt)) < REPEATED_START_WINDOW_MS &&
+    session.taskId === setup.taskId &&
+    session.goalId === setup.goalId &&
+    session.presetId === setup.presetId
+  );
 }
 
 /** Returns the session that is active on the server instead of `session`, if the server says so. */

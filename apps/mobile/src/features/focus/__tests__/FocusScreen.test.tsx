@@ -124,7 +124,7 @@ describe('the finish sheet', () => {
     await renderSession('06:00:00');
     await pressButton('Finish');
 
-    await pressButton('Cut back to 25 min');
+    await pressButton('Cut to 25 min');
 
     expect(await screen.findByText('41%')).toBeOnTheScreen();
   });
@@ -178,14 +178,27 @@ it('keeps an edit from another device when the session editor saves a different 
   const session = buildFinishedSession();
   const app = await renderAt(`/session/${session.id}`, { focusSession: [session] });
   await userEvent.type(await screen.findByLabelText('Note'), 'Calm');
-  await receiveRow(app, 'focusSession', { ...session, energy: 5 });
+  const remoteEdit = { energy: 5, focusedSec: 2_400, goalId: goal.id };
+  await receiveRow(app, 'focusSession', buildFinishedSession({ id: session.id, ...remoteEdit }));
 
   await pressButton('Save');
 
   await waitFor(async () =>
     expect(await app.findRow('focusSession', session.id)).toMatchObject({
-      energy: 5,
+      ...remoteEdit,
       note: 'Calm',
     }),
+  );
+});
+
+it('saves a note on a session under a minute', async () => {
+  const session = buildFinishedSession({ state: 'abandoned', focusedSec: 40 });
+  const app = await renderAt(`/session/${session.id}`, { focusSession: [session] });
+  await userEvent.type(await screen.findByLabelText('Note'), 'Call');
+
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect((await app.findRow('focusSession', session.id)).note).toBe('Call'),
   );
 });

@@ -85,7 +85,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
 }
 
 function ShortSessionSheet({ session, onDismiss }: FinishSheetProps) {
-  const startSession = useStartSession({ opensFocus: false });
+  const startSession = useStartSession();
   const title = translate('focus.result.shortTitle');
   return (
     <Sheet title={title} isTitleHidden onClose={onDismiss}>
@@ -119,7 +119,7 @@ function ResultHeading({ title, focusedSec, detail }: ResultHeadingProps) {
         {title}
       </Text>
       <Text variant="display">{formatSessionLength(focusedSec)}</Text>
-      <Text variant="subhead" color="textSecondary" align="center">
+      <Text variant="subhead" color="textSecondary" align="center" numberOfLines={3}>
         {detail}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export function GoalResultCard({ session, offersAchievement }: GoalResultCardPro
   if (!goal) return null;
 
   const gain = calculateGoalGain(goal, session, session.focusedSec);
-  const remainingSec = goal.targetMinutes * 60 - gain.totalSec;
+  const { remainingSec } = gain;
   const formatProgress = (focusedSec: number) =>
     formatPercent(calculateProgressPercent(focusedSec, goal.targetMinutes));
 
@@ -51,7 +51,7 @@ export function GoalResultCard({ session, offersAchievement }: GoalResultCardPro
             })
           : translate('focus.result.targetMet', { target: formatMinutes(goal.targetMinutes) })}
       </Text>
-      {remainingSec <= 0 && offersAchievement && <GoalReachedOffer goal={goal} />}
+      {remainingSec === 0 && offersAchievement && <GoalReachedOffer goal={goal} />}
     </GoalGainCard>
   );
 }

@@ -21,7 +21,7 @@ interface ReadyViewProps {
 export function ReadyView({ source, onChange }: ReadyViewProps) {
   const setupQuery = useSessionSetup(source);
   const { data: presets = [] } = usePresets();
-  const startSession = useStartSession({ opensFocus: false });
+  const startSession = useStartSession();
 
   return (
     <QueryView query={setupQuery} skeleton={<FocusSkeleton />}>

@@ -20,7 +20,8 @@ export function LiveGoalCard({ session, goal }: { session: FocusSession; goal: G
   const gain = calculateGoalGain(goal, session, gainedSec);
   const { today } = useToday();
   const { data: pace } = useGoalPace(goal.id);
-  const paceText = pace && formatPace(pace, today);
+  const remainingMin = Math.ceil(gain.remainingSec / 60);
+  const paceText = pace && formatPace({ ...pace, remainingMin }, today);
 
   return (
     <GoalGainCard
