@@ -92,6 +92,7 @@ CREATE TABLE `inboxItem` (
 	`createdAt` text NOT NULL
 );
 
+CREATE INDEX `inboxItem_reference` ON `inboxItem` (`kind`,`refId`);
 CREATE TABLE `invitation` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -211,7 +212,7 @@ CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`);
 CREATE INDEX `task_completed` ON `task` (`deleted`,`status`,`completedAt`);
 CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`);
 CREATE INDEX `task_goal` ON `task` (`goalId`,`deleted`,`status`);
-CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`);
+CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`,`completedAt`);
 CREATE INDEX `task_series` ON `task` (`seriesId`,`deleted`,`status`);
 CREATE TABLE `teamMember` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -123,7 +123,7 @@ export const tasks = sqliteTable(
     index('task_completed').on(table.deleted, table.status, table.completedAt),
     index('task_assignee').on(table.assigneeId, table.deleted, table.status),
     index('task_goal').on(table.goalId, table.deleted, table.status),
-    index('task_project').on(table.projectId, table.deleted, table.status),
+    index('task_project').on(table.projectId, table.deleted, table.status, table.completedAt),
     index('task_series').on(table.seriesId, table.deleted, table.status),
   ],
 );
@@ -240,14 +240,18 @@ export const healthConsents = sqliteTable('healthConsent', {
   revokedAt: text(),
 });
 
-export const inboxItems = sqliteTable('inboxItem', {
-  ...syncedColumns,
-  userId: text().notNull(),
-  kind: text().$type<Row<'inboxItem'>['kind']>().notNull(),
-  refId: text().notNull(),
-  read: createBooleanColumn(),
-  createdAt: text().notNull(),
-});
+export const inboxItems = sqliteTable(
+  'inboxItem',
+  {
+    ...syncedColumns,
+    userId: text().notNull(),
+    kind: text().$type<Row<'inboxItem'>['kind']>().notNull(),
+    refId: text().notNull(),
+    read: createBooleanColumn(),
+    createdAt: text().notNull(),
+  },
+  (table) => [index('inboxItem_reference').on(table.kind, table.refId)],
+);
 
 export const SYNCED_TABLES = {
   profile: profiles,

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { InboxItem } from '@longarc/core/rows/inboxItem';
-import { and, count, desc, eq, getTableColumns, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, or } from 'drizzle-orm';
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { inboxItems, projects, tasks, teamMembers } from '../db/syncedTables';
@@ -18,12 +18,17 @@ export interface AssignmentNotice extends InboxItem {
 const IS_INVITATION = and(eq(inboxItems.deleted, false), eq(inboxItems.kind, 'invitation'));
 
 /** A notice stays in the Inbox for as long as its task is open and assigned to the user. */
-const IS_CURRENT_ASSIGNMENT = and(
-  eq(inboxItems.deleted, false),
-  eq(tasks.assigneeId, inboxItems.userId),
-  eq(tasks.deleted, false),
-  eq(tasks.status, 'open'),
-);
+function isCurrentAssignment({ db, userId }: ReadContext) {
+  const openTaskIds = db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(eq(tasks.assigneeId, userId), eq(tasks.deleted, false), eq(tasks.status, 'open')));
+  return and(
+    eq(inboxItems.deleted, false),
+    eq(inboxItems.kind, 'assignment'),
+    inArray(inboxItems.refId, openTaskIds),
+  );
+}
 
 export function listInvitationItems({ db }: ReadContext): Promise<InboxItem[]> {
   return db
@@ -34,10 +39,10 @@ export function listInvitationItems({ db }: ReadContext): Promise<InboxItem[]> {
 }
 
 export function listAssignmentNotices(
-  { db }: ReadContext,
+  context: ReadContext,
   limit: number,
 ): Promise<AssignmentNotice[]> {
-  return db
+  return context.db
     .select({
       ...getTableColumns(inboxItems),
       taskTitle: tasks.title,
@@ -52,20 +57,15 @@ export function listAssignmentNotices(
       teamMembers,
       and(eq(teamMembers.userId, tasks.assignedById), eq(teamMembers.teamId, projects.teamId)),
     )
-    .where(IS_CURRENT_ASSIGNMENT)
+    .where(isCurrentAssignment(context))
     .orderBy(desc(inboxItems.createdAt), tasks.title, inboxItems.id)
     .limit(limit);
 }
 
 /** Counts the unread items among those that the Inbox shows. */
-export async function countUnreadItems({ db }: ReadContext): Promise<number> {
-  const result = await db
-    .select({ itemCount: count() })
-    .from(inboxItems)
-    .leftJoin(tasks, eq(tasks.id, inboxItems.refId))
-    .where(and(eq(inboxItems.read, false), or(IS_INVITATION, IS_CURRENT_ASSIGNMENT)))
-    .get();
-  return result?.itemCount ?? 0;
+export async function countUnreadItems(context: ReadContext): Promise<number> {
+  const isShown = or(IS_INVITATION, isCurrentAssignment(context));
+  return context.db.$count(inboxItems, and(eq(inboxItems.read, false), isShown));
 }
 
 export async function markItemRead(transaction: Transaction, itemId: string): Promise<void> {
