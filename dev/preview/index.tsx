@@ -6,11 +6,13 @@ import { createApp } from '@/createApp';
 
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { PreviewFrame } from './panel/PreviewFrame';
+import { cancelPressAfterDrag } from './standIns/cancelPressAfterDrag';
 import { skipTime } from './standIns/previewClock';
 import { setHealthAnswer } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
 
 const { App, auth } = createApp(createPreviewDependencies);
+cancelPressAfterDrag();
 
 // The controls of the side panel, for end-to-end tests.
 Object.assign(window, {

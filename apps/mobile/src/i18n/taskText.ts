@@ -5,7 +5,7 @@ import {
 } from '@longarc/core/dates/calendarDate';
 import type { RepeatRule } from '@longarc/core/rows/task';
 
-import { formatDate, formatDayAndMonth, formatWeekdays } from './dates';
+import { formatDate, formatDayAndMonth, formatWeekday, formatWeekdays } from './dates';
 import { formatMinutes, formatNumber } from './numbers';
 import { translate } from './translate';
 
@@ -24,8 +24,11 @@ export function formatDueDate(dueDate: CalendarDate, today: CalendarDate): strin
 }
 
 export function formatRepeatRule(rule: RepeatRule): string {
-  if (rule.type === 'weekly') return formatWeekdays(rule.weekdays);
-  return translate('tasks.details.monthly', { dayOfMonth: rule.dayOfMonth });
+  if (rule.type === 'monthly')
+    return translate('tasks.details.monthly', { dayOfMonth: rule.dayOfMonth });
+  const [weekday] = rule.weekdays;
+  if (!weekday || rule.weekdays.length > 1) return formatWeekdays(rule.weekdays);
+  return translate('tasks.details.weekly', { weekday: formatWeekday(weekday, 'weekday') });
 }
 
 /** Formats as "30 min", "50 of 120 min" or "25 min focused". Returns null when both values are empty. */

@@ -1,15 +1,10 @@
 import { TASK_SUMMARY_TABLES } from '@/data/repositories/taskSummaries';
-import {
-  DAY_PAGE_ROW_COUNT,
-  hasActiveGoal,
-  listDayTasks,
-  listGoalGains,
-} from '@/data/repositories/today';
+import { hasActiveGoal, listDayTasks, listGoalGains } from '@/data/repositories/today';
 import { useToday } from '@/state/TodayContext';
 
 import { useLocalQuery } from './localStore';
 
-export function useTodayTasks(unplannedLimit = DAY_PAGE_ROW_COUNT) {
+export function useTodayTasks(unplannedLimit: number) {
   const { today, timeZone } = useToday();
   return useLocalQuery({
     queryKey: ['dayTasks', today, timeZone, unplannedLimit],

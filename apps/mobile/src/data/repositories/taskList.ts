@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getZonedDate } from '@longarc/core/dates/timeZone';
-import { count, desc, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { tasks } from '../db/syncedTables';
@@ -39,9 +39,10 @@ export async function listGroupedTasks(
 async function listOpenTasks(
   context: ReadContext,
   condition: SQL | undefined,
-  { today, limit }: TaskListOptions,
+  options: TaskListOptions,
 ): Promise<GroupedTask[]> {
   const { db, userId } = context;
+  const { today, limit } = options;
   const groupKey = sql<string>`CASE
     WHEN ${tasks.dueDate} < ${today} THEN ${OVERDUE_GROUP_KEY}
     WHEN ${tasks.plannedDate} IS NULL AND ${tasks.assigneeId} = ${userId} THEN ${today}
@@ -49,17 +50,18 @@ async function listOpenTasks(
       coalesce(${tasks.plannedDate}, ${NO_DATE_GROUP_KEY}),
       coalesce(${tasks.dueDate}, ${NO_DATE_GROUP_KEY})))
     END`.as('groupKey');
+  const candidateCondition = await narrowToFirstGroups(context, condition, options);
   const groups = await db
     .select({ groupKey, groupTaskCount: count() })
     .from(tasks)
-    .where(condition)
+    .where(candidateCondition)
     .groupBy(sql`${groupKey}`)
     .orderBy(sql`${groupKey}`)
     .limit(limit);
   const rows = await db
     .select({ id: tasks.id, groupKey })
     .from(tasks)
-    .where(condition)
+    .where(candidateCondition)
     .orderBy(sql`${groupKey}`, tasks.order, tasks.id)
     .limit(limit);
 
@@ -70,6 +72,31 @@ async function listOpenTasks(
     const group = groupsByTaskId.get(task.id);
     return group ? { task, ...group } : [];
   });
+}
+
+/**
+ * Narrows `condition` to the groups that can hold the first `limit` tasks, so that the others are
+ * not sorted. No such group is later than the `plannedDate` of the `limit`-th planned task.
+ */
+async function narrowToFirstGroups(
+  { db, userId }: ReadContext,
+  condition: SQL | undefined,
+  { today, limit }: TaskListOptions,
+): Promise<SQL | undefined> {
+  const boundaryTask = await db
+    .select({ date: sql<CalendarDate>`max(${today}, ${tasks.plannedDate})` })
+    .from(tasks)
+    .where(and(condition, isNotNull(tasks.plannedDate)))
+    .orderBy(tasks.plannedDate)
+    .limit(1)
+    .offset(limit - 1)
+    .get();
+  if (!boundaryTask) return condition;
+  return or(
+    and(condition, lte(tasks.plannedDate, boundaryTask.date)),
+    and(condition, lte(tasks.dueDate, boundaryTask.date)),
+    and(condition, eq(tasks.assigneeId, userId)),
+  );
 }
 
 async function listCompletedTasks(

@@ -11,6 +11,7 @@ import { useHasActiveGoal, useTodayGoalGains, useTodayTasks } from '@/queries/to
 import { useToday } from '@/state/TodayContext';
 
 import { PlanMyDaySheet } from '../goals/PlanMyDaySheet';
+import { TodayHabitsSection } from '../habits/TodayHabitsSection';
 import { InboxButton } from '../inbox/InboxButton';
 import { TabScreen } from '../navigation/TabScreen';
 import { QuickAddSheet } from '../tasks/QuickAddSheet';
@@ -38,6 +39,7 @@ export function TodayScreen() {
       actions={headerActions}
     >
       <DayPlan />
+      <TodayHabitsSection />
     </TabScreen>
   );
 }

@@ -23,6 +23,7 @@ export const tasks = {
     assignedToYou: 'for you',
     focusedOfEstimate: '%{focusedMin} of %{estimateMin} min',
     focused: '%{duration} focused',
+    weekly: 'Every %{weekday}',
     monthly: 'Monthly on day %{dayOfMonth}',
   },
   actions: {
@@ -57,7 +58,7 @@ export const tasks = {
     overdue: 'Overdue',
     completed: 'Completed',
     emptyTitle: 'No open tasks',
-    emptyMessage: 'Write down the next small step, and give it a day when you’re ready.',
+    emptyMessage: 'Write down the next small step.',
     noResultsTitle: 'No tasks match',
     noResultsMessage: 'Try other words, or fewer filters.',
     noCompletedTitle: 'Nothing completed yet',
@@ -105,7 +106,7 @@ export const tasks = {
     markDone: 'Mark as done',
     delete: 'Delete task',
     missingTitle: 'This task is no longer here',
-    missingMessage: 'It was deleted, or is no longer shared with you.',
+    missingMessage: 'It was deleted, or is no longer shared.',
     missingWhileEditing:
       'It was deleted, or is no longer shared with you. You can save your version as a new task.',
     saveAsNew: 'Save as new',

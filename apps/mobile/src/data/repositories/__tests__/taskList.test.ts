@@ -58,6 +58,18 @@ describe('grouping', () => {
     expect(await listRows([{}, {}, {}], {}, 1)).toMatchObject([{ groupTaskCount: 3 }]);
   });
 
+  it.each([1, 2, 3])('returns the start of the full list for a limit of %i', async (limit) => {
+    const tasks = [
+      { plannedDate: '2027-01-20' },
+      { assigneeId: TEST_USER_ID },
+      { dueDate: '2027-01-15' },
+      { plannedDate: '2027-01-10' },
+      { plannedDate: '2027-01-25', dueDate: TODAY },
+    ].map((values, order) => buildTask({ ...values, order }));
+
+    expect(await listRows(tasks, {}, limit)).toEqual((await listRows(tasks)).slice(0, limit));
+  });
+
   it('groups completed tasks by local date, the latest first', async () => {
     const tasks = ['2027-01-13T10:59:00.000Z', '2027-01-13T11:00:00.000Z'].map((completedAt) => ({
       status: 'done',
