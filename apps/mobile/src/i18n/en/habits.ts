@@ -76,7 +76,7 @@ export const habits = {
     allHabits: 'All my habits',
     submit: { one: 'Skip 1 day', other: 'Skip %{count} days' },
     tooLong: 'Skip at most %{count} days at a time, or archive the habit.',
-    saved: 'Skipped from %{from} to %{until}',
+    saved: 'Skipped %{from} to %{until}',
     banner: 'Skipped days run until %{date}.',
     cancel: 'Stop skipping',
     cancelled: 'No more days are skipped',
