@@ -9,7 +9,12 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+  // Jest's resolver cannot match the wildcard patterns in this package's `exports`.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
 
 /** Screens run under both platforms. So do device adapters, which import native modules. */
 function createPlatformProject(platform) {

@@ -51,3 +51,9 @@
 .phone textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls `overflow: hidden` to an input that takes focus while its sheet slides in. */
+.phone [role='dialog'],
+.phone [role='dialog'] > div {
+  overflow: clip !important;
+}
