@@ -2,20 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changePasswordRequestSchema } from '@longarc/core/api/account';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
 import { showToast } from '@/components/overlays/toasts';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { useDiscardGuard } from '@/components/screen/useDiscardGuard';
 import { requestPasswordChange } from '@/data/api/accountRequests';
 import { translate } from '@/i18n/translate';
 import { useAccount } from '@/state/AccountContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from '../auth/AuthFormScreen';
 import { NewPasswordField } from '../auth/NewPasswordField';
 
 export function ChangePasswordScreen() {
@@ -36,23 +32,13 @@ export function ChangePasswordScreen() {
   );
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={translate('settings.password.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <AuthFormScreen
+      control={form.control}
+      title={translate('settings.password.title')}
+      description={translate('settings.password.description')}
+      submitLabel={translate('settings.password.submit')}
+      onSubmit={submitForm}
     >
-      <PageTitle
-        title={translate('settings.password.title')}
-        description={translate('settings.password.description')}
-      />
       <FormTextField
         control={form.control}
         name="currentPassword"
@@ -65,6 +51,6 @@ export function ChangePasswordScreen() {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }

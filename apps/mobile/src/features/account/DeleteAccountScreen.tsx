@@ -3,19 +3,15 @@ import { deleteAccountRequestSchema } from '@longarc/core/api/account';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { translate } from '@/i18n/translate';
 import { useAuthService } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from '../auth/AuthFormScreen';
 import { FactRow } from '../settings/FactRow';
 
 const CONSEQUENCES = [
@@ -34,24 +30,14 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            variant="destructive"
-            label={translate('settings.deleteAccount.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <AuthFormScreen
+      control={form.control}
+      title={translate('settings.deleteAccount.title')}
+      description={translate('settings.deleteAccount.description')}
+      submitLabel={translate('settings.deleteAccount.submit')}
+      isDestructive
+      onSubmit={submitForm}
     >
-      <PageTitle
-        title={translate('settings.deleteAccount.title')}
-        description={translate('settings.deleteAccount.description')}
-      />
       <ListGroup>
         {CONSEQUENCES.map(({ name, icon }) => (
           <FactRow
@@ -78,6 +64,6 @@ export function DeleteAccountScreen() {
         autoComplete="current-password"
         enterKeyHint="done"
       />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }

@@ -3,18 +3,14 @@ import { resetCodeRequestSchema, type ResetCodeRequest } from '@longarc/core/api
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { requestResetCode } from '@/data/api/accountRequests';
 import { translate } from '@/i18n/translate';
 import { useDependencies } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from './AuthFormScreen';
 import { AuthLink } from './AuthLink';
 
 export function ForgotPasswordScreen() {
@@ -31,28 +27,20 @@ export function ForgotPasswordScreen() {
   );
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={translate('auth.forgotPassword.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-          <AuthLink
-            question={translate('auth.forgotPassword.hasCode')}
-            label={translate('auth.forgotPassword.enterCode')}
-            onPress={form.handleSubmit(openResetScreen)}
-          />
-        </>
+    <AuthFormScreen
+      control={form.control}
+      title={translate('auth.forgotPassword.title')}
+      description={translate('auth.forgotPassword.description')}
+      submitLabel={translate('auth.forgotPassword.submit')}
+      onSubmit={submitForm}
+      link={
+        <AuthLink
+          question={translate('auth.forgotPassword.hasCode')}
+          label={translate('auth.forgotPassword.enterCode')}
+          onPress={form.handleSubmit(openResetScreen)}
+        />
       }
     >
-      <PageTitle
-        title={translate('auth.forgotPassword.title')}
-        description={translate('auth.forgotPassword.description')}
-      />
       <FormTextField
         control={form.control}
         name="email"
@@ -61,7 +49,7 @@ export function ForgotPasswordScreen() {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }
 

@@ -5,18 +5,14 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { showToast } from '@/components/overlays/toasts';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { requestPasswordReset, requestResetCode } from '@/data/api/accountRequests';
 import { translate } from '@/i18n/translate';
 import { getErrorMessage } from '@/services/errorMessage';
 import { useAuthService, useDependencies } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from './AuthFormScreen';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeLink } from './ResendCodeLink';
@@ -58,31 +54,21 @@ function ResetPasswordForm({ email }: { email: string }) {
   }
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={translate('auth.resetPassword.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-          <ResendCodeLink isSending={isResending} onPress={resendCode} />
-        </>
-      }
+    <AuthFormScreen
+      control={form.control}
+      title={translate('auth.resetPassword.title')}
+      description={translate('auth.resetPassword.description', { email })}
+      submitLabel={translate('auth.resetPassword.submit')}
+      onSubmit={submitForm}
+      link={<ResendCodeLink isSending={isResending} onPress={resendCode} />}
     >
-      <PageTitle
-        title={translate('auth.resetPassword.title')}
-        description={translate('auth.resetPassword.description', { email })}
-      />
       <CodeField
         control={form.control}
         name="code"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }
 

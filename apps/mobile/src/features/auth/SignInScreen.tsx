@@ -5,17 +5,14 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 import { useAuthService } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from './AuthFormScreen';
 import { AuthLink } from './AuthLink';
 
 export function SignInScreen() {
@@ -26,28 +23,20 @@ export function SignInScreen() {
   const submitForm = useFormSubmit(form, useAuthService().signIn);
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={translate('auth.signIn.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-          <AuthLink
-            question={translate('auth.signIn.noAccount')}
-            label={translate('auth.welcome.createAccount')}
-            onPress={() => router.replace('/sign-up')}
-          />
-        </>
+    <AuthFormScreen
+      control={form.control}
+      title={translate('auth.signIn.title')}
+      description={translate('auth.signIn.description')}
+      submitLabel={translate('auth.signIn.submit')}
+      onSubmit={submitForm}
+      link={
+        <AuthLink
+          question={translate('auth.signIn.noAccount')}
+          label={translate('auth.welcome.createAccount')}
+          onPress={() => router.replace('/sign-up')}
+        />
       }
     >
-      <PageTitle
-        title={translate('auth.signIn.title')}
-        description={translate('auth.signIn.description')}
-      />
       <FormTextField
         control={form.control}
         name="email"
@@ -78,7 +67,7 @@ export function SignInScreen() {
         }
         style={styles.forgotPassword}
       />
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }
 

@@ -5,17 +5,13 @@ import { getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
-import { NavigationBar } from '@/components/screen/NavigationBar';
-import { PageTitle } from '@/components/screen/PageTitle';
-import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { translate } from '@/i18n/translate';
 import { useAuthService, useDependencies } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
+import { AuthFormScreen } from './AuthFormScreen';
 import { AgeCheckbox } from './AgeCheckbox';
 import { AuthLink } from './AuthLink';
 import { CountryField } from './CountryField';
@@ -48,28 +44,20 @@ export function SignUpScreen() {
   }
 
   return (
-    <ScrollScreen
-      header={<NavigationBar />}
-      footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={translate('auth.signUp.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-          <AuthLink
-            question={translate('auth.signUp.hasAccount')}
-            label={translate('auth.signIn.submit')}
-            onPress={() => router.replace('/sign-in')}
-          />
-        </>
+    <AuthFormScreen
+      control={control}
+      title={translate('auth.signUp.title')}
+      description={translate('auth.signUp.description')}
+      submitLabel={translate('auth.signUp.submit')}
+      onSubmit={submitForm}
+      link={
+        <AuthLink
+          question={translate('auth.signUp.hasAccount')}
+          label={translate('auth.signIn.submit')}
+          onPress={() => router.replace('/sign-in')}
+        />
       }
     >
-      <PageTitle
-        title={translate('auth.signUp.title')}
-        description={translate('auth.signUp.description')}
-      />
       <FormTextField
         control={control}
         name="email"
@@ -109,6 +97,6 @@ export function SignUpScreen() {
           }
         />
       )}
-    </ScrollScreen>
+    </AuthFormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useProfile, useUpdateProfile } from '@/queries/profile';
 
-const SUGGESTIONS_MIN = [30, 60, 90, 120, 180, 240];
+const SUGGESTIONS_MIN = [30, 60, 90, 120, 180];
 
 export function DailyTargetRow() {
   const profile = useProfile();
