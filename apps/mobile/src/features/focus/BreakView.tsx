@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/Button';
 import { ColorDot } from '@/components/ColorDot';
 import { ListGroup } from '@/components/lists/ListGroup';
@@ -14,7 +16,6 @@ import { translate } from '@/i18n/translate';
 import { useEndBreak } from '@/queries/breaks';
 import { useSessionLinkDetails, useSessionSetup } from '@/queries/sessionSetup';
 import { useToday } from '@/state/TodayContext';
-import { StyleSheet, View } from 'react-native';
 
 import { ButtonPair } from './ButtonPair';
 import { FocusHeader } from './FocusHeader';
