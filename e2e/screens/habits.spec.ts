@@ -118,3 +118,13 @@ test('health rationale while signed out', async ({ openDevice }) => {
   await page.goto('/health-privacy');
   await captureWithText(page, 'Your health data', 'health-privacy');
 });
+
+test('check-ins on Today', async ({ openDevice }) => {
+  const page = await openDevice(await createUserWithHistory());
+  await setHealthAnswer(page, 'denied');
+  await page.getByRole('checkbox', { name: 'Slip: Phone in bed' }).click();
+  await page
+    .getByRole('button', { name: 'See all habits' })
+    .evaluate((button) => button.scrollIntoView());
+  await captureWithText(page, 'Health link needs attention', 'today-habits');
+});
