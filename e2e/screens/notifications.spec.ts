@@ -34,7 +34,7 @@ test('reminder settings', async ({ openDevice }) => {
   await captureScreen(page, 'reminders-refused');
 
   await pressButton(page, 'Open system settings');
-  await pressButton(page, 'Day and time, Sunday, 18:00');
+  await pressButton(page, 'When, Sunday, 18:00');
   await expect(page.getByRole('radio', { name: 'Sunday' })).toBeVisible();
   await captureScreen(page, 'reminders-weekly-time');
 });

@@ -79,6 +79,12 @@ test('review with history', async ({ openDevice }) => {
   await pressButton(page, 'Save review');
   await expect(page.getByRole('button', { name: 'Plan Spring 10K' })).toBeInViewport();
   await captureScreen(page, 'review-outlook');
+
+  await pressButton(page, 'Plan Thesis draft');
+  await captureScreen(page, 'review-plan');
+
+  await page.getByRole('button', { name: /^Add a task, Planned for Monday/ }).click();
+  await captureScreen(page, 'review-plan-task');
 });
 
 test('review of a first week', async ({ openDevice }) => {
@@ -104,6 +110,10 @@ test('review of one session', async ({ openDevice }) => {
   await openTab(page, 'Review');
   await expect(page.getByText('No life area')).toBeVisible();
   await captureScreen(page, 'review-one-session');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'This week 25 min');
+  await captureScreen(page, 'review-choose-week');
 });
 
 test('review of sixty hours', async ({ openDevice }) => {
@@ -112,6 +122,9 @@ test('review of sixty hours', async ({ openDevice }) => {
   await pressButton(page, 'Previous week');
   await expect(page.getByText('60 h', { exact: true })).toBeVisible();
   await captureScreen(page, 'review-sixty-hours');
+
+  await scrollToTopOf(page.getByRole('heading', { name: 'Goals' }).last());
+  await captureScreen(page, 'review-many-goals');
 });
 
 test('journal with history', async ({ openDevice }) => {

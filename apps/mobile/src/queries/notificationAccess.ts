@@ -27,7 +27,12 @@ export function useNotificationAccess() {
   return data;
 }
 
-export function useRequestNotificationAccess() {
+export function useRequestNotificationAccess(onDenied?: () => void) {
   const account = useAccount();
-  return useMutation({ mutationFn: () => requestNotificationAccess(account) });
+  return useMutation({
+    mutationFn: () => requestNotificationAccess(account),
+    onSuccess({ permission }) {
+      if (permission === 'denied') onDenied?.();
+    },
+  });
 }

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getZonedDate } from '@longarc/core/dates/timeZone';
 import { getReflectionWeekStart } from '@longarc/core/reminders/weeklyTime';
 import { router } from 'expo-router';
@@ -24,22 +25,29 @@ function ReminderRedirect({ openedReminder }: { openedReminder: OpenedReminder }
   useEffect(() => {
     if (!isNavigatorMounted) return;
     openedReminderStore.setState({ openedReminder: null });
-    router.navigate(getReminderRoute(openedReminder, clock.getTimeZone()));
+    openReminderScreen(openedReminder, clock.getTimeZone());
   }, [openedReminder, isNavigatorMounted, clock]);
   return null;
 }
 
-function getReminderRoute(
+function openReminderScreen(
   { subject, deliveredAt }: OpenedReminder,
   deviceTimeZone: string,
-): string {
+): void {
   switch (subject.kind) {
     case 'session-end':
     case 'break-end':
-      return '/focus';
+      return router.navigate('/focus');
     case 'habit':
-      return `/habit/${subject.habitId}`;
+      return router.navigate(`/habit/${subject.habitId}`);
     case 'weekly-reflection':
-      return `/review?view=week&week=${getReflectionWeekStart(getZonedDate(deliveredAt, deviceTimeZone))}`;
+      return openWeeklyReview(getReflectionWeekStart(getZonedDate(deliveredAt, deviceTimeZone)));
   }
+}
+
+function openWeeklyReview(weekStart: CalendarDate): void {
+  const href = `/review?view=week&week=${weekStart}`;
+  // From a screen above the tabs, `navigate` would push a second copy of them.
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }

@@ -59,7 +59,6 @@ export function DayDetail({ day, onClose }: { day: DayFocus; onClose: () => void
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md },
   title: { flex: 1 },
-  // Aligns the dot of a session with those of the life areas.
-  session: { marginLeft: -23, marginRight: -SPACE.lg },
+  session: { marginHorizontal: -SPACE.lg },
   button: { marginTop: SPACE.xs, marginBottom: SPACE.md },
 });

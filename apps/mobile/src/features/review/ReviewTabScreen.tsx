@@ -34,7 +34,10 @@ export function ReviewTabScreen() {
     <WeekView
       viewSwitcher={viewSwitcher}
       weekStart={getWeekStart(parsePastDate(params.week, today) ?? today)}
-      onSelectWeek={(week) => router.setParams({ week })}
+      // The current week has no parameter, so that it rolls over on Monday.
+      onSelectWeek={(week) =>
+        router.setParams({ week: week < getWeekStart(today) ? week : undefined })
+      }
     />
   );
 }

@@ -28,7 +28,7 @@ export const notifications = {
     title: 'Reminders',
     habits: 'Habits',
     weeklyReflection: 'Weekly reflection',
-    dayAndTime: 'Day and time',
+    dayAndTime: 'When',
     dayAndTimeValue: '%{weekday}, %{time}',
     allow: 'Allow notifications',
     allowReason: 'For reminders and the end of a session',

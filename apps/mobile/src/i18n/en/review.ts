@@ -10,7 +10,7 @@ export const review = {
     wholeWeek: 'Show the whole week',
     noLifeArea: 'No life area',
     chartSummary: 'Focus time by day, %{total} in all. Choose a day for its detail.',
-    noneThisWeek: 'No focus time yet. Your first session fills in the first bar.',
+    noneThisWeek: 'No focus time yet. Each session you finish this week adds up here.',
     noneInWeek: 'No focus sessions in this week.',
     noneOnDay: 'no focus time',
     start: 'Start a session',

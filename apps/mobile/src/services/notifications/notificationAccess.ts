@@ -22,9 +22,10 @@ export async function getNotificationAccess({
 }
 
 /** Shows the system's prompt unless it has been answered. The write makes screens and the scheduler read the answer. */
-export async function requestNotificationAccess(account: Account): Promise<void> {
-  const { permission } = await getNotificationAccess(account);
-  if (permission !== 'undetermined') return;
+export async function requestNotificationAccess(account: Account): Promise<NotificationAccess> {
+  const access = await getNotificationAccess(account);
+  if (access.permission !== 'undetermined') return access;
   await account.dependencies.notificationPermissions.requestPermission();
   await account.store.write((transaction) => writeSetting(transaction, WAS_PROMPTED_SETTING, true));
+  return getNotificationAccess(account);
 }

@@ -3,12 +3,13 @@ import { renderRoutes, renderScreen } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useUnstableGlobalHref } from 'expo-router';
-import { Text } from 'react-native';
+import { Button, Text } from 'react-native';
 
 import { requestNotificationAccess } from '@/services/notifications/notificationAccess';
 
 import { ReminderSettingsSection } from '../ReminderSettingsSection';
 import { SessionAlertPrompt } from '../SessionAlertPrompt';
+import { useEnableHabitReminders } from '../useEnableHabitReminders';
 
 const habit = buildHabit({ reminderTime: '20:00' });
 
@@ -62,6 +63,15 @@ it('points both toggles to the system settings until permission is granted there
   await waitFor(() => expect(screen.queryByText(/system settings/)).not.toBeOnTheScreen());
 });
 
+it('says so when a habit reminder is chosen without permission', async () => {
+  const HabitForm = () => <Button title="Choose a time" onPress={useEnableHabitReminders()} />;
+  await renderWithSystemState(HabitForm, { promptAnswer: 'denied' });
+
+  await pressButton('Choose a time');
+
+  expect(await screen.findByText('Enable notifications in system settings')).toBeOnTheScreen();
+});
+
 it('schedules the weekly reflection for the chosen day and time', async () => {
   const { notifications } = await renderWithSystemState(
     ReminderSettingsSection,
@@ -69,7 +79,7 @@ it('schedules the weekly reflection for the chosen day and time', async () => {
     { profile: { weeklyReminderEnabled: true } },
   );
 
-  await pressButton(/Day and time/);
+  await pressButton(/^When, Sunday/);
   await userEvent.press(await screen.findByRole('radio', { name: 'Friday' }));
   fireEvent.changeText(screen.getByLabelText('Time'), '16:30');
   await pressButton('Done');
