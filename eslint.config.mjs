@@ -70,7 +70,8 @@ const HERMES_MISSING_PROPERTIES = [
     'Locale',
     'supportedValuesOf',
   ].map((property) => ({ object: 'Intl', property })),
-  ...['formatRange', 'formatToParts', 'groupBy', 'toSorted'].map((property) => ({ property })),
+  ...['Map', 'Object'].map((object) => ({ object, property: 'groupBy' })),
+  ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property })),
 ].map((restriction) => ({
   ...restriction,
   message: 'Hermes does not provide it on every platform.',

@@ -12,7 +12,7 @@ const ROUTINES = [
     presetKind: 'creative',
     time: '07:15',
     weekdays: [1, 2, 4, 6, 7],
-    minutes: 30,
+    minutes: 24,
     gapDaysAgo: [17, 23],
     energy: 3,
     titles: [

@@ -1,5 +1,6 @@
 import type { LifeArea } from '@longarc/core/rows/lifeArea';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ColorDot } from '@/components/ColorDot';
@@ -17,7 +18,6 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useGoalCounter } from '@/queries/goals';
 import { useLifeAreas, useReorderLifeAreas, useSetLifeAreaArchived } from '@/queries/lifeAreas';
-import { View } from 'react-native';
 
 import { LifeAreaSheet } from './LifeAreaSheet';
 

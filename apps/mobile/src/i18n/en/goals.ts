@@ -106,8 +106,8 @@ export const goals = {
     offerMessage:
       'Pick your days and Longarc works out the time. It waits in Today, one tap from starting.',
     addSingleAction: 'Add a single action',
-    remainingByDate: '%{remaining} to go by %{date}. Which days suit you?',
-    remaining: '%{remaining} to go. Which days suit you?',
+    remainingByDate: '%{remaining} to go by %{date}. Pick your days.',
+    remaining: '%{remaining} to go. Pick your days.',
     actionTitle: 'Daily action',
     defaultActionTitle: 'Work on %{title}',
     dailyTime: 'Time each day',
