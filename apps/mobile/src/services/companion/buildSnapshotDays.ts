@@ -27,10 +27,12 @@ export async function buildSnapshotDays(
   const days: CompanionDay[] = [];
 
   for (const date of listDates(today, addCalendarDays(today, DAY_COUNT - 1))) {
-    const { planned, unplanned } = await listDayTasks(context, date, timezone);
+    const { planned, unplanned, openUnplannedIds } = await listDayTasks(context, date, timezone);
     const dayTasks = [...planned, ...unplanned];
     const openTasks = dayTasks.filter(({ status }) => status === 'open');
     const doneTasks = dayTasks.filter(({ status }) => status === 'done');
+    const openTaskCount =
+      planned.filter(({ status }) => status === 'open').length + openUnplannedIds.length;
     const tasks: CompanionTask[] = [];
     for (const task of [...openTasks, ...doneTasks].slice(0, maxListLength)) {
       const entry = entriesByTaskId.get(task.id) ?? (await buildTaskEntry(context, task));
@@ -47,7 +49,7 @@ export async function buildSnapshotDays(
       endsAtMs: Date.parse(range.end),
       focusedSec: await sumFocusedSec(context, isStartedWithin(range)),
       tasks,
-      omittedTaskCount: Math.max(0, openTasks.length - maxListLength),
+      omittedTaskCount: openTaskCount - Math.min(openTasks.length, maxListLength),
       habits: habitDays.filter(isCheckInDue).slice(0, maxListLength).map(toHabitEntry),
     });
   }
