@@ -40,6 +40,8 @@ export function SavedStartListItem({
         ])}
         trailing={null}
         onPress={onEdit}
+        // A long press starts a drag. Without a handler, its release would count as a press.
+        onLongPress={() => {}}
         style={styles.labels}
       />
       <IconButton

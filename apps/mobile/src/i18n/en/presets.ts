@@ -29,7 +29,6 @@ export const presets = {
     new: 'New Saved Start',
     edit: 'Edit Saved Start',
     label: 'Label',
-    preset: 'Preset',
     saveSetup: 'Save this set-up',
     saveSetupHint: 'One tap next time',
     created: 'Added to Saved Starts',

@@ -129,6 +129,27 @@ describe('the finish sheet', () => {
     expect(await screen.findByText('41%')).toBeOnTheScreen();
   });
 
+  it('ends a forgotten timer at a chosen time', async () => {
+    await renderSession('06:00:00');
+    await pressButton('Finish');
+    await pressButton('Set end');
+
+    fireEvent.changeText(await screen.findByDisplayValue('09:00'), '06:45');
+    await pressButton('Done');
+
+    expect(await screen.findByText('45 min')).toBeOnTheScreen();
+  });
+
+  it('marks the task as done', async () => {
+    const app = await renderSession('08:30:00');
+    await pressButton('Finish');
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Mark the task as done' }));
+
+    await screen.findByRole('checkbox', { checked: true });
+    expect((await app.findRow('task', task.id)).status).toBe('done');
+  });
+
   it('marks a reached goal as achieved', async () => {
     const app = await renderSession('08:30:00', { goal: [{ ...goal, targetMinutes: 30 }] });
     await pressButton('Finish');
@@ -201,4 +222,14 @@ it('saves a note on a session under a minute', async () => {
   await waitFor(async () =>
     expect((await app.findRow('focusSession', session.id)).note).toBe('Call'),
   );
+});
+
+it('restores a deleted session with Undo after its editor has closed', async () => {
+  const session = buildFinishedSession();
+  const app = await renderAt(`/session/${session.id}`, { focusSession: [session] });
+  await pressButton('Delete session');
+
+  await pressButton('Undo');
+
+  await waitFor(async () => expect(await app.findRow('focusSession', session.id)).not.toBeNull());
 });
