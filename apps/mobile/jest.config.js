@@ -14,6 +14,9 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
   // Jest's resolver cannot match the wildcard patterns in this package's `exports`.
   '^chrono-node/en$': require.resolve('chrono-node/en'),
+  // The entry that Metro uses. In the `main` entry, Babel does not recognize the gesture worklets.
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
 };
 
 /** Screens run under both platforms. So do device adapters, which import native modules. */

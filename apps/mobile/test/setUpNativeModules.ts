@@ -1,5 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -15,6 +17,12 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `longarc://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
+
+// Reanimated needs a view tag to follow the scroll offset of a sortable list.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
+// An icon that loads its own font updates outside act().
+beforeAll(() => Ionicons.loadFont());
 
 configure({ asyncUtilTimeout: 15_000 });
 
