@@ -11,7 +11,7 @@ import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/rea
 import { findRow } from '@/data/repositories/rows';
 import { listDayTasks } from '@/data/repositories/today';
 
-import { LifeAreasScreen } from '../../lifeAreas/LifeAreasScreen';
+import { LifeAreaSheet } from '../../lifeAreas/LifeAreaSheet';
 import { GoalDetailScreen } from '../detail/GoalDetailScreen';
 import { EditGoalScreen } from '../editor/EditGoalScreen';
 import { PlanMyDaySheet } from '../PlanMyDaySheet';
@@ -22,7 +22,7 @@ const goal = buildGoal({ lifeAreaId: lifeArea.id, targetMinutes: 3_600, dueDate:
 const ROUTES = {
   'goal/[id]': GoalDetailScreen,
   'goal/edit/[id]': EditGoalScreen,
-  'life-areas': LifeAreasScreen,
+  'new-life-area': () => <LifeAreaSheet allLifeAreas={[lifeArea]} onClose={() => {}} />,
   plan: () => <PlanMyDaySheet onClose={() => {}} />,
 };
 
@@ -105,8 +105,7 @@ it('plans only the ticked actions', async () => {
 });
 
 it('shows an error for a duplicate life area and keeps what was typed', async () => {
-  await openRoute('/life-areas');
-  await pressControl('button', 'New life area');
+  await openRoute('/new-life-area');
   await fillField('Name', 'health');
 
   await pressControl('button', 'Save');
