@@ -47,13 +47,15 @@ export async function findJournalEntry(
   return entry ?? null;
 }
 
-/** Two offline devices can each review one week. Both entries are kept, and every device picks the same one. */
+/** Two offline devices can each review one week. Both entries are kept, and this returns the later one. */
 export async function findWeeklyEntry(
   context: ReadContext,
   weekStart: CalendarDate,
 ): Promise<JournalEntry | null> {
   const isOfWeek = and(eq(journalEntries.date, weekStart), eq(journalEntries.type, 'weekly'));
-  return (await selectEntries(context, isOfWeek).orderBy(journalEntries.id).get()) ?? null;
+  return (
+    (await selectEntries(context, isOfWeek).orderBy(desc(journalEntries.updatedAt)).get()) ?? null
+  );
 }
 
 export async function readDayRatings(

@@ -23,7 +23,7 @@ export type EntryForm = ReturnType<typeof useEntryForm>;
  * fields follow edits from other devices, and saving leaves them alone.
  */
 export function useEntryForm(
-  { entry, draftKey, storedDraft }: EntryFormOptions,
+  { entry: currentEntry, draftKey, storedDraft }: EntryFormOptions,
   onSaved: () => void,
 ) {
   // A fixed id makes a repeated save of a new entry an edit.
@@ -42,15 +42,20 @@ export function useEntryForm(
     saveEntry.reset();
   }
 
+  // A review that was begun as new stays new, so that it never replaces one from another device.
+  const { type, date } = currentEntry;
+  const isNewReview = type === 'weekly' && draft.date !== undefined;
+  const entry: EntryFormOptions['entry'] = isNewReview ? { type, date } : currentEntry;
   // The result of a save arrives before the query that provides `entry` has run again.
   const savedEntry = saveEntry.data;
   const latestEntry =
     savedEntry && savedEntry.updatedAt > (entry.updatedAt ?? '') ? savedEntry : entry;
-  const { id = newEntryId, type, date } = latestEntry;
+  const id = latestEntry.id ?? newEntryId;
   const values: EntryValues = { ...BLANK_VALUES, ...latestEntry, ...draft };
   return {
     type,
     values,
+    isStored: entry.id !== undefined,
     hasDraft: Object.keys(draft).length > 0,
     errorMessage: saveEntry.error ? getErrorMessage(saveEntry.error) : undefined,
     isSaving: saveEntry.isPending,

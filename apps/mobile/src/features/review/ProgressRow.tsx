@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/progress/ProgressBar';
@@ -10,7 +10,7 @@ interface ProgressRowProps extends ComponentProps<typeof ProgressBar> {
   /** Text that leads up to `result`. */
   detail: string;
   result?: string;
-  footnote?: ReactNode;
+  footnote?: string;
   onPress: () => void;
 }
 

@@ -72,11 +72,10 @@ function ReflectionForm({ onSaved, ...options }: EntryFormOptions & { onSaved: (
     onSaved();
   });
 
-  const isStored = options.entry.id !== undefined;
   return (
     <View style={styles.form}>
       <EntryFields form={form} />
-      {isStored && !form.hasDraft ? (
+      {form.isStored && !form.hasDraft ? (
         <View style={styles.savedNote}>
           <Icon name="checkmark-circle" color="primary" />
           <Text variant="subhead" weight="semibold" color="primary">
@@ -85,7 +84,7 @@ function ReflectionForm({ onSaved, ...options }: EntryFormOptions & { onSaved: (
         </View>
       ) : (
         <Button
-          label={translate(isStored ? 'review.reflection.update' : 'review.reflection.save')}
+          label={translate(form.isStored ? 'review.reflection.update' : 'review.reflection.save')}
           isBusy={form.isSaving}
           onPress={form.save}
         />

@@ -50,6 +50,23 @@ it('updates the weekly entry when the review is saved again', async () => {
   ]);
 });
 
+it('keeps a review that arrives from another device while one is being written', async () => {
+  const app = await openRoute('/review');
+  fireEvent.changeText(await screen.findByLabelText('Your week'), 'From');
+  await receiveRow(
+    app,
+    'journalEntry',
+    buildJournalEntry({ type: 'weekly', date: '2027-01-11', text: 'From the tablet' }),
+  );
+
+  await saveReflection('From the phone', 'Save review');
+
+  expect(await app.listEntries()).toMatchObject([
+    { text: 'From the phone' },
+    { text: 'From the tablet' },
+  ]);
+});
+
 it('shows what a goal needs next week after the review is saved', async () => {
   await openRoute('/review', { goal: [buildGoal({ targetMinutes: 600, dueDate: '2027-01-31' })] });
 
