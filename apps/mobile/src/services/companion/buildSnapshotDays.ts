@@ -1,7 +1,7 @@
 import type { CompanionDay, CompanionHabit, CompanionTask } from '@longarc/core/companion/snapshot';
 import { addCalendarDays, listDates } from '@longarc/core/dates/calendarDate';
 import { getInstantRange, getZonedDate } from '@longarc/core/dates/timeZone';
-import { getValueAfterTap } from '@longarc/core/habits/checkIn';
+import { requiresNumberEntry } from '@longarc/core/habits/checkIn';
 import { isCheckInDue, type HabitDay } from '@longarc/core/habits/habitDay';
 
 import type { ReadContext } from '@/data/db/localStore';
@@ -84,5 +84,6 @@ function toHabitEntry(day: HabitDay): CompanionHabit {
 
 function getHabitInput(day: HabitDay): CompanionHabit['input'] {
   if (day.habit.type === 'check') return 'toggle';
-  return getValueAfterTap(day) === null ? 'number' : 'increment';
+  // A health value can arrive after the snapshot, and a stray tap must not override it.
+  return requiresNumberEntry(day) || day.habit.healthMetric ? 'number' : 'increment';
 }

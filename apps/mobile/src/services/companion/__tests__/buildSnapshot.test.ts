@@ -128,8 +128,8 @@ describe('with many long titles', () => {
   });
 
   it('counts the open tasks that it omits', async () => {
-    const [day] = (await buildSnapshot(rows)).days;
+    const { days } = await buildSnapshot(rows);
 
-    expect(day.tasks.length + day.omittedTaskCount).toBe(100);
+    expect(days.map((day) => day.tasks.length + day.omittedTaskCount)).toEqual([100, 100, 100]);
   });
 });
