@@ -37,7 +37,7 @@ test('acceptance 7: an invited member in Basic mode sees an assigned task in Tod
   await expect(memberPage.getByText('Confirm your e-mail to open it')).toBeVisible();
   await pressButton(memberPage, 'Confirm e-mail');
   await completeEmailConfirmation(memberPage, member.profile.email);
-  await expect(memberPage.getByText('Studio North')).toBeVisible();
+  await expect(memberPage.getByText('Studio North', { exact: true })).toBeVisible();
   await pressButton(memberPage, 'Accept');
   await expect(memberPage.getByText('You’re all caught up')).toBeVisible();
   await pressButton(memberPage, 'Close');
