@@ -9,6 +9,7 @@ export default defineConfig({
   resolve: { alias: { '@': resolvePath('src'), '@test': resolvePath('test') } },
   test: {
     include: ['integration/**/*.test.ts'],
+    provide: { simulation: { seed: 1, historyCount: 10 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

@@ -240,7 +240,9 @@ CREATE TABLE `outbox` (
 	`table` text NOT NULL,
 	`targetId` text NOT NULL,
 	`row` text NOT NULL,
-	`changedFields` text
+	`changedFields` text,
+	`previousUpdatedAt` text,
+	`isResent` integer NOT NULL
 );
 
 CREATE INDEX `outbox_target` ON `outbox` (`targetId`);

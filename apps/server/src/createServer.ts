@@ -17,6 +17,8 @@ import { invitationRoutes } from './features/teams/invitationRoutes';
 import { teamRoutes } from './features/teams/routes';
 import { addressRateLimitPlugin } from './plugins/addressRateLimit';
 import { authenticationPlugin } from './plugins/authentication';
+import { connectionDrainingPlugin } from './plugins/connectionDraining';
+import { credentialCleanupPlugin } from './plugins/credentialCleanup';
 import { errorHandlerPlugin, sendErrorReply } from './plugins/errorHandler';
 import { openApiPlugin } from './plugins/openApi';
 import { prismaPlugin } from './plugins/prisma';
@@ -30,10 +32,12 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
   server.decorate('mailer', dependencies.mailer);
 
   server.register(errorHandlerPlugin);
+  server.register(connectionDrainingPlugin);
   server.register(helmet);
   server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   server.register(websocket, { options: { maxPayload: 128 } });
   server.register(prismaPlugin, { databaseUrl });
+  server.register(credentialCleanupPlugin);
   server.register(addressRateLimitPlugin);
   server.register(authenticationPlugin, { jwtSecret });
   server.register(openApiPlugin);

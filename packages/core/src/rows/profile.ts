@@ -29,3 +29,8 @@ export const profileSchema = syncedRowSchema.extend({
 });
 
 export type Profile = z.output<typeof profileSchema>;
+
+/** Creates the schema of a profile from the server, whose zone may be newer than the device's `Intl`. */
+export function createReceivedProfileSchema(fallbackTimeZone: string) {
+  return profileSchema.extend({ timezone: profileSchema.shape.timezone.catch(fallbackTimeZone) });
+}

@@ -48,6 +48,10 @@ export type Row<Table extends SyncedTable = SyncedTable> = z.output<(typeof ROW_
 /** A row before parsing, in which fields with a default may be absent. */
 export type RowInput<Table extends SyncedTable> = z.input<(typeof ROW_SCHEMAS)[Table]>;
 
+export function isSyncedTable(name: string): name is SyncedTable {
+  return Object.keys(ROW_SCHEMAS).includes(name);
+}
+
 /** Validates and normalizes `input` as a row of `table`. Throws a `ZodError` when it is invalid. */
 export function parseRow<Table extends SyncedTable>(table: Table, input: unknown): Row<Table> {
   return ROW_SCHEMAS[table].parse(input) as Row<Table>;

@@ -19,9 +19,19 @@ export class ApiError extends UserError {
 
 /** No reply of the API arrived: no connection, a timeout, or a page of a proxy or captive portal. */
 export class NetworkError extends UserError {
-  constructor(cause: unknown) {
+  constructor(
+    cause: unknown,
+    /** The status of the page that arrived instead, if one did. */
+    readonly status?: number,
+    /** The value of that page's `Retry-After`, or 0. */
+    readonly retryAfterMs = 0,
+  ) {
     super(translate('common.errors.network'), { cause });
   }
+}
+
+export function isRequestError(error: unknown): error is ApiError | NetworkError {
+  return error instanceof ApiError || error instanceof NetworkError;
 }
 
 export function isApiError(error: unknown, code: string): error is ApiError {

@@ -32,8 +32,9 @@ export async function sendRequest<Reply>(
     () => abortController.abort(),
     request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
   );
+  let response: Response | undefined;
   try {
-    const response = await network.fetch(network.apiUrl + request.path, {
+    response = await network.fetch(network.apiUrl + request.path, {
       method: request.method,
       headers: {
         ...(accessToken !== undefined && { authorization: `Bearer ${accessToken}` }),
@@ -46,11 +47,15 @@ export async function sendRequest<Reply>(
     const body: unknown = response.status === 204 ? undefined : JSON.parse(text);
     if (response.ok) return request.replySchema.parse(body);
 
-    const retryAfterSec = Number(response.headers.get('retry-after')) || 0;
-    throw new ApiError(response.status, detailedErrorSchema.parse(body), retryAfterSec * 1_000);
+    throw new ApiError(response.status, detailedErrorSchema.parse(body), getRetryAfterMs(response));
   } catch (error) {
-    throw error instanceof ApiError ? error : new NetworkError(error);
+    if (error instanceof ApiError) throw error;
+    throw new NetworkError(error, response?.status, getRetryAfterMs(response));
   } finally {
     clearTimeout(timeout);
   }
+}
+
+function getRetryAfterMs(response: Response | undefined): number {
+  return (Number(response?.headers.get('retry-after')) || 0) * 1_000;
 }

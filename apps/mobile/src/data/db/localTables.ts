@@ -15,6 +15,10 @@ export const outbox = sqliteTable(
   {
     ...changeColumns,
     changedFields: text({ mode: 'json' }).$type<string[]>(),
+    /** The row's `updatedAt` before the edit, or null when the edit wrote the whole row. */
+    previousUpdatedAt: text(),
+    /** Whether the entry is no edit, but the device's copy of the row for a restored server. */
+    isResent: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [index('outbox_target').on(table.targetId)],
 );

@@ -75,7 +75,7 @@ export async function updateRows<Table extends WritableTable>(
     const changedFields = listChangedFields(table, storedRow, row);
     if (changedFields.length > 0)
       row.updatedAt = getNextTimestamp(storedRow.updatedAt, transaction.now).toISOString();
-    return { row, changedFields };
+    return { row, changedFields, previousUpdatedAt: storedRow.updatedAt };
   });
 
   const changes = edits.filter(({ changedFields }) => changedFields.length > 0);

@@ -1,19 +1,25 @@
 import type { PullReply } from '@longarc/core/api/sync';
 import { groupBy } from '@longarc/core/collections';
-import { parseRow, type Row } from '@longarc/core/sync/tables';
+import { createReceivedProfileSchema } from '@longarc/core/rows/profile';
+import { isSyncedTable, ROW_SCHEMAS, type Row, type SyncedTable } from '@longarc/core/sync/tables';
 
 import { isAnyOf } from '../db/conditions';
-import type { Transaction } from '../db/localStore';
+import type { ReadContext, Transaction } from '../db/localStore';
 import { outbox } from '../db/localTables';
 import { removeStoredRows, replaceStoredRows } from '../db/storedRows';
+import { getProfile } from '../repositories/profile';
 import { readSetting, writeSetting } from '../repositories/settings';
 import type { OutboxEntry } from './outbox';
 import { CURSOR_SETTING, FIRST_PULL_COMPLETE_SETTING } from './syncSettings';
 
-/** Stores the rows of `page` together with its cursor. Pending local edits stay on top. */
+/**
+ * Stores the rows of `page` together with its cursor. Pending local edits stay on top. A table or row
+ * that only a newer app can read is skipped, because failing on it would block every later page.
+ */
 export async function applyPulledPage(transaction: Transaction, page: PullReply): Promise<void> {
   for (const [table, changes] of groupBy(page.changes, (change) => change.table)) {
-    const rows = changes.map(({ row }) => parseRow(table, row));
+    if (!isSyncedTable(table)) continue;
+    const rows = await parseReadableRows(transaction, table, changes);
     const pendingEntries = await transaction.db
       .select()
       .from(outbox)
@@ -33,6 +39,7 @@ export async function applyPulledPage(transaction: Transaction, page: PullReply)
   }
 
   for (const [table, removals] of groupBy(page.removed, (removal) => removal.table)) {
+    if (!isSyncedTable(table)) continue;
     await removeStoredRows(
       transaction,
       table,
@@ -44,6 +51,18 @@ export async function applyPulledPage(transaction: Transaction, page: PullReply)
   if (!page.hasMore && !(await readSetting(transaction, FIRST_PULL_COMPLETE_SETTING))) {
     await writeSetting(transaction, FIRST_PULL_COMPLETE_SETTING, true);
   }
+}
+
+async function parseReadableRows(
+  context: ReadContext,
+  table: SyncedTable,
+  changes: PullReply['changes'],
+): Promise<Row[]> {
+  const schema =
+    table === 'profile'
+      ? createReceivedProfileSchema((await getProfile(context)).timezone)
+      : ROW_SCHEMAS[table];
+  return changes.flatMap(({ row }) => schema.safeParse(row).data ?? []);
 }
 
 function applyPendingEdit(row: Row, { row: editedRow, changedFields }: OutboxEntry): Row {

@@ -1,7 +1,7 @@
 import type { PushReply } from '@longarc/core/api/sync';
 import { LIMITS } from '@longarc/core/limits';
 import { pickSessionTiming } from '@longarc/core/sessions/timing';
-import type { Row, WritableTable } from '@longarc/core/sync/tables';
+import type { WritableTable } from '@longarc/core/sync/tables';
 import { countDistinct, getTableColumns, not, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/conditions';
@@ -14,14 +14,18 @@ const BATCH_BYTE_COUNT = 1_000_000;
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 
+type NewOutboxEntry = Pick<OutboxEntry, 'row' | 'changedFields'> &
+  Partial<Pick<OutboxEntry, 'previousUpdatedAt' | 'isResent'>>;
+
 export async function enqueueChanges(
   transaction: Transaction,
   table: WritableTable,
-  changes: { row: Row<WritableTable>; changedFields: string[] | null }[],
+  changes: NewOutboxEntry[],
 ): Promise<void> {
   await transaction.db.run(sql`
-    INSERT INTO ${outbox} ("table", "targetId", "row", "changedFields")
-    SELECT ${table}, value ->> '$.row.id', value ->> 'row', value ->> 'changedFields'
+    INSERT INTO ${outbox} ("table", "targetId", "row", "changedFields", "previousUpdatedAt", "isResent")
+    SELECT ${table}, value ->> '$.row.id', value ->> 'row', value ->> 'changedFields',
+      value ->> 'previousUpdatedAt', value ->> 'isResent' IS TRUE
     FROM json_each(${JSON.stringify(changes)})`);
   transaction.changedTables.add('outbox');
 }
@@ -62,6 +66,7 @@ export async function acknowledgeBatch(
     const entry = batch[index];
     if (!entry)
       throw new RangeError(`Rejection index ${index} is outside a batch of ${batch.length}`);
+    if (!isRejectionListed(entry)) continue;
     const { table, targetId, row } = entry;
     await db
       .insert(rejectedChanges)
@@ -75,6 +80,11 @@ export async function acknowledgeBatch(
     ),
   );
   changedTables.add('outbox');
+}
+
+/** An Inbox item's read flag and the resent copy of a deleted row hold nothing to recover. */
+function isRejectionListed({ table, row, isResent }: OutboxEntry): boolean {
+  return table !== 'inboxItem' && !(isResent && row.deleted);
 }
 
 /** Counts the rows that have an edit which the server has not received. */

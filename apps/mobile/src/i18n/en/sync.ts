@@ -1,6 +1,8 @@
 export const sync = {
   title: 'Sync',
   syncNow: 'Sync now',
+  changeTooLarge: 'This is too long for the server to accept.',
+  changeUnreadable: 'The server couldn’t read this change.',
   lastSynced: 'Last synced: %{timeAgo}',
   syncedAgo: 'synced %{timeAgo}',
   waiting: {

@@ -1,5 +1,6 @@
 import type { DeleteAccountRequest } from '@longarc/core/api/account';
 import { authReplySchema, type SignInRequest, type SignUpRequest } from '@longarc/core/api/auth';
+import { createReceivedProfileSchema } from '@longarc/core/rows/profile';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -99,7 +100,9 @@ export function createAuthService(dependencies: Dependencies): AuthService {
       method: 'POST',
       path,
       body,
-      replySchema: authReplySchema,
+      replySchema: authReplySchema.extend({
+        profile: createReceivedProfileSchema(dependencies.clock.getTimeZone()),
+      }),
     });
     const store = await openLocalStore(dependencies, profile.id);
     if (!(await hasProfile(store))) {

@@ -1,21 +1,17 @@
-import { pullReplySchema, pushReplySchema, type PullReply } from '@longarc/core/api/sync';
+import { pullReplySchema, type PullReply } from '@longarc/core/api/sync';
 
-import type { ApiClient } from '@/data/api/apiClient';
 import { isApiError } from '@/data/api/errors';
-import type { LocalStore } from '@/data/db/localStore';
 import { readSetting } from '@/data/repositories/settings';
 import { applyPulledPage } from '@/data/sync/applyPulledPage';
-import { acknowledgeBatch, readOutboxBatch } from '@/data/sync/outbox';
+import { readOutboxBatch } from '@/data/sync/outbox';
 import { prepareFullResync } from '@/data/sync/prepareFullResync';
 import { CURSOR_SETTING } from '@/data/sync/syncSettings';
-import type { Clock } from '@/platform/clock';
 
-const SYNC_TIMEOUT_MS = 60_000;
+import { pushBatch, type PushOptions } from './pushBatch';
 
-export interface ExchangeOptions {
-  store: LocalStore;
-  api: ApiClient;
-  clock: Clock;
+const PULL_TIMEOUT_MS = 60_000;
+
+export interface ExchangeOptions extends PushOptions {
   /** Rows whose edits are not pushed yet. */
   heldRowIds: ReadonlySet<string>;
   onPagePulled: (page: PullReply) => void;
@@ -23,8 +19,8 @@ export interface ExchangeOptions {
 
 /** Pushes the outbox, then pulls until the device has every change. */
 export async function exchangeChanges(options: ExchangeOptions): Promise<void> {
-  await pushOutbox(options);
   try {
+    await pushOutbox(options);
     await pullPages(options);
   } catch (error) {
     if (!isApiError(error, 'invalid_cursor')) throw error;
@@ -34,20 +30,12 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<void> {
   }
 }
 
-async function pushOutbox({ store, api, clock, heldRowIds }: ExchangeOptions): Promise<void> {
+async function pushOutbox(options: ExchangeOptions): Promise<void> {
+  const { store, heldRowIds } = options;
   for (;;) {
     const batch = await store.read((context) => readOutboxBatch(context, [...heldRowIds]));
     if (batch.length === 0) return;
-
-    const changes = batch.map(({ table, row, changedFields }) => ({ table, row, changedFields }));
-    const { rejected } = await api.send({
-      method: 'POST',
-      path: '/sync/push',
-      body: { changes, sentAt: clock.now().toISOString() },
-      replySchema: pushReplySchema,
-      timeoutMs: SYNC_TIMEOUT_MS,
-    });
-    await store.write((transaction) => acknowledgeBatch(transaction, batch, rejected));
+    await pushBatch(options, batch);
   }
 }
 
@@ -58,7 +46,7 @@ async function pullPages({ store, api, onPagePulled }: ExchangeOptions): Promise
       method: 'GET',
       path: cursor ? `/sync/pull?since=${encodeURIComponent(cursor)}` : '/sync/pull',
       replySchema: pullReplySchema,
-      timeoutMs: SYNC_TIMEOUT_MS,
+      timeoutMs: PULL_TIMEOUT_MS,
     });
     await store.write((transaction) => applyPulledPage(transaction, page));
     onPagePulled(page);

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/data/api/apiClient';
-import { ApiError, NetworkError } from '@/data/api/errors';
+import { isRequestError, NetworkError } from '@/data/api/errors';
 import type { LocalStore } from '@/data/db/localStore';
 import type { Dependencies } from '@/platform/dependencies';
 
@@ -24,7 +24,10 @@ export interface SyncClient {
   status: StoreApi<SyncStatus>;
   /** Resolves after a run that began after the call, and rejects when that run fails. */
   syncNow: () => Promise<void>;
-  /** Starts a run without waiting for it. A failure shows in `status` and is retried with backoff. */
+  /**
+   * Starts a run without waiting for it, but not before a `Retry-After` has passed. A failure shows
+   * in `status` and is retried with backoff.
+   */
   requestSync: () => void;
   /** Keeps the edits of a row out of pushes until the returned function is called. */
   holdRow: (rowId: string) => () => void;
@@ -49,11 +52,15 @@ export function createSyncClient(
   const preSyncTasks: (() => Promise<void>)[] = [];
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isThrottled = false;
+  let isRunAwaited = false;
   let isStopped = false;
 
-  const syncNow = coalesceRuns(async () => {
-    if (isStopped) return;
+  const queueRun = coalesceRuns(async () => {
+    if (isStopped || (isThrottled && !isRunAwaited)) return;
+    isRunAwaited = false;
     clearTimeout(retryTimer);
+    isThrottled = false;
     status.setState({ isSyncing: true, pulledRowCount: 0 });
     try {
       for (const task of preSyncTasks) await task().catch(reportError);
@@ -88,9 +95,11 @@ export function createSyncClient(
     });
     if (!isExpectedError(error)) reportError(error);
 
-    const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : 0;
+    const retryAfterMs = isRequestError(error) ? error.retryAfterMs : 0;
+    isThrottled = retryAfterMs > 0;
     retryTimer = setTimeout(
       () => {
+        isThrottled = false;
         // A return to the foreground starts a run by itself.
         if (appLifecycle.isForeground()) requestSync();
       },
@@ -101,12 +110,15 @@ export function createSyncClient(
 
   function requestSync() {
     // handleFailure has recorded the error and scheduled the retry.
-    syncNow().catch(() => {});
+    queueRun().catch(() => {});
   }
 
   return {
     status,
-    syncNow,
+    syncNow() {
+      isRunAwaited = true;
+      return queueRun();
+    },
     requestSync,
     holdRow(rowId) {
       heldRowIds.add(rowId);

@@ -5,8 +5,8 @@ import { createEventSocket } from './eventSocket';
 
 /** Syncs at start-up, after each edit, on foreground, on reconnect and when the server says so. */
 export function startSyncTriggers({ store, api, sync, dependencies }: Account): AccountService {
-  const { appLifecycle, network } = dependencies;
-  const eventSocket = createEventSocket(api, sync.requestSync);
+  const { appLifecycle, clock, network } = dependencies;
+  const eventSocket = createEventSocket(api, clock, sync.requestSync);
 
   function resumeSync() {
     sync.requestSync();

@@ -7,6 +7,7 @@ import { SIGN_IN_LIMIT } from '../auth/signIn';
 import { runSyncTransaction } from '../sync/syncTransaction';
 import { markEmailVerified } from './emailVerification';
 import { consumeCode, createInvalidCodeError, recordCodeRequest, sendCode } from './mailedCodes';
+import { notifyDevices } from './notifyDevices';
 
 export async function sendResetCode(server: FastifyInstance, email: string): Promise<void> {
   await recordCodeRequest(server, email, 'passwordReset');
@@ -28,6 +29,7 @@ export async function resetPassword(
     const { db, userId } = transaction;
     await db.user.update({ where: { id: userId }, data: { passwordHash } });
     await db.signIn.deleteMany({ where: { userId } });
+    await notifyDevices(db, userId);
     await markEmailVerified(transaction);
   });
   await resetAttempts(server.prisma, SIGN_IN_LIMIT, email);

@@ -8,6 +8,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { ADDRESS_RATE_LIMIT } from '../../plugins/addressRateLimit';
+import { notifyDevices } from '../account/notifyDevices';
 import { signIn } from './signIn';
 import { signUp } from './signUp';
 import { createSignIn, rotateTokens } from './tokens';
@@ -42,6 +43,7 @@ export const authRoutes: FastifyPluginAsyncZod = async (server) => {
 
   server.post('/auth/signout', async ({ caller }, reply) => {
     await server.prisma.signIn.deleteMany({ where: { id: caller.signInId } });
+    await notifyDevices(server.prisma, caller.userId);
     return reply.code(204).send();
   });
 

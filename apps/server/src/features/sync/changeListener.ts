@@ -40,6 +40,8 @@ async function listenUntilDisconnected({
   const client = new pg.Client({
     connectionString: databaseUrl,
     keepAlive: true,
+    // The system default would take two hours to notice a database host that has vanished.
+    keepAliveInitialDelayMillis: 30_000,
     connectionTimeoutMillis: 5_000,
   });
   client.on('error', onError);

@@ -1,6 +1,12 @@
+import type { Db } from '../../database/client';
 import { HttpError } from '../../httpError';
 
 const CURSOR_PATTERN = /^(?<epoch>[0-9a-f-]{36})\.(?<sequence>\d{1,15})$/;
+
+/** Returns the id that the restore procedure replaces, which invalidates every cursor. */
+export async function getEpoch(db: Db): Promise<string> {
+  return (await db.syncEpoch.findFirstOrThrow()).id;
+}
 
 export function formatCursor(epoch: string, sequence: number): string {
   return `${epoch}.${sequence}`;

@@ -6,16 +6,41 @@ import { listenForChanges } from './changeListener';
 const PULL_MESSAGE = 'pull';
 /** Shorter than the 60-second idle timeout that is common in proxies. */
 const PING_INTERVAL_MS = 45_000;
+const POLICY_VIOLATION_CLOSE_CODE = 1008;
+
+interface Subscriber {
+  socket: WebSocket;
+  signInId: string;
+}
 
 /** `GET /sync/events` tells a user's devices when to pull. It carries no data. */
 export const syncEventRoutes: FastifyPluginAsync<{ databaseUrl: string }> = async (
   server,
   { databaseUrl },
 ) => {
-  const socketsByUserId = new Map<string, Set<WebSocket>>();
+  const subscribersByUserId = new Map<string, Set<Subscriber>>();
+
+  /** Sends the message to each socket of `userId`, or closes it when its sign-in has been revoked. */
+  async function notifySubscribers(userId: string) {
+    const subscribers = [...(subscribersByUserId.get(userId) ?? [])];
+    if (subscribers.length === 0) return;
+
+    const signIns = await server.prisma.signIn.findMany({
+      where: { userId },
+      select: { id: true },
+    });
+    for (const { socket, signInId } of subscribers) {
+      if (signIns.some(({ id }) => id === signInId)) socket.send(PULL_MESSAGE);
+      else socket.close(POLICY_VIOLATION_CLOSE_CODE);
+    }
+  }
 
   function requestPull(userId: string) {
-    for (const socket of socketsByUserId.get(userId) ?? []) socket.send(PULL_MESSAGE);
+    notifySubscribers(userId).catch((error: unknown) => {
+      server.log.warn(error, 'The sign-ins of the event sockets could not be checked');
+      // A device pulls when it reconnects, so it misses no change.
+      for (const { socket } of subscribersByUserId.get(userId) ?? []) socket.close();
+    });
   }
 
   const abortController = new AbortController();
@@ -23,7 +48,7 @@ export const syncEventRoutes: FastifyPluginAsync<{ databaseUrl: string }> = asyn
     databaseUrl,
     signal: abortController.signal,
     onChange: requestPull,
-    onConnect: () => [...socketsByUserId.keys()].forEach(requestPull),
+    onConnect: () => [...subscribersByUserId.keys()].forEach(requestPull),
     onError: (error) => server.log.warn(error, 'The change listener lost its database connection'),
   });
   server.addHook('onClose', async () => {
@@ -31,15 +56,16 @@ export const syncEventRoutes: FastifyPluginAsync<{ databaseUrl: string }> = asyn
     await listening;
   });
 
-  server.get('/sync/events', { websocket: true }, (socket, { caller: { userId } }) => {
-    const sockets = socketsByUserId.get(userId) ?? new Set();
-    socketsByUserId.set(userId, sockets.add(socket));
+  server.get('/sync/events', { websocket: true }, (socket, { caller: { userId, signInId } }) => {
+    const subscriber = { socket, signInId };
+    const subscribers = subscribersByUserId.get(userId) ?? new Set();
+    subscribersByUserId.set(userId, subscribers.add(subscriber));
     const pingTimer = setInterval(() => socket.ping(), PING_INTERVAL_MS);
 
     socket.on('close', () => {
       clearInterval(pingTimer);
-      sockets.delete(socket);
-      if (sockets.size === 0) socketsByUserId.delete(userId);
+      subscribers.delete(subscriber);
+      if (subscribers.size === 0) subscribersByUserId.delete(userId);
     });
   });
 };

@@ -4,7 +4,7 @@ import type { Row } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
 import { listChangesAfter, type ChangeLogEntry } from './changeLog';
-import { formatCursor, parseCursor } from './cursor';
+import { formatCursor, getEpoch, parseCursor } from './cursor';
 import { findVisibleRows } from './readRows';
 import { redactRow } from './visibility';
 
@@ -17,7 +17,7 @@ export async function pullChanges(
   userId: string,
   cursor: string | undefined,
 ): Promise<PullReply> {
-  const { id: epoch } = await db.syncEpoch.findFirstOrThrow();
+  const epoch = await getEpoch(db);
   let sequence = parseCursor(cursor, epoch);
   const entries = await listChangesAfter(db, userId, sequence, PAGE_ROW_COUNT + 1);
   const pageEntries = entries.slice(0, PAGE_ROW_COUNT);

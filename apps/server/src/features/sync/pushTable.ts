@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { groupBy } from '@longarc/core/collections';
+import { listChangedFields } from '@longarc/core/sync/changedFields';
 import { getOwnerField, parseRow, type Row, type WritableTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
@@ -42,7 +43,12 @@ export async function pushTable<Table extends WritableTable>(
     if (hiddenIds.has(change.row.id)) {
       throw new ChangeRejectedError('not_found', 'You don’t have access to this any more.');
     }
-    const merged = (rules.merge ?? mergeEdit)(stored, change);
+    // Stamping the equal fields of a resent row would outrank other devices' pending edits of them.
+    const changedFields =
+      change.isResent && stored
+        ? listChangedFields(table, stored.row, { ...change.row, updatedAt: stored.row.updatedAt })
+        : change.changedFields;
+    const merged = (rules.merge ?? mergeEdit)(stored, { row: change.row, changedFields });
     // Two valid edits can merge into an invalid row, and no edit changes the owner.
     const mergedRow = stored
       ? parseRow(table, { ...merged.row, ...pickOwner(table, stored.row) })

@@ -9,6 +9,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
 import { HttpError } from '../../httpError';
 import { resolveClockLead } from './clockLead';
+import { getEpoch, parseCursor } from './cursor';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { runSyncTransaction } from './syncTransaction';
@@ -28,6 +29,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async (server) => {
           `Send at most ${LIMITS.pushChangeCount} changes at a time.`,
         );
       }
+      // After a restore the changes may refer to rows that the device has yet to resend.
+      if (body.cursor) parseCursor(body.cursor, await getEpoch(server.prisma));
+
       const clockLeadMs = await resolveClockLead(
         server.prisma,
         caller.signInId,
