@@ -81,8 +81,11 @@ async function listOpenTasks(
 async function narrowToFirstGroups(
   { db, userId }: ReadContext,
   condition: SQL | undefined,
-  { today, limit }: TaskListOptions,
+  { filter, today, limit }: TaskListOptions,
 ): Promise<SQL | undefined> {
+  // The index on `projectId` is more selective than those on dates.
+  if (filter.projectId) return condition;
+
   const boundaryTask = await db
     .select({ date: sql<CalendarDate>`max(${today}, ${tasks.plannedDate})` })
     .from(tasks)
