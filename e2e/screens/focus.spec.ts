@@ -32,6 +32,7 @@ test('focus from ready to break', async ({ openDevice }) => {
 
   await pressButton(page, 'Finish');
   await page.getByRole('radio', { name: '4, Good' }).click();
+  await expect(page.getByRole('radio', { name: '4, Good' })).toBeChecked();
   await captureWithText(page, 'Session saved', 'focus-finish');
   await pressButton(page, '10 min break');
   await captureWithText(page, 'Take a break', 'focus-break');
@@ -54,6 +55,7 @@ test('focus paused, its options and the session bar', async ({ openDevice }) => 
   await dismissSheet(page);
 
   await pressButton(page, 'Resume');
+  await expect(page.getByText('Ends at')).toBeVisible();
   await pressButton(page, 'Close');
   await captureWithText(page, 'In focus', 'focus-session-bar');
   await pressButton(page, 'Start focus on Call the bank');

@@ -54,6 +54,18 @@ it('keeps an ended session ended when a later pause arrives', async () => {
   });
 });
 
+it('keeps a pause whose updatedAt a clock jump has moved before the start', async () => {
+  const user = await api.signUp();
+  const session = await pushStart(user, '09:00');
+
+  await user.pushRow('focusSession', {
+    ...pauseSession(session, new Date(toInstant('09:10'))),
+    updatedAt: toInstant('08:55'),
+  });
+
+  expect(await user.pullRow('focusSession', session.id)).toMatchObject({ state: 'paused' });
+});
+
 describe('two offline starts', () => {
   it.each([
     ['09:00', '09:20'],

@@ -31,12 +31,19 @@ function mergeSession(
   const merged = mergeEdit(stored, { row: pushedRow, changedFields });
   if (!stored) return merged;
 
-  const timing = editsTiming ? chooseTiming(stored, pushedRow) : stored.row;
+  const timing = editsTiming
+    ? chooseTiming(stored, pushedRow, compareTransitions(edit.row, stored.row))
+    : stored.row;
   return { ...merged, row: { ...merged.row, ...pickSessionTiming(timing) } };
 }
 
-function chooseTiming(stored: StoredRow<FocusSession>, pushedRow: FocusSession): SessionTiming {
-  const timeDifference = Date.parse(pushedRow.updatedAt) - getWriteTime(stored.writeTimes, 'state');
+function chooseTiming(
+  stored: StoredRow<FocusSession>,
+  pushedRow: FocusSession,
+  transitionOrder: number,
+): SessionTiming {
+  const timeDifference =
+    transitionOrder || Date.parse(pushedRow.updatedAt) - getWriteTime(stored.writeTimes, 'state');
   const { autoFinished, endedAt } = stored.row;
 
   // A pause that happened before an automatic finish, but arrives after it, still applies.
@@ -56,6 +63,15 @@ function chooseTiming(stored: StoredRow<FocusSession>, pushedRow: FocusSession):
       ? winsTie(pickSessionTiming(pushedRow), pickSessionTiming(stored.row))
       : difference > 0;
   return isPushedWinner ? pushedRow : stored.row;
+}
+
+/**
+ * Orders two active versions by `stateChangedAt`, or returns 0. `updatedAt` cannot order them after
+ * a clock jump between a transition and its push, because the whole lead is subtracted from it.
+ */
+function compareTransitions(a: FocusSession, b: FocusSession): number {
+  if (!isSessionActive(a) || !isSessionActive(b) || !a.stateChangedAt) return 0;
+  return Date.parse(a.stateChangedAt) - Date.parse(getStateChangedAt(b));
 }
 
 /** A user's finish outranks the server's, and both outrank an active session. */
