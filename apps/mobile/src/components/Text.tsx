@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from './theme/colors';
 import { useTheme } from './theme/ThemeProvider';
-import { FONT_FAMILIES, TEXT_STYLES } from './theme/tokens';
+import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_STYLES } from './theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -24,13 +24,15 @@ export function Text({
   return (
     <NativeText
       // Large titles grow less than body text, as they do in the system's own text styles.
-      maxFontSizeMultiplier={variantStyle.fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={variantStyle.fontSize > 20 ? 1.4 : MAX_FONT_SCALE}
       {...props}
       style={[
         variantStyle,
         { color: colors[color], textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,
+        // With a line height, iOS can shrink text that fits down to 4 points.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
     />
   );

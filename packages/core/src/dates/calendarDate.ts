@@ -23,6 +23,15 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (toUtcDate(endDate).getTime() - toUtcDate(startDate).getTime()) / millisecondsInDay;
 }
 
+export function clampDate(
+  date: CalendarDate,
+  minimumDate = date,
+  maximumDate = date,
+): CalendarDate {
+  if (date < minimumDate) return minimumDate;
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** Lists the dates from `startDate` to `endDate`, both included. */
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;

@@ -6,7 +6,7 @@ import { translate } from '@/i18n/translate';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { SPACE, TEXT_STYLES } from '../theme/tokens';
+import { MAX_FONT_SCALE, SPACE, TEXT_STYLES } from '../theme/tokens';
 import { FieldFrame } from './FieldFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -30,7 +30,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   // The input fills the frame under its label, so that a tap anywhere in the frame focuses it.
-  const labelHeight = TEXT_STYLES.caption.lineHeight * Math.min(2, useWindowDimensions().fontScale);
+  const labelHeight =
+    TEXT_STYLES.caption.lineHeight * Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
 
   return (
     <FieldFrame error={error} hint={hint} isFocused={isFocused}>

@@ -8,7 +8,7 @@ import {
 import { useNativeControls } from '../NativeControlsContext';
 import { InsideSheetContext } from '../overlays/sheetStack';
 import { useTheme } from '../theme/ThemeProvider';
-import { TEXT_STYLES } from '../theme/tokens';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/tokens';
 
 export interface TextInputProps extends NativeTextInputProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -27,7 +27,7 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         fontStyle,

@@ -1,4 +1,9 @@
-import { addCalendarDays, getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import {
+  addCalendarDays,
+  clampDate,
+  getWeekStart,
+  type CalendarDate,
+} from '@longarc/core/dates/calendarDate';
 
 import { translate } from '@/i18n/translate';
 
@@ -60,7 +65,7 @@ export function DateSheet({
       <DateTimeForm
         mode="date"
         label={title}
-        initialValue={value ?? today}
+        initialValue={clampDate(value ?? today, minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onSubmit={selectDate}

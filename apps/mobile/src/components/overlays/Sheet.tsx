@@ -15,8 +15,11 @@ import { CORNER_RADIUS, SPACE } from '../theme/tokens';
 import { confirmDiscard } from './dialogs';
 import { SheetHandle } from './SheetHandle';
 import { InsideSheetContext, useSheetRegistration } from './sheetStack';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** Above the system's scroll threshold, so that a picker wheel or a row of chips gets a drag first. */
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-12, 12];
 
 interface SheetProps {
   title: string;
@@ -46,6 +49,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useSheetRegistration();
+  const topInset = insets.top + SPACE.xl;
+  const scrollRef = useScrollToFocusedInput(topInset, !isCovered);
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose, theme) : onClose());
   useBackButton(requestClose, !isCovered);
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -78,13 +83,14 @@ export function Sheet({
             handleComponent={SheetHandle}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            topInset={insets.top + SPACE.xl}
+            topInset={topInset}
+            activeOffsetY={PAN_ACTIVATION_OFFSETS}
             enablePanDownToClose={!hasUnsavedChanges}
             keyboardBlurBehavior="restore"
             onClose={onClose}
             style={styles.sheet}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
                 {!isTitleHidden && (
                   <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>

@@ -9,6 +9,7 @@ import {
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 
+import { useHasOpenSheet } from '../overlays/sheetStack';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACE } from '../theme/tokens';
 import { useBottomInset } from './bottomInset';
@@ -39,6 +40,7 @@ export function ScrollContent({
   const bottomInset = useBottomInset();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasOpenSheet = useHasOpenSheet();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -48,6 +50,7 @@ export function ScrollContent({
         ref={scrollRef as unknown as Ref<KeyboardAwareScrollViewRef>}
         bottomOffset={footerHeight + keyboardOffset}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACE.lg : bottomInset }]}
       >
@@ -55,6 +58,7 @@ export function ScrollContent({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView
+          enabled={!hasOpenSheet}
           offset={{ opened: bottomInset - SPACE.md }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[

@@ -6,6 +6,9 @@ export const CORNER_RADIUS = { control: 14, card: 20, sheet: 28, pill: 999 } as 
 
 export const MIN_TARGET_SIZE = 44;
 
+/** How far text follows the system's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 /** One family for each weight, because Android ignores `fontWeight` for a font loaded at run time. */
 export const FONT_FAMILIES = {
   light: 'Figtree_300Light',

@@ -11,6 +11,8 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 300,
   gestureDirection: 'vertical',
+  // Only a drag on the header dismisses. Otherwise iOS starts to dismiss whenever the content scrolls.
+  gestureResponseDistance: { bottom: 130 },
 };
 
 export function SignedInLayout() {

@@ -1,4 +1,3 @@
-import { fromUtcDate, toUtcDate } from '@longarc/core/dates/calendarDate';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
@@ -7,6 +6,7 @@ import { useTheme } from '@/components/theme/ThemeProvider';
 import { formatDate, formatTimeOfDay } from '@/i18n/dates';
 
 import type { NativePickerProps } from '../nativeControls';
+import { PICKER_CONVERTERS } from './pickerConverters';
 
 /** Shows the system picker: inline on iOS, and as a dialog behind a button on Android. */
 export function DeviceDateTimePicker({
@@ -18,15 +18,14 @@ export function DeviceDateTimePicker({
   maximumDate,
 }: NativePickerProps) {
   const { colors, isDark } = useTheme();
-  // The values have no time zone, so the picker works in UTC, which has no daylight saving.
+  const { timeZoneName, toPickerDate, fromPickerDate } = PICKER_CONVERTERS[mode];
   const pickerProps = {
     mode,
-    timeZoneName: 'UTC',
-    value: mode === 'date' ? toUtcDate(value) : new Date(`2000-01-01T${value}:00.000Z`),
-    minimumDate: minimumDate ? toUtcDate(minimumDate) : undefined,
-    maximumDate: maximumDate ? toUtcDate(maximumDate) : undefined,
-    onValueChange: (_event: unknown, date: Date) =>
-      onChange(mode === 'date' ? fromUtcDate(date) : date.toISOString().slice(11, 16)),
+    timeZoneName,
+    value: toPickerDate(value),
+    minimumDate: minimumDate ? toPickerDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? toPickerDate(maximumDate) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(fromPickerDate(date)),
   };
 
   if (Platform.OS === 'android') {
