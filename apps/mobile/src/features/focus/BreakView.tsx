@@ -20,7 +20,7 @@ import { useToday } from '@/state/TodayContext';
 import { ButtonPair } from './ButtonPair';
 import { FocusHeader } from './FocusHeader';
 import { FocusHeading } from './FocusHeading';
-import { TimerDial } from './TimerDial';
+import { TimerDial } from './dial/TimerDial';
 import { useBreakRemainingSec } from './useClockValue';
 import { useCompletionHaptic } from './useCompletionHaptic';
 import { useStartSession } from './useStartSession';

@@ -2,7 +2,7 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
 
 import { FocusHeader } from './FocusHeader';
-import { TimerDial } from './TimerDial';
+import { TimerDial } from './dial/TimerDial';
 
 export function FocusSkeleton() {
   return (

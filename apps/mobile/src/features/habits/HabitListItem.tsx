@@ -16,8 +16,8 @@ import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useHealthStatus } from '@/queries/health';
 
-import { CheckInButton } from './CheckInButton';
-import { useHabitDayActions } from './useHabitDayActions';
+import { CheckInButton } from './checkIn/CheckInButton';
+import { useHabitDayActions } from './checkIn/useHabitDayActions';
 import { WeekSegments } from './WeekSegments';
 
 export const HABIT_TEXT_INSET = SPACE.lg + MIN_TARGET_SIZE + SPACE.md;

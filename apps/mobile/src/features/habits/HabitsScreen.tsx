@@ -13,11 +13,11 @@ import { useHabitOverview } from '@/queries/habits';
 import { useToday } from '@/state/TodayContext';
 
 import { TabScreen } from '../navigation/TabScreen';
-import { HabitArchiveRow } from './HabitArchiveRow';
-import { HabitSections } from './HabitSections';
-import { HabitsEmptyState } from './HabitsEmptyState';
-import { useSelectedDate } from './useSelectedDate';
-import { WeekStrip } from './WeekStrip';
+import { HabitArchiveRow } from './list/HabitArchiveRow';
+import { HabitSections } from './list/HabitSections';
+import { HabitsEmptyState } from './list/HabitsEmptyState';
+import { useSelectedDate } from './list/useSelectedDate';
+import { WeekStrip } from './list/WeekStrip';
 
 export function HabitsScreen() {
   const { today } = useToday();

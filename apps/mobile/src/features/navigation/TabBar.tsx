@@ -12,8 +12,8 @@ import { translate } from '@/i18n/translate';
 import { useActiveSession } from '@/queries/activeSession';
 import { useTabBarLayout } from '@/state/tabBarLayout';
 
-import { FocusLauncher } from '../focus/FocusLauncher';
-import { SessionBar } from '../focus/SessionBar';
+import { FocusLauncher } from '../focus/buttons/FocusLauncher';
+import { SessionBar } from '../focus/bar/SessionBar';
 
 export const TABS = [
   { routeName: 'index', label: translate('common.tabs.today'), icon: 'sunny' },

@@ -16,7 +16,7 @@ import { EnergySection } from './EnergySection';
 import { GoalDeltaSection } from './GoalDeltaSection';
 import { HabitCompletionSection } from './HabitCompletionSection';
 import { ReflectionSection } from './ReflectionSection';
-import { WeekFocusCard } from './WeekFocusCard';
+import { WeekFocusCard } from './weekFocus/WeekFocusCard';
 
 /** The distance from the first line of the reflection box to the bottom of its button. */
 const REFLECTION_KEYBOARD_OFFSET = 200;

@@ -13,7 +13,7 @@ import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useSetTaskStatus } from '@/queries/taskStatus';
 
-import { TaskFocusButton } from '../focus/TaskFocusButton';
+import { TaskFocusButton } from '../focus/buttons/TaskFocusButton';
 import { PlanTaskSheet } from './PlanTaskSheet';
 import { TaskDetailsLine, type TaskDetailsProps } from './TaskDetailsLine';
 import { useTaskSwipeActions } from './useTaskSwipeActions';

@@ -1,3 +1,3 @@
-import { HabitDetailScreen } from '@/features/habits/HabitDetailScreen';
+import { HabitDetailScreen } from '@/features/habits/detail/HabitDetailScreen';
 
 export default HabitDetailScreen;

@@ -13,7 +13,7 @@ import { useSessionLinkDetails } from '@/queries/sessionSetup';
 import { useToday } from '@/state/TodayContext';
 
 import { SUGGESTED_LENGTHS_MIN } from '../../presets/presetOptions';
-import { TimerDial } from '../TimerDial';
+import { TimerDial } from '../dial/TimerDial';
 import { useCurrentMinuteMs } from '../useClockValue';
 
 interface ReadyDialProps {

@@ -8,7 +8,7 @@ import { formatTimer } from '@/i18n/timer';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
-import { TimerDial } from '../TimerDial';
+import { TimerDial } from '../dial/TimerDial';
 import { useFocusedSec } from '../useClockValue';
 import { useCompletionHaptic } from '../useCompletionHaptic';
 

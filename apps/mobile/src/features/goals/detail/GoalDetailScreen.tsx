@@ -15,7 +15,7 @@ import { translate } from '@/i18n/translate';
 import { useGoalDetail } from '@/queries/goals';
 import { useToday } from '@/state/TodayContext';
 
-import { GoalFocusButton } from '../../focus/GoalFocusButton';
+import { GoalFocusButton } from '../../focus/buttons/GoalFocusButton';
 import { SessionListItem } from '../../history/SessionListItem';
 import { OfflineBadge } from '../../sync/OfflineBadge';
 import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';

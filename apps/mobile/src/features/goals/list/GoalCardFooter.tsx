@@ -10,8 +10,8 @@ import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { translate } from '@/i18n/translate';
 import { useSetGoalStatus } from '@/queries/goals';
 
-import { GoalFocusButton } from '../../focus/GoalFocusButton';
-import { TaskFocusButton } from '../../focus/TaskFocusButton';
+import { GoalFocusButton } from '../../focus/buttons/GoalFocusButton';
+import { TaskFocusButton } from '../../focus/buttons/TaskFocusButton';
 
 export interface GoalCardProps {
   goal: GoalSummary;

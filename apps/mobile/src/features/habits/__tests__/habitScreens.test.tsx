@@ -5,16 +5,16 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listHabits } from '@/data/repositories/habits';
 
-import { HabitCreationScreen } from '../HabitCreationScreen';
-import { HabitDetailScreen } from '../HabitDetailScreen';
-import { HabitEditorScreen } from '../HabitEditorScreen';
+import { NewHabitScreen } from '../editor/NewHabitScreen';
+import { HabitDetailScreen } from '../detail/HabitDetailScreen';
+import { EditHabitScreen } from '../editor/EditHabitScreen';
 import { HabitsScreen } from '../HabitsScreen';
 
 const SCREENS = {
   habits: HabitsScreen,
-  'habit/new': HabitCreationScreen,
+  'habit/new': NewHabitScreen,
   'habit/[id]': HabitDetailScreen,
-  'habit/edit/[id]': HabitEditorScreen,
+  'habit/edit/[id]': EditHabitScreen,
 };
 
 const reading = buildHabit({ name: 'Read', type: 'numeric', target: 20, unit: 'pages' });

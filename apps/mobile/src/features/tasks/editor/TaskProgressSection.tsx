@@ -7,7 +7,7 @@ import type { TaskSummary } from '@/data/repositories/taskSummaries';
 import { formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
-import { TaskFocusButton } from '../../focus/TaskFocusButton';
+import { TaskFocusButton } from '../../focus/buttons/TaskFocusButton';
 import type { TaskForm } from './useTaskForm';
 
 interface TaskProgressSectionProps {

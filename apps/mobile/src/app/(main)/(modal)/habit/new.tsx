@@ -1,3 +1,3 @@
-import { HabitCreationScreen } from '@/features/habits/HabitCreationScreen';
+import { NewHabitScreen } from '@/features/habits/editor/NewHabitScreen';
 
-export default HabitCreationScreen;
+export default NewHabitScreen;

@@ -1,3 +1,3 @@
-import { CreateTaskScreen } from '@/features/tasks/editor/CreateTaskScreen';
+import { NewTaskScreen } from '@/features/tasks/editor/NewTaskScreen';
 
-export default CreateTaskScreen;
+export default NewTaskScreen;

@@ -1,3 +1,3 @@
-import { HabitEditorScreen } from '@/features/habits/HabitEditorScreen';
+import { EditHabitScreen } from '@/features/habits/editor/EditHabitScreen';
 
-export default HabitEditorScreen;
+export default EditHabitScreen;

@@ -9,7 +9,7 @@ import type { SessionSummary } from '@/data/repositories/sessionSummaries';
 import { translate } from '@/i18n/translate';
 
 import { SessionStatus } from './SessionStatus';
-import { usePauseToggle } from './usePauseToggle';
+import { usePauseToggle } from '../usePauseToggle';
 
 /** Floats above the tabs while a session is active. */
 export function SessionBar({ session }: { session: SessionSummary }) {

@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { formatNumber } from '@/i18n/numbers';
 
-import type { HabitDefinition } from './habitDescription';
-import { createNumberTextSchema } from './numberTextSchema';
+import type { HabitDefinition } from '../habitDescription';
+import { createNumberTextSchema } from '../numberTextSchema';
 
 const { name, kind, unit, weekdays, reminderTime, healthMetric } = habitSchema.shape;
 

@@ -10,7 +10,7 @@ import { formatTimer } from '@/i18n/timer';
 import { translate } from '@/i18n/translate';
 import { useBreak } from '@/queries/breaks';
 
-import { useBreakRemainingSec } from './useClockValue';
+import { useBreakRemainingSec } from '../useClockValue';
 
 const SIZE = 62;
 

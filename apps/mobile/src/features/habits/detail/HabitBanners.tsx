@@ -6,7 +6,7 @@ import { useUnskipHabitRange } from '@/queries/habitLogs';
 import { useUnarchiveHabit } from '@/queries/habits';
 import { useToday } from '@/state/TodayContext';
 
-import { HealthBanner } from '../health/HealthBanner';
+import { HealthBanner } from '../../health/HealthBanner';
 
 export function HabitBanners({ history: { habit, skippedUntilDate } }: { history: HabitHistory }) {
   const { today } = useToday();

@@ -20,7 +20,7 @@ import { translate } from '@/i18n/translate';
 import { useEditHabitDay } from '@/queries/habitLogs';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
-import { createNumberTextSchema } from './numberTextSchema';
+import { createNumberTextSchema } from '../numberTextSchema';
 
 const amountFormSchema = z.object({ amount: createNumberTextSchema(habitLogSchema.shape.value) });
 

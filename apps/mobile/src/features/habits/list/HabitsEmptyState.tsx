@@ -7,8 +7,8 @@ import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
 import { translate } from '@/i18n/translate';
 
-import { describeHabit } from './habitDescription';
-import { HABIT_SUGGESTIONS } from './suggestions';
+import { describeHabit } from '../habitDescription';
+import { HABIT_SUGGESTIONS } from '../suggestions';
 
 export function HabitsEmptyState() {
   return (

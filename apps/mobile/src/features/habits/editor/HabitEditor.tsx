@@ -15,7 +15,7 @@ import { useCreateHabit, useUpdateHabit } from '@/queries/habits';
 import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
-import type { HabitDefinition } from './habitDescription';
+import type { HabitDefinition } from '../habitDescription';
 import { habitFormSchema, toHabitFormValues, type HabitFormValues } from './habitFormSchema';
 import { HabitOptionFields } from './HabitOptionFields';
 import { HabitTrackingFields } from './HabitTrackingFields';

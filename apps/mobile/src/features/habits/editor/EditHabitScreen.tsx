@@ -7,9 +7,9 @@ import { translate } from '@/i18n/translate';
 import { useHabit } from '@/queries/habits';
 
 import { HabitEditor } from './HabitEditor';
-import { MissingHabit } from './MissingHabit';
+import { MissingHabit } from '../MissingHabit';
 
-export function HabitEditorScreen() {
+export function EditHabitScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const habitQuery = useHabit(id);
 

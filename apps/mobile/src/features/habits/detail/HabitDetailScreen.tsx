@@ -16,14 +16,14 @@ import { translate } from '@/i18n/translate';
 import { useHabitHistory } from '@/queries/habits';
 import { useToday } from '@/state/TodayContext';
 
-import { OfflineBadge } from '../sync/OfflineBadge';
+import { OfflineBadge } from '../../sync/OfflineBadge';
 import { HabitBanners } from './HabitBanners';
-import { HabitDaySheet } from './HabitDaySheet';
-import { describeHabit } from './habitDescription';
+import { HabitDaySheet } from '../checkIn/HabitDaySheet';
+import { describeHabit } from '../habitDescription';
 import { HabitGrid } from './HabitGrid';
 import { HabitMenuButton } from './HabitMenuButton';
 import { LogTodayButton } from './LogTodayButton';
-import { MissingHabit } from './MissingHabit';
+import { MissingHabit } from '../MissingHabit';
 
 export function HabitDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

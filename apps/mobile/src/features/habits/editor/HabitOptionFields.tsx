@@ -11,10 +11,10 @@ import { formatTimeOfDay } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
 import { useHealthLinks } from '@/queries/health';
 
-import { HealthBanner } from '../health/HealthBanner';
-import { HealthLinkFlow } from '../health/HealthLinkFlow';
-import { getMetricName } from '../health/healthMetrics';
-import { useEnableHabitReminders } from '../notifications/useEnableHabitReminders';
+import { HealthBanner } from '../../health/HealthBanner';
+import { HealthLinkFlow } from '../../health/HealthLinkFlow';
+import { getMetricName } from '../../health/healthMetrics';
+import { useEnableHabitReminders } from '../../notifications/useEnableHabitReminders';
 import type { HabitFormHandle } from './habitFormSchema';
 
 const DEFAULT_REMINDER_TIME = '09:00';

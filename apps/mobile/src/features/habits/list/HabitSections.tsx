@@ -8,7 +8,7 @@ import type { HabitSummary } from '@/data/repositories/habitSummaries';
 import { translate } from '@/i18n/translate';
 import { useReorderHabits } from '@/queries/habits';
 
-import { HABIT_TEXT_INSET, HabitListItem } from './HabitListItem';
+import { HABIT_TEXT_INSET, HabitListItem } from '../HabitListItem';
 
 /** One day's check-ins, grouped into Build, Reduce and not scheduled. */
 export function HabitSections({

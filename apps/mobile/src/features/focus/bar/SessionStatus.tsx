@@ -9,7 +9,7 @@ import { joinDetails } from '@/i18n/text';
 import { formatTimer } from '@/i18n/timer';
 import { translate } from '@/i18n/translate';
 
-import { useFocusedSec } from './useClockValue';
+import { useFocusedSec } from '../useClockValue';
 
 const MAX_FONT_SCALE = 1.4;
 

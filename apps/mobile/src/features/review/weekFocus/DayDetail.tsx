@@ -14,7 +14,7 @@ import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useDayActivity } from '@/queries/review';
 
-import { SessionListItem } from '../history/SessionListItem';
+import { SessionListItem } from '../../history/SessionListItem';
 import { LifeAreaBreakdown } from './LifeAreaBreakdown';
 
 /** The life areas and sessions behind one bar of the chart. */

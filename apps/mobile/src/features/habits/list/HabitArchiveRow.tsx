@@ -9,7 +9,7 @@ import { SPACE } from '@/components/theme/tokens';
 import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
-import { describeHabit } from './habitDescription';
+import { describeHabit } from '../habitDescription';
 
 export function HabitArchiveRow({ habits }: { habits: Habit[] }) {
   const [isOpen, setIsOpen] = useState(false);

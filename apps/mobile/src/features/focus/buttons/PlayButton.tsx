@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import type { SetupSelection } from '@/data/repositories/sessionSetup';
 import { translate } from '@/i18n/translate';
 
-import { useStartSession } from './useStartSession';
+import { useStartSession } from '../useStartSession';
 
 interface PlayButtonProps {
   title: string;
