@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
+import { FactRow } from '@/components/lists/FactRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { translate } from '@/i18n/translate';
@@ -12,7 +13,6 @@ import { useAuthService } from '@/state/AppContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
 import { AuthFormScreen } from '../auth/AuthFormScreen';
-import { FactRow } from '../settings/FactRow';
 
 const CONSEQUENCES = [
   { name: 'erased', icon: 'trash-outline' },

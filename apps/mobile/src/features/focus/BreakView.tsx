@@ -15,15 +15,15 @@ import { formatTimer } from '@/i18n/timer';
 import { translate } from '@/i18n/translate';
 import { useEndBreak } from '@/queries/breaks';
 import { useSessionLinkDetails, useSessionSetup } from '@/queries/sessionSetup';
+import { useStartSession } from '@/queries/sessionStart';
 import { useToday } from '@/state/TodayContext';
 
 import { ButtonPair } from './ButtonPair';
+import { TimerDial } from './dial/TimerDial';
 import { FocusHeader } from './FocusHeader';
 import { FocusHeading } from './FocusHeading';
-import { TimerDial } from './dial/TimerDial';
 import { useBreakRemainingSec } from './useClockValue';
 import { useCompletionHaptic } from './useCompletionHaptic';
-import { useStartSession } from './useStartSession';
 
 export function BreakView({ currentBreak }: { currentBreak: Break }) {
   const { data: nextSetup } = useSessionSetup({ repeatsLastSession: true });

@@ -19,7 +19,7 @@ import { translate } from '@/i18n/translate';
 import { useGoalCounter } from '@/queries/goals';
 import { useLifeAreas, useReorderLifeAreas, useSetLifeAreaArchived } from '@/queries/lifeAreas';
 
-import { LifeAreaSheet } from './LifeAreaSheet';
+import { LifeAreaFormSheet } from './LifeAreaFormSheet';
 
 const DOT_SIZE = 16;
 
@@ -51,7 +51,7 @@ export function LifeAreasScreen() {
             />
             <ArchivedLifeAreas lifeAreas={lifeAreas.filter(({ archived }) => archived)} />
             {editor && (
-              <LifeAreaSheet
+              <LifeAreaFormSheet
                 lifeArea={editor.lifeArea}
                 allLifeAreas={lifeAreas}
                 onClose={() => setEditor(null)}

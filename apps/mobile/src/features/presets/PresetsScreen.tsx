@@ -15,8 +15,8 @@ import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { usePresets } from '@/queries/presets';
 
+import { PresetFormSheet } from './PresetFormSheet';
 import { PRESET_ICONS } from './presetOptions';
-import { PresetSheet } from './PresetSheet';
 
 export function PresetsScreen() {
   const presetsQuery = usePresets();
@@ -69,7 +69,7 @@ export function PresetsScreen() {
           </>
         )}
       </QueryView>
-      {editor && <PresetSheet preset={editor.preset} onClose={() => setEditor(null)} />}
+      {editor && <PresetFormSheet preset={editor.preset} onClose={() => setEditor(null)} />}
     </ScrollScreen>
   );
 }

@@ -10,8 +10,7 @@ import type { SavedStartSummary } from '@/data/repositories/savedStarts';
 import { formatMinutes } from '@/i18n/numbers';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
-
-import { useStartSession } from '../focus/useStartSession';
+import { useStartSession } from '@/queries/sessionStart';
 
 interface SavedStartListItemProps {
   savedStart: SavedStartSummary;

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { ChipChoice } from '@/components/forms/ChipChoice';
 import { FormError } from '@/components/forms/FormError';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -13,8 +14,6 @@ import { useCreateProject, useUpdateProject } from '@/queries/projects';
 import { useTeams } from '@/queries/teams';
 import { useAccount } from '@/state/AccountContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
-
-import { ChipChoice } from './ChipChoice';
 
 const formSchema = projectSchema.pick({ name: true, lifeAreaId: true, teamId: true });
 

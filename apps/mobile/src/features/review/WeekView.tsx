@@ -12,7 +12,7 @@ import { useToday } from '@/state/TodayContext';
 import { formatWeekRange } from '../journal/journalText';
 import { TabHeader } from '../navigation/TabScreen';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
-import { EnergySection } from './EnergySection';
+import { EnergyPatternSection } from './EnergyPatternSection';
 import { GoalDeltaSection } from './GoalDeltaSection';
 import { HabitCompletionSection } from './HabitCompletionSection';
 import { ReflectionSection } from './ReflectionSection';
@@ -71,7 +71,7 @@ export function WeekView({ viewSwitcher, weekStart, onSelectWeek }: WeekViewProp
             <WeekFocusCard review={review} onSelectWeek={onSelectWeek} />
             <GoalDeltaSection goalDeltas={review.goalDeltas} />
             <HabitCompletionSection completions={review.habitCompletions} />
-            {review.energyPattern && <EnergySection pattern={review.energyPattern} />}
+            {review.energyPattern && <EnergyPatternSection pattern={review.energyPattern} />}
             <ReflectionSection key={review.weekStart} weekStart={review.weekStart} />
           </>
         )}

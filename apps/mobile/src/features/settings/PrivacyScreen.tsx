@@ -1,11 +1,10 @@
+import { FactRow } from '@/components/lists/FactRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Section } from '@/components/lists/Section';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { PageTitle } from '@/components/screen/PageTitle';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { translate } from '@/i18n/translate';
-
-import { FactRow } from './FactRow';
 
 const SECTIONS = [
   {

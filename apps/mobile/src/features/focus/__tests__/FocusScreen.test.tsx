@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { findRow } from '@/data/repositories/rows';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 
-import { SessionEditorScreen } from '../../history/SessionEditorScreen';
+import { SessionEditScreen } from '../../history/SessionEditScreen';
 import { PresetsScreen } from '../../presets/PresetsScreen';
 import { FocusScreen } from '../FocusScreen';
 
@@ -35,7 +35,7 @@ async function renderAt(url, rows = {}) {
   const screens = {
     focus: FocusScreen,
     presets: PresetsScreen,
-    'session/[id]': SessionEditorScreen,
+    'session/[id]': SessionEditScreen,
   };
   await renderRoutes(app, screens, url);
   return {

@@ -7,8 +7,7 @@ import { MIN_TARGET_SIZE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import type { SetupSelection } from '@/data/repositories/sessionSetup';
 import { translate } from '@/i18n/translate';
-
-import { useStartSession } from '../useStartSession';
+import { useStartSession } from '@/queries/sessionStart';
 
 interface PlayButtonProps {
   title: string;

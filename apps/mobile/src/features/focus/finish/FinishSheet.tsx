@@ -16,11 +16,11 @@ import { formatSessionLength } from '@/i18n/sessionText';
 import { translate } from '@/i18n/translate';
 import { useStartBreak } from '@/queries/breaks';
 import { useUpdateSession } from '@/queries/sessions';
+import { useStartSession } from '@/queries/sessionStart';
 
 import { EnergySection } from '../../history/EnergySection';
 import { OvertimeOffer } from '../../history/OvertimeOffer';
 import { ButtonPair } from '../ButtonPair';
-import { useStartSession } from '../useStartSession';
 import { GoalResultCard } from './GoalResultCard';
 import { SessionNoteInput } from './SessionNoteInput';
 import { TaskDoneRow } from './TaskDoneRow';

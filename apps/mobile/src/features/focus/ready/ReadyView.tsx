@@ -4,11 +4,11 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { translate } from '@/i18n/translate';
 import { usePresets } from '@/queries/presets';
 import { useSessionSetup, type SetupSource } from '@/queries/sessionSetup';
+import { useStartSession } from '@/queries/sessionStart';
 
 import { FocusHeader } from '../FocusHeader';
 import { FocusSkeleton } from '../FocusSkeleton';
 import { SessionLinkFields } from '../SessionLinkFields';
-import { useStartSession } from '../useStartSession';
 import { PresetSection } from './PresetSection';
 import { ReadyDial } from './ReadyDial';
 import { SavedStartSection } from './SavedStartSection';

@@ -11,9 +11,9 @@ import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/rea
 import { findRow } from '@/data/repositories/rows';
 import { listDayTasks } from '@/data/repositories/today';
 
-import { LifeAreaSheet } from '../../lifeAreas/LifeAreaSheet';
+import { LifeAreaFormSheet } from '../../lifeAreas/LifeAreaFormSheet';
 import { GoalDetailScreen } from '../detail/GoalDetailScreen';
-import { EditGoalScreen } from '../editor/EditGoalScreen';
+import { GoalEditScreen } from '../editor/GoalEditScreen';
 import { PlanMyDaySheet } from '../PlanMyDaySheet';
 
 const lifeArea = buildLifeArea({ name: 'Health' });
@@ -21,8 +21,8 @@ const goal = buildGoal({ lifeAreaId: lifeArea.id, targetMinutes: 3_600, dueDate:
 
 const ROUTES = {
   'goal/[id]': GoalDetailScreen,
-  'goal/edit/[id]': EditGoalScreen,
-  'new-life-area': () => <LifeAreaSheet allLifeAreas={[lifeArea]} onClose={() => {}} />,
+  'goal/edit/[id]': GoalEditScreen,
+  'new-life-area': () => <LifeAreaFormSheet allLifeAreas={[lifeArea]} onClose={() => {}} />,
   plan: () => <PlanMyDaySheet onClose={() => {}} />,
 };
 

@@ -11,7 +11,7 @@ import { useCreateGoal, useUpdateGoal } from '@/queries/goals';
 import { useLifeAreas } from '@/queries/lifeAreas';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
-import { LifeAreaSheet } from '../../lifeAreas/LifeAreaSheet';
+import { LifeAreaFormSheet } from '../../lifeAreas/LifeAreaFormSheet';
 import { GoalFields } from './GoalFields';
 import { useGoalForm } from './useGoalForm';
 
@@ -58,7 +58,7 @@ export function GoalEditor({ goal, defaultLifeAreaId }: GoalEditorProps) {
         onAddLifeArea={() => setIsAddingLifeArea(true)}
       />
       {isAddingLifeArea && (
-        <LifeAreaSheet
+        <LifeAreaFormSheet
           allLifeAreas={lifeAreas}
           onCreated={selectLifeArea}
           onClose={() => setIsAddingLifeArea(false)}

@@ -16,6 +16,7 @@ import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { playHaptic } from '@/components/haptics';
 import { DurationSheet } from '@/components/overlays/DurationSheet';
 import { Sheet } from '@/components/overlays/Sheet';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import { showToast } from '@/components/overlays/toasts';
 import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { formatDayAndMonth, formatRelativeDate } from '@/i18n/dates';
@@ -26,7 +27,6 @@ import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
 import { DailyTimeCard } from './DailyTimeCard';
-import { SheetDescription } from './SheetDescription';
 
 const SUGGESTIONS_MIN = [15, 30, 45, 60, 90];
 

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { FormError } from '@/components/forms/FormError';
 import { playHaptic } from '@/components/haptics';
 import { ListGroup } from '@/components/lists/ListGroup';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import { showToast } from '@/components/overlays/toasts';
 import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { translate } from '@/i18n/translate';
@@ -14,7 +15,6 @@ import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
 import { DayPlanRow } from './DayPlanRow';
-import { SheetDescription } from './SheetDescription';
 
 interface DayPlanFormProps {
   items: DayPlanItem<GoalSummary>[];

@@ -5,16 +5,16 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listHabits } from '@/data/repositories/habits';
 
-import { NewHabitScreen } from '../editor/NewHabitScreen';
 import { HabitDetailScreen } from '../detail/HabitDetailScreen';
-import { EditHabitScreen } from '../editor/EditHabitScreen';
+import { HabitCreateScreen } from '../editor/HabitCreateScreen';
+import { HabitEditScreen } from '../editor/HabitEditScreen';
 import { HabitsScreen } from '../HabitsScreen';
 
 const SCREENS = {
   habits: HabitsScreen,
-  'habit/new': NewHabitScreen,
+  'habit/new': HabitCreateScreen,
   'habit/[id]': HabitDetailScreen,
-  'habit/edit/[id]': EditHabitScreen,
+  'habit/edit/[id]': HabitEditScreen,
 };
 
 const reading = buildHabit({ name: 'Read', type: 'numeric', target: 20, unit: 'pages' });

@@ -17,13 +17,13 @@ import { useHabitHistory } from '@/queries/habits';
 import { useToday } from '@/state/TodayContext';
 
 import { OfflineBadge } from '../../sync/OfflineBadge';
-import { HabitBanners } from './HabitBanners';
 import { HabitDaySheet } from '../checkIn/HabitDaySheet';
 import { describeHabit } from '../habitDescription';
+import { MissingHabitState } from '../MissingHabitState';
+import { HabitBanners } from './HabitBanners';
 import { HabitGrid } from './HabitGrid';
 import { HabitMenuButton } from './HabitMenuButton';
 import { LogTodayButton } from './LogTodayButton';
-import { MissingHabit } from '../MissingHabit';
 
 export function HabitDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -59,7 +59,11 @@ export function HabitDetailScreen() {
         }
       >
         {(history) =>
-          history ? <HistoryView history={history} onEditDate={setEditedDate} /> : <MissingHabit />
+          history ? (
+            <HistoryView history={history} onEditDate={setEditedDate} />
+          ) : (
+            <MissingHabitState />
+          )
         }
       </QueryView>
       {editedDay && <HabitDaySheet day={editedDay} onClose={() => setEditedDate(null)} />}

@@ -11,13 +11,13 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { listJournalEntries } from '@/data/repositories/journal';
 
-import { EditEntryScreen, NewEntryScreen } from '../../journal/EntryEditorScreens';
+import { EntryCreateScreen, EntryEditScreen } from '../../journal/EntryEditScreen';
 import { ReviewTabScreen } from '../ReviewTabScreen';
 
 const SCREENS = {
   review: ReviewTabScreen,
-  'journal/new': NewEntryScreen,
-  'journal/[id]': EditEntryScreen,
+  'journal/new': EntryCreateScreen,
+  'journal/[id]': EntryEditScreen,
 };
 
 async function openRoute(url, rows = {}) {

@@ -1,3 +1,3 @@
-import { NewGoalScreen } from '@/features/goals/editor/NewGoalScreen';
+import { GoalCreateScreen } from '@/features/goals/editor/GoalCreateScreen';
 
-export default NewGoalScreen;
+export default GoalCreateScreen;

@@ -1,3 +1,3 @@
-import { NewHabitScreen } from '@/features/habits/editor/NewHabitScreen';
+import { HabitCreateScreen } from '@/features/habits/editor/HabitCreateScreen';
 
-export default NewHabitScreen;
+export default HabitCreateScreen;

@@ -1,3 +1,3 @@
-import { EditEntryScreen } from '@/features/journal/EntryEditorScreens';
+import { EntryEditScreen } from '@/features/journal/EntryEditScreen';
 
-export default EditEntryScreen;
+export default EntryEditScreen;

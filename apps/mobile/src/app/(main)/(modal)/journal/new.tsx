@@ -1,3 +1,3 @@
-import { NewEntryScreen } from '@/features/journal/EntryEditorScreens';
+import { EntryCreateScreen } from '@/features/journal/EntryEditScreen';
 
-export default NewEntryScreen;
+export default EntryCreateScreen;

@@ -1,3 +1,3 @@
-import { SessionEditorScreen } from '@/features/history/SessionEditorScreen';
+import { SessionEditScreen } from '@/features/history/SessionEditScreen';
 
-export default SessionEditorScreen;
+export default SessionEditScreen;

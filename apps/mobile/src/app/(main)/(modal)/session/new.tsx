@@ -1,3 +1,3 @@
-import { NewSessionScreen } from '@/features/history/SessionEditorScreen';
+import { SessionCreateScreen } from '@/features/history/SessionEditScreen';
 
-export default NewSessionScreen;
+export default SessionCreateScreen;

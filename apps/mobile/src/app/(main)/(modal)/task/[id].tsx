@@ -1,3 +1,3 @@
-import { EditTaskScreen } from '@/features/tasks/editor/EditTaskScreen';
+import { TaskEditScreen } from '@/features/tasks/editor/TaskEditScreen';
 
-export default EditTaskScreen;
+export default TaskEditScreen;

@@ -1,3 +1,3 @@
-import { NewTaskScreen } from '@/features/tasks/editor/NewTaskScreen';
+import { TaskCreateScreen } from '@/features/tasks/editor/TaskCreateScreen';
 
-export default NewTaskScreen;
+export default TaskCreateScreen;

@@ -1,3 +1,3 @@
-import { EditGoalScreen } from '@/features/goals/editor/EditGoalScreen';
+import { GoalEditScreen } from '@/features/goals/editor/GoalEditScreen';
 
-export default EditGoalScreen;
+export default GoalEditScreen;

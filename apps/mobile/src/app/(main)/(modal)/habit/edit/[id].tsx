@@ -1,3 +1,3 @@
-import { EditHabitScreen } from '@/features/habits/editor/EditHabitScreen';
+import { HabitEditScreen } from '@/features/habits/editor/HabitEditScreen';
 
-export default EditHabitScreen;
+export default HabitEditScreen;

@@ -9,13 +9,13 @@ import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { createDurationTextSchema } from '@/components/forms/durationTextSchema';
 import { FormError } from '@/components/forms/FormError';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useCreatePreset, useUpdatePreset } from '@/queries/presets';
 import { useFormSubmit } from '@/state/useFormSubmit';
-import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
 
 import { DeletePresetButton } from './DeletePresetButton';
 import { SUGGESTED_LENGTHS_MIN } from './presetOptions';
@@ -26,7 +26,13 @@ const formSchema = z.object({
 });
 
 /** Edits `preset`, or creates one when it is null. */
-export function PresetSheet({ preset, onClose }: { preset: Preset | null; onClose: () => void }) {
+export function PresetFormSheet({
+  preset,
+  onClose,
+}: {
+  preset: Preset | null;
+  onClose: () => void;
+}) {
   const createPreset = useCreatePreset();
   const updatePreset = useUpdatePreset();
   const form = useForm({

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/Chip';
-import type { OptionListProps } from '@/components/forms/OptionList';
-import { Section } from '@/components/lists/Section';
+import { Chip, ChipGroup } from '../Chip';
+import { Section } from '../lists/Section';
+import type { OptionListProps } from './OptionList';
 
 interface ChipChoiceProps extends Omit<OptionListProps<string | null>, 'searchTerm'> {
   label: string;

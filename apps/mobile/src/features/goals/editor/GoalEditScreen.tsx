@@ -9,7 +9,7 @@ import { useGoalProgress } from '@/queries/goalProgress';
 import { MissingGoalState } from '../MissingGoalState';
 import { GoalEditor } from './GoalEditor';
 
-export function EditGoalScreen() {
+export function GoalEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGoalProgress(id);
   if (query.data) return <GoalEditor goal={query.data} />;

@@ -21,7 +21,7 @@ import { useFormSubmit } from '@/state/useFormSubmit';
 
 import { LifeAreaColorPicker } from './LifeAreaColorPicker';
 
-interface LifeAreaSheetProps {
+interface LifeAreaFormSheetProps {
   /** The life area to edit. Without it the sheet creates one. */
   lifeArea?: LifeArea;
   allLifeAreas: LifeArea[];
@@ -29,7 +29,12 @@ interface LifeAreaSheetProps {
   onClose: () => void;
 }
 
-export function LifeAreaSheet({ lifeArea, allLifeAreas, onCreated, onClose }: LifeAreaSheetProps) {
+export function LifeAreaFormSheet({
+  lifeArea,
+  allLifeAreas,
+  onCreated,
+  onClose,
+}: LifeAreaFormSheetProps) {
   const createLifeArea = useCreateLifeArea();
   const updateLifeArea = useUpdateLifeArea();
   const setArchived = useSetLifeAreaArchived();

@@ -13,7 +13,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { selectTaskSummaries } from '@/data/repositories/taskSummaries';
 
-import { EditTaskScreen } from '../editor/EditTaskScreen';
+import { TaskEditScreen } from '../editor/TaskEditScreen';
 
 const lifeArea = buildLifeArea();
 const goal = buildGoal({ lifeAreaId: lifeArea.id });
@@ -29,7 +29,7 @@ async function renderEditor(overrides = {}) {
       task: [{ ...task, ...overrides }],
     },
   });
-  await renderRoutes(app, { 'task/[id]': EditTaskScreen }, `/task/${task.id}`);
+  await renderRoutes(app, { 'task/[id]': TaskEditScreen }, `/task/${task.id}`);
   await screen.findByLabelText('Title');
   return {
     ...app,

@@ -17,7 +17,7 @@ const DAY_PART_ICONS: Record<DayPart, IconName> = {
   evening: 'moon-outline',
 };
 
-export function EnergySection({
+export function EnergyPatternSection({
   pattern: { highestDayPart, dayParts },
 }: {
   pattern: EnergyPattern;

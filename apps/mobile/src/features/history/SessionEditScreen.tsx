@@ -8,20 +8,20 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useSessionSummary } from '@/queries/sessions';
 
-import { SessionForm } from './SessionForm';
+import { SessionEditor } from './SessionEditor';
 
-export function NewSessionScreen() {
+export function SessionCreateScreen() {
   const { goalId } = useLocalSearchParams<{ goalId?: string }>();
-  return <SessionForm session={null} initialGoalId={goalId} />;
+  return <SessionEditor session={null} initialGoalId={goalId} />;
 }
 
-export function SessionEditorScreen() {
+export function SessionEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const sessionQuery = useSessionSummary(id);
   const session = sessionQuery.data;
 
   if (session && isSessionActive(session)) return <Redirect href="/focus" />;
-  if (session) return <SessionForm key={id} session={session} />;
+  if (session) return <SessionEditor key={id} session={session} />;
   return (
     <EditorScreen title={translate('history.editor.title')}>
       <QueryView query={sessionQuery} skeleton={<ListSkeleton rowCount={5} />}>

@@ -6,10 +6,10 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useHabit } from '@/queries/habits';
 
+import { MissingHabitState } from '../MissingHabitState';
 import { HabitEditor } from './HabitEditor';
-import { MissingHabit } from '../MissingHabit';
 
-export function EditHabitScreen() {
+export function HabitEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const habitQuery = useHabit(id);
 
@@ -17,7 +17,7 @@ export function EditHabitScreen() {
   return (
     <EditorScreen title={translate('habits.form.editTitle')}>
       <QueryView query={habitQuery} skeleton={<ListSkeleton />}>
-        {() => <MissingHabit />}
+        {() => <MissingHabitState />}
       </QueryView>
     </EditorScreen>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { SPACE } from '@/components/theme/tokens';
+import { Text } from '../Text';
+import { SPACE } from '../theme/tokens';
 
 export function SheetDescription({ children }: { children: string }) {
   return (

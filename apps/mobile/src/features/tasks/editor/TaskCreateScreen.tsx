@@ -10,7 +10,7 @@ import { newTaskParamsSchema } from './newTaskParams';
 import { TaskFields } from './TaskFields';
 import { useTaskForm } from './useTaskForm';
 
-export function NewTaskScreen() {
+export function TaskCreateScreen() {
   const taskForm = useTaskForm(newTaskParamsSchema.parse(useLocalSearchParams()));
   const { form, values, hasChanges } = taskForm;
   const createTask = useCreateTask();

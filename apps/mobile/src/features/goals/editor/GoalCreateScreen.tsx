@@ -8,7 +8,7 @@ import { useLifeAreas } from '@/queries/lifeAreas';
 
 import { GoalEditor } from './GoalEditor';
 
-export function NewGoalScreen() {
+export function GoalCreateScreen() {
   const { lifeAreaId } = useLocalSearchParams<{ lifeAreaId?: string }>();
   const query = useLifeAreas();
   if (!query.data) {

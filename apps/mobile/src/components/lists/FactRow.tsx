@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import type { ColorName } from '@/components/theme/colors';
-import { SPACE } from '@/components/theme/tokens';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { SPACE } from '../theme/tokens';
 
 interface FactRowProps {
   icon: IconName;

@@ -12,7 +12,7 @@ import { useTask } from '@/queries/tasks';
 
 import { TaskEditor } from './TaskEditor';
 
-export function EditTaskScreen() {
+export function TaskEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const taskQuery = useTask(id);
   // Keeps the editor, and what was typed in it, when the task is deleted on another device.

@@ -13,7 +13,7 @@ import { useToday } from '@/state/TodayContext';
 import { EntryEditor } from './EntryEditor';
 
 /** Starts an entry for today, or for the `date` parameter, which has a draft of its own. */
-export function NewEntryScreen() {
+export function EntryCreateScreen() {
   const { today } = useToday();
   const requestedDate = parsePastDate(useLocalSearchParams().date, today);
   const draftKey = requestedDate ? `day.${requestedDate}` : 'new';
@@ -32,7 +32,7 @@ export function NewEntryScreen() {
   );
 }
 
-export function EditEntryScreen() {
+export function EntryEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const entryQuery = useJournalEntry(id);
   const draftQuery = useStoredDraft(id);

@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { translate } from '@/i18n/translate';
 
-export function MissingHabit() {
+export function MissingHabitState() {
   return (
     <EmptyState
       icon="leaf-outline"

@@ -17,13 +17,13 @@ import { PeriodFields } from './PeriodFields';
 import { PeriodSummary } from './PeriodSummary';
 import { useSessionForm } from './useSessionForm';
 
-interface SessionFormProps {
+interface SessionEditorProps {
   /** Null adds a past session. */
   session: SessionSummary | null;
   initialGoalId?: string;
 }
 
-export function SessionForm({ session, initialGoalId }: SessionFormProps) {
+export function SessionEditor({ session, initialGoalId }: SessionEditorProps) {
   const { form, submitForm, closeEditor } = useSessionForm(session, initialGoalId ?? null);
   const { control, formState } = form;
   const periodField = useController({ control, name: 'period' }).field;
