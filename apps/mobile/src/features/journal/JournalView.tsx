@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useBottomInset } from '@/components/screen/bottomInset';
 import { Screen } from '@/components/screen/Screen';
 import { CardSkeleton } from '@/components/Skeleton';
 import { SPACE } from '@/components/theme/tokens';
+import { useBackButton } from '@/hooks/useBackButton';
 import { formatDate } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
 import { useDeleteJournalEntry, useJournalEntries } from '@/queries/journal';
@@ -34,6 +35,7 @@ export function JournalView({ viewSwitcher }: { viewSwitcher: ReactNode }) {
   const { mutate: deleteEntry } = useDeleteJournalEntry();
   const refreshControl = useSyncRefreshControl();
   const bottomInset = useBottomInset();
+  useBackButton(() => setSearchText(null), useIsFocused() && isSearching);
 
   return (
     <Screen>
