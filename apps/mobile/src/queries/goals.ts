@@ -1,17 +1,16 @@
 import { sumBy } from '@longarc/core/collections';
-import type { Goal } from '@longarc/core/rows/goal';
 
 import { showUndoToast } from '@/components/overlays/toasts';
 import { listGoalActions } from '@/data/repositories/goalActions';
 import { findGoalDetail } from '@/data/repositories/goalDetail';
 import { createDailyAction, planGoalActions } from '@/data/repositories/goalPlanning';
-import { createGoal, listGoalCounts, setGoalStatus, updateGoal } from '@/data/repositories/goals';
+import { createGoal, listGoalCounts, updateGoal } from '@/data/repositories/goals';
+import { revertGoalStatus, setGoalStatus } from '@/data/repositories/goalStatus';
 import {
   GOAL_SUMMARY_TABLES,
   listGoalSummaries,
   type GoalFilter,
 } from '@/data/repositories/goalSummaries';
-import { deleteRow, restoreRow } from '@/data/repositories/rows';
 import { SESSION_SUMMARY_TABLES } from '@/data/repositories/sessionSummaries';
 import { TASK_SUMMARY_TABLES } from '@/data/repositories/taskSummaries';
 import { translate } from '@/i18n/translate';
@@ -80,25 +79,20 @@ export function useUpdateGoal() {
   return useLocalMutation(updateGoal, { hasInlineError: true });
 }
 
+/** Achieves, archives, deletes or reopens a goal, and offers Undo. */
 export function useSetGoalStatus() {
-  const undoChange = useLocalMutation(setGoalStatus);
-  return useLocalMutation(
-    (transaction, { goal, status }: { goal: Goal; status: Goal['status'] }) =>
-      setGoalStatus(transaction, { id: goal.id, status }),
-    {
-      onSuccess: (_savedGoal, { goal, status }) =>
-        showUndoToast(translate(`goals.toasts.${status}`), () => undoChange.mutate(goal)),
+  const undoChange = useLocalMutation(revertGoalStatus);
+  return useLocalMutation(setGoalStatus, {
+    onSuccess(previousRows, { status }) {
+      // The second call of a double tap changes nothing, and must not replace the first one's Undo.
+      if (previousRows.goal.status === status) return;
+      const count = previousRows.repeatingTasks.length;
+      const message =
+        status === 'active' || count === 0
+          ? translate(`goals.toasts.${status}`)
+          : translate(`goals.toastsWithActions.${status}`, { count });
+      showUndoToast(message, () => undoChange.mutate(previousRows));
     },
-  );
-}
-
-export function useDeleteGoal() {
-  const restoreGoal = useLocalMutation((transaction, id: string) =>
-    restoreRow(transaction, 'goal', id),
-  );
-  return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'goal', id), {
-    onSuccess: (_result, id) =>
-      showUndoToast(translate('goals.toasts.deleted'), () => restoreGoal.mutate(id)),
   });
 }
 

@@ -23,6 +23,13 @@ export function listGoalCounts({ db }: ReadContext): Promise<GoalCount[]> {
     .groupBy(goals.lifeAreaId, goals.status);
 }
 
+/** Throws a `UserError` when the goal is absent or deleted. */
+export async function getGoal(context: ReadContext, id: string): Promise<Goal> {
+  const goal = await findRow(context, 'goal', id);
+  if (!goal) throw new UserError(translate('goals.missing.title'));
+  return goal;
+}
+
 export function createGoal(transaction: Transaction, values: GoalValues): Promise<Goal> {
   return insertRow(transaction, 'goal', { ...values, createdAt: transaction.now.toISOString() });
 }
@@ -32,19 +39,10 @@ export async function updateGoal(
   transaction: Transaction,
   { id, ...patch }: Pick<Goal, 'id'> & RowPatch<'goal'>,
 ): Promise<Goal> {
-  const goal = await findRow(transaction, 'goal', id);
-  if (!goal) throw new UserError(translate('goals.missing.title'));
-
+  const goal = await getGoal(transaction, id);
   const isTargetRaised = (patch.targetMinutes ?? 0) > goal.targetMinutes;
   return updateRow(transaction, 'goal', id, {
     ...(isTargetRaised && { achievementOffered: false }),
     ...patch,
   });
-}
-
-export function setGoalStatus(
-  transaction: Transaction,
-  { id, status }: Pick<Goal, 'id' | 'status'>,
-): Promise<Goal> {
-  return updateGoal(transaction, { id, status });
 }

@@ -54,6 +54,20 @@ export const goals = {
     archived: 'Goal archived',
     deleted: 'Goal deleted',
   },
+  toastsWithActions: {
+    achieved: {
+      one: 'Goal achieved. Well done. Its daily action no longer repeats.',
+      other: 'Goal achieved. Well done. Its daily actions no longer repeat.',
+    },
+    archived: {
+      one: 'Goal archived. Its daily action no longer repeats.',
+      other: 'Goal archived. Its daily actions no longer repeat.',
+    },
+    deleted: {
+      one: 'Goal deleted. Its daily action no longer repeats.',
+      other: 'Goal deleted. Its daily actions no longer repeat.',
+    },
+  },
   missing: {
     title: 'This goal was deleted',
     message: 'Its tasks and sessions are still in Tasks and History.',

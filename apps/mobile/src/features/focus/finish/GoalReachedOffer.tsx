@@ -6,12 +6,14 @@ import { Button } from '@/components/Button';
 import { playHaptic } from '@/components/haptics';
 import { updateGoal } from '@/data/repositories/goals';
 import { translate } from '@/i18n/translate';
+import { useSetGoalStatus } from '@/queries/goals';
 import { useLocalMutation } from '@/queries/localStore';
 
 /** Offers, once for each goal, to mark a goal that has reached its target as achieved. */
 export function GoalReachedOffer({ goal }: { goal: Goal }) {
   const { id, status, achievementOffered } = goal;
   const { mutate: saveGoal } = useLocalMutation(updateGoal);
+  const setGoalStatus = useSetGoalStatus();
   const [isOffered] = useState(status === 'active' && !achievementOffered);
   useEffect(() => {
     if (isOffered) saveGoal({ id, achievementOffered: true });
@@ -29,7 +31,7 @@ export function GoalReachedOffer({ goal }: { goal: Goal }) {
       label={translate('focus.result.markAchieved')}
       onPress={() => {
         playHaptic('success');
-        saveGoal({ id, status: 'achieved' });
+        setGoalStatus.mutate({ id, status: 'achieved' });
       }}
     />
   );

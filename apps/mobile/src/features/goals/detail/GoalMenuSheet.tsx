@@ -4,7 +4,7 @@ import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { navigateBack } from '@/components/screen/navigateBack';
 import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { translate } from '@/i18n/translate';
-import { useDeleteGoal, useSetGoalStatus } from '@/queries/goals';
+import { useSetGoalStatus } from '@/queries/goals';
 
 import { GOAL_STATUS_ICONS } from '../statusIcons';
 
@@ -16,7 +16,6 @@ interface GoalMenuSheetProps {
 
 export function GoalMenuSheet({ goal, onBreakDown, onClose }: GoalMenuSheetProps) {
   const setGoalStatus = useSetGoalStatus();
-  const deleteGoal = useDeleteGoal();
   const isActive = goal.status === 'active';
   return (
     <MenuSheet
@@ -38,18 +37,18 @@ export function GoalMenuSheet({ goal, onBreakDown, onClose }: GoalMenuSheetProps
         isActive && {
           label: translate('goals.actions.achieve'),
           icon: GOAL_STATUS_ICONS.achieved,
-          onPress: () => setGoalStatus.mutate({ goal, status: 'achieved' }),
+          onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'achieved' }),
         },
         !isActive && {
           label: translate('goals.actions.reopen'),
           icon: GOAL_STATUS_ICONS.active,
-          onPress: () => setGoalStatus.mutate({ goal, status: 'active' }),
+          onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'active' }),
         },
         goal.status !== 'archived' && {
           label: translate('goals.actions.archive'),
           description: translate('goals.actions.archiveDescription'),
           icon: GOAL_STATUS_ICONS.archived,
-          onPress: () => setGoalStatus.mutate({ goal, status: 'archived' }),
+          onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'archived' }),
         },
         {
           label: translate('goals.actions.delete'),
@@ -57,7 +56,7 @@ export function GoalMenuSheet({ goal, onBreakDown, onClose }: GoalMenuSheetProps
           isDestructive: true,
           onPress() {
             navigateBack();
-            deleteGoal.mutate(goal.id);
+            setGoalStatus.mutate({ id: goal.id, status: 'deleted' });
           },
         },
       ]}

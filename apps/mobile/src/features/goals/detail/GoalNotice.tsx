@@ -28,7 +28,7 @@ export function GoalNotice({ goal }: { goal: GoalSummary }) {
         actions={[
           {
             label: translate('goals.actions.reopen'),
-            onPress: () => setGoalStatus.mutate({ goal, status: 'active' }),
+            onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'active' }),
           },
         ]}
       />
@@ -46,7 +46,7 @@ export function GoalNotice({ goal }: { goal: GoalSummary }) {
         actions={[
           {
             label: translate('goals.actions.achieve'),
-            onPress: () => setGoalStatus.mutate({ goal, status: 'achieved' }),
+            onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'achieved' }),
           },
           { label: translate('goals.actions.raiseTarget'), onPress: openEditor },
         ]}

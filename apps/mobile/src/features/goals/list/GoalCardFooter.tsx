@@ -32,7 +32,7 @@ export function GoalCardFooter({ goal, onBreakDown }: GoalCardProps) {
           label={translate('goals.actions.achieve')}
           onPress={() => {
             playHaptic('success');
-            setGoalStatus.mutate({ goal, status: 'achieved' });
+            setGoalStatus.mutate({ id: goal.id, status: 'achieved' });
           }}
           style={styles.mainControl}
         />
