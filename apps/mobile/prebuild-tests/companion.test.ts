@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { XcodeProject } from '@bacons/xcode';
@@ -73,6 +74,18 @@ describe('Xcode project', () => {
 
   it.each(TARGET_NAMES)('compiles targets/_shared into %s', (name) => {
     expect(getSourceGroup(name, '_shared')).toBeDefined();
+  });
+
+  // An exception removes a file from a target that has its group. The plugin's exceptions have no
+  // effect, because their paths are relative to `targets` instead of the group.
+  it('excludes no file of targets/_shared from a target', () => {
+    const { exceptions } = getSourceGroup('Longarc', '_shared').props;
+
+    const excludedPaths = exceptions
+      .flatMap(({ props }) => props.membershipExceptions)
+      .filter((path) => existsSync(join(PROJECT_DIRECTORY, 'targets/_shared', path)));
+
+    expect(excludedPaths).toEqual([]);
   });
 
   it('compiles the widget intent into the app too', () => {
