@@ -75,8 +75,8 @@ export function useCreateGoal() {
   return useLocalMutation(createGoal, { hasInlineError: true });
 }
 
-export function useUpdateGoal() {
-  return useLocalMutation(updateGoal, { hasInlineError: true });
+export function useUpdateGoal({ hasInlineError = false } = {}) {
+  return useLocalMutation(updateGoal, { hasInlineError });
 }
 
 /** Achieves, archives, deletes or reopens a goal, and offers Undo. */

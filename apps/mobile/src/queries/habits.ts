@@ -11,11 +11,12 @@ import {
 } from '@/data/repositories/habits';
 import { unarchiveHabit } from '@/data/repositories/habitSkips';
 import { findHabitHistory, readHabitOverview } from '@/data/repositories/habitSummaries';
-import { deleteRow, restoreRow, updateRow } from '@/data/repositories/rows';
+import { updateRow } from '@/data/repositories/rows';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
 import { useLocalMutation, useLocalQuery } from './localStore';
+import { useDeleteRow } from './rows';
 
 export function useHabit(habitId: string) {
   return useLocalQuery({
@@ -86,14 +87,6 @@ export function useArchiveHabit() {
   );
 }
 
-export function useDeleteHabit(onDeleted: () => void) {
-  const { mutate: undoDelete } = useLocalMutation((transaction, id: string) =>
-    restoreRow(transaction, 'habit', id),
-  );
-  return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'habit', id), {
-    onSuccess(_result, id) {
-      onDeleted();
-      showUndoToast(translate('habits.deleted'), () => undoDelete(id));
-    },
-  });
+export function useDeleteHabit(onSuccess: () => void) {
+  return useDeleteRow('habit', translate('habits.deleted'), onSuccess);
 }

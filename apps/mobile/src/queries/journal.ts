@@ -2,7 +2,6 @@ import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { EntryDraft } from '@longarc/core/review/journal';
 import { useQuery } from '@tanstack/react-query';
 
-import { showUndoToast } from '@/components/overlays/toasts';
 import {
   findJournalEntry,
   findWeeklyEntry,
@@ -11,12 +10,12 @@ import {
   readDayRatings,
   saveJournalEntry,
 } from '@/data/repositories/journal';
-import { deleteRow, restoreRow } from '@/data/repositories/rows';
 import { readSetting, writeSetting } from '@/data/repositories/settings';
 import { translate } from '@/i18n/translate';
 import { useAccount } from '@/state/AccountContext';
 
 import { useLocalMutation, useLocalQuery, usePagedLocalQuery } from './localStore';
+import { useDeleteRow } from './rows';
 
 export function useJournalEntries(searchTerm: string) {
   return usePagedLocalQuery({
@@ -74,11 +73,5 @@ export function useSaveJournalEntry(onSaved: (draft: EntryDraft) => void) {
 }
 
 export function useDeleteJournalEntry() {
-  const restoreEntry = useLocalMutation((transaction, id: string) =>
-    restoreRow(transaction, 'journalEntry', id),
-  );
-  return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'journalEntry', id), {
-    onSuccess: (_result, id) =>
-      showUndoToast(translate('journal.deleted'), () => restoreEntry.mutate(id)),
-  });
+  return useDeleteRow('journalEntry', translate('journal.deleted'));
 }

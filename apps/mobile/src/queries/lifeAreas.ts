@@ -2,13 +2,13 @@ import { showUndoToast } from '@/components/overlays/toasts';
 import {
   createLifeArea,
   listLifeAreas,
-  reorderLifeAreas,
   setLifeAreaArchived,
   updateLifeArea,
 } from '@/data/repositories/lifeAreas';
 import { translate } from '@/i18n/translate';
 
 import { useLocalMutation, useLocalQuery } from './localStore';
+import { useReorderRows } from './rows';
 
 export function useLifeAreas() {
   return useLocalQuery({ queryKey: ['lifeAreas'], tables: ['lifeArea'], read: listLifeAreas });
@@ -23,7 +23,7 @@ export function useUpdateLifeArea() {
 }
 
 export function useReorderLifeAreas() {
-  return useLocalMutation(reorderLifeAreas);
+  return useReorderRows('lifeArea');
 }
 
 export function useSetLifeAreaArchived() {

@@ -1,15 +1,10 @@
 import { showUndoToast } from '@/components/overlays/toasts';
 import { deletePreset, listPresets } from '@/data/repositories/presets';
-import {
-  insertRow,
-  restoreRow,
-  updateRow,
-  type NewRow,
-  type RowPatch,
-} from '@/data/repositories/rows';
+import { insertRow, restoreRow, type NewRow } from '@/data/repositories/rows';
 import { translate } from '@/i18n/translate';
 
 import { useLocalMutation, useLocalQuery } from './localStore';
+import { useUpdateRow } from './rows';
 
 export function usePresets() {
   return useLocalQuery({ queryKey: ['presets'], tables: ['preset'], read: listPresets });
@@ -23,19 +18,15 @@ export function useCreatePreset() {
 }
 
 export function useUpdatePreset() {
-  return useLocalMutation(
-    (transaction, { id, ...patch }: RowPatch<'preset'> & { id: string }) =>
-      updateRow(transaction, 'preset', id, patch),
-    { hasInlineError: true },
-  );
+  return useUpdateRow('preset');
 }
 
 export function useDeletePreset() {
-  const restore = useLocalMutation((transaction, id: string) =>
+  const undoDelete = useLocalMutation((transaction, id: string) =>
     restoreRow(transaction, 'preset', id),
   );
   return useLocalMutation(deletePreset, {
     onSuccess: (_result, id) =>
-      showUndoToast(translate('presets.deleted'), () => restore.mutate(id)),
+      showUndoToast(translate('presets.deleted'), () => undoDelete.mutate(id)),
   });
 }

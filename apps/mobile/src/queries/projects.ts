@@ -1,10 +1,10 @@
+import { showUndoToast } from '@/components/overlays/toasts';
 import type { TableName } from '@/data/db/localStore';
 import {
   createProject,
   deleteProject,
   restoreProject,
   updateProject,
-  type ProjectDeletion,
 } from '@/data/repositories/projects';
 import {
   findProjectDetail,
@@ -13,6 +13,7 @@ import {
   listProjectTasks,
 } from '@/data/repositories/projectSummaries';
 import { TASK_SUMMARY_TABLES } from '@/data/repositories/taskSummaries';
+import { translate } from '@/i18n/translate';
 
 import { useLocalMutation, useLocalQuery, usePagedLocalQuery } from './localStore';
 
@@ -55,10 +56,17 @@ export function useUpdateProject({ hasInlineError = false } = {}) {
   return useLocalMutation(updateProject, { hasInlineError });
 }
 
-export function useDeleteProject(onSuccess: (deletion: ProjectDeletion) => void) {
-  return useLocalMutation(deleteProject, { onSuccess });
-}
-
-export function useRestoreProject() {
-  return useLocalMutation(restoreProject);
+export function useDeleteProject(onSuccess: () => void) {
+  const undoDelete = useLocalMutation(restoreProject);
+  return useLocalMutation(deleteProject, {
+    onSuccess(deletion) {
+      const count = deletion.taskIds.length;
+      const message =
+        count === 0
+          ? translate('projects.toasts.deleted')
+          : translate('projects.toasts.deletedWithTasks', { count });
+      onSuccess();
+      showUndoToast(message, () => undoDelete.mutate(deletion));
+    },
+  });
 }

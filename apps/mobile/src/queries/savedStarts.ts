@@ -1,14 +1,12 @@
-import { showUndoToast } from '@/components/overlays/toasts';
-import { deleteRow, restoreRow, updateRow, type RowPatch } from '@/data/repositories/rows';
 import {
   createSavedStart,
   listSavedStarts,
-  reorderSavedStarts,
   SAVED_START_TABLES,
 } from '@/data/repositories/savedStarts';
 import { translate } from '@/i18n/translate';
 
 import { useLocalMutation, useLocalQuery } from './localStore';
+import { useDeleteRow, useReorderRows, useUpdateRow } from './rows';
 
 export function useSavedStarts() {
   return useLocalQuery({
@@ -23,23 +21,13 @@ export function useCreateSavedStart() {
 }
 
 export function useUpdateSavedStart() {
-  return useLocalMutation(
-    (transaction, { id, ...patch }: RowPatch<'savedStart'> & { id: string }) =>
-      updateRow(transaction, 'savedStart', id, patch),
-    { hasInlineError: true },
-  );
+  return useUpdateRow('savedStart');
 }
 
 export function useReorderSavedStarts() {
-  return useLocalMutation(reorderSavedStarts);
+  return useReorderRows('savedStart');
 }
 
 export function useDeleteSavedStart() {
-  const restore = useLocalMutation((transaction, id: string) =>
-    restoreRow(transaction, 'savedStart', id),
-  );
-  return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'savedStart', id), {
-    onSuccess: (_result, id) =>
-      showUndoToast(translate('presets.savedStarts.deleted'), () => restore.mutate(id)),
-  });
+  return useDeleteRow('savedStart', translate('presets.savedStarts.deleted'));
 }

@@ -74,8 +74,8 @@ export function useUpdateSession({ hasInlineError = false } = {}) {
 
 /** Deletes a session, and shows `undoMessage` with Undo. */
 export function useDeleteSession(undoMessage: string) {
-  const restore = useLocalMutation(restoreSession);
+  const undoDelete = useLocalMutation(restoreSession);
   return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'focusSession', id), {
-    onSuccess: (_result, id) => showUndoToast(undoMessage, () => restore.mutate(id)),
+    onSuccess: (_result, id) => showUndoToast(undoMessage, () => undoDelete.mutate(id)),
   });
 }

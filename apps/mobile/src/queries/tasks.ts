@@ -1,5 +1,5 @@
 import { showUndoToast } from '@/components/overlays/toasts';
-import { deleteRow, findRow, restoreRow } from '@/data/repositories/rows';
+import { findRow } from '@/data/repositories/rows';
 import type { TaskFilter } from '@/data/repositories/taskFilter';
 import { listGroupedTasks } from '@/data/repositories/taskList';
 import { createTask, planTasks, setTaskPositions, updateTask } from '@/data/repositories/tasks';
@@ -10,6 +10,7 @@ import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
 import { useLocalMutation, useLocalQuery, usePagedLocalQuery } from './localStore';
+import { useDeleteRow } from './rows';
 
 /** Reads a task with its summary. The result is null when the task is absent or deleted. */
 export function useTask(id: string) {
@@ -74,13 +75,6 @@ export function usePlanTasks() {
   });
 }
 
-/** Deletes a task, and offers Undo. */
 export function useDeleteTask() {
-  const restoreTask = useLocalMutation((transaction, id: string) =>
-    restoreRow(transaction, 'task', id),
-  );
-  return useLocalMutation((transaction, id: string) => deleteRow(transaction, 'task', id), {
-    onSuccess: (_, id) =>
-      showUndoToast(translate('tasks.toasts.deleted'), () => restoreTask.mutate(id)),
-  });
+  return useDeleteRow('task', translate('tasks.toasts.deleted'));
 }

@@ -1,5 +1,6 @@
 import { listHealthConsents } from '@/data/repositories/healthConsents';
 
+import { attemptSync } from './attemptSync';
 import type { AuthService } from './auth/authService';
 import { refreshHealthLogs } from './health/refreshHealth';
 
@@ -7,13 +8,10 @@ import { refreshHealthLogs } from './health/refreshHealth';
 export async function runBackgroundRefresh(auth: AuthService): Promise<void> {
   const account = await auth.restoreAccount();
   if (!account) return;
-  // The sync client records and retries its own failures.
-  const attemptSync = () => account.sync.syncNow().catch(() => {});
-
-  await attemptSync();
+  await attemptSync(account);
   const consents = await account.store.read(listHealthConsents);
   if (consents.length > 0 && (await account.dependencies.healthSource.canReadInBackground())) {
     await refreshHealthLogs(account);
-    await attemptSync();
+    await attemptSync(account);
   }
 }

@@ -5,6 +5,7 @@ import type { Invitation, Team, TeamMember } from '@longarc/core/rows/team';
 import { isApiError } from '@/data/api/errors';
 import { emptyReplySchema, type ApiRequest } from '@/data/api/sendRequest';
 
+import { attemptSync } from './attemptSync';
 import type { Account } from './auth/account';
 
 // These calls need a connection. Each is safe to repeat after a lost reply.
@@ -84,13 +85,9 @@ export async function fetchInboxInvitations({ api }: Account): Promise<InboxInvi
 }
 
 /** Sends `request` and pulls its effects, so that screens show them when the promise resolves. */
-async function sendAndSync<Reply>(
-  { api, sync }: Account,
-  request: ApiRequest<Reply>,
-): Promise<Reply> {
-  const reply = await api.send(request);
-  // The request has succeeded. The sync client reports and retries a failed pull by itself.
-  await sync.syncNow().catch(() => {});
+async function sendAndSync<Reply>(account: Account, request: ApiRequest<Reply>): Promise<Reply> {
+  const reply = await account.api.send(request);
+  await attemptSync(account);
   return reply;
 }
 

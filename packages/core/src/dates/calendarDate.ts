@@ -47,3 +47,15 @@ export function getIsoWeekday(date: CalendarDate): number {
 export function getWeekStart(date: CalendarDate): CalendarDate {
   return addCalendarDays(date, 1 - getIsoWeekday(date));
 }
+
+export function getWeekEnd(weekStart: CalendarDate): CalendarDate {
+  return addCalendarDays(weekStart, 6);
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return toUtcDate(date).getUTCDate();
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return addCalendarDays(date, 1 - getDayOfMonth(date));
+}

@@ -49,11 +49,6 @@ export function calculateFinishDate(
   return dayCount < MAX_FORECAST_DAY_COUNT ? addCalendarDays(today, dayCount) : null;
 }
 
-/** Returns the first date from `today` on that falls on one of `weekdays`, which must not be empty. */
-export function getFirstScheduledDate(weekdays: number[], today: CalendarDate): CalendarDate {
-  return addCalendarDays(today, Math.min(...listDayOffsets(weekdays, today)));
-}
-
 /** Lists the days, 0 to 6, from `today` to each of `weekdays`, in ascending order. */
 function listDayOffsets(weekdays: number[], today: CalendarDate): number[] {
   return weekdays.map((weekday) => (weekday - getIsoWeekday(today) + 7) % 7).sort((a, b) => a - b);

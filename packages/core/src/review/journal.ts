@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { groupBy, sumBy } from '../collections';
-import type { CalendarDate } from '../dates/calendarDate';
+import { getWeekEnd, type CalendarDate } from '../dates/calendarDate';
 import { dateSchema } from '../rows/fields';
 import { journalEntrySchema, type JournalEntry } from '../rows/journalEntry';
 import { normalizeSearchText } from '../text/names';
-import { getWeekEnd } from './weekFocus';
 
 const EXCERPT_LEAD_WORD_COUNT = 6;
 

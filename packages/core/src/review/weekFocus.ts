@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '../collections';
-import { addCalendarDays, listDates, type CalendarDate } from '../dates/calendarDate';
+import { getWeekEnd, listDates, type CalendarDate } from '../dates/calendarDate';
 import type { LifeArea } from '../rows/lifeArea';
+import { sumFocusedSec } from '../sessions/totals';
 
 /** The focus time of one life area on one date. */
 export interface FocusTotal {
@@ -27,10 +28,6 @@ export interface DayFocus extends FocusBreakdown {
 
 export interface WeekFocus extends FocusBreakdown {
   days: DayFocus[];
-}
-
-export function getWeekEnd(weekStart: CalendarDate): CalendarDate {
-  return addCalendarDays(weekStart, 6);
 }
 
 /** Rounds the week's total down to minutes once, and splits it so that every breakdown adds up to it. */
@@ -89,8 +86,4 @@ function apportionTotal(total: number, shares: number[]): number[] {
 
 function groupByLifeArea(totals: FocusTotal[]): FocusTotal[][] {
   return [...groupBy(totals, ({ lifeArea }) => lifeArea?.id).values()];
-}
-
-function sumFocusedSec(totals: FocusTotal[]): number {
-  return sumBy(totals, ({ focusedSec }) => focusedSec);
 }

@@ -1,5 +1,4 @@
-import { countDaysBetween, type CalendarDate } from '../dates/calendarDate';
-import { getWeekEnd } from './weekFocus';
+import { countDaysBetween, getWeekEnd, type CalendarDate } from '../dates/calendarDate';
 
 /**
  * Spreads `remainingMin` evenly from the first day left in the week through `dueDate`, and returns

@@ -1,16 +1,12 @@
 import {
   addCalendarDays,
+  getDayOfMonth,
   getIsoWeekday,
-  toUtcDate,
   type CalendarDate,
 } from '../dates/calendarDate';
 import type { RepeatRule, Task } from '../rows/task';
 
 type TaskDates = Pick<Task, 'plannedDate' | 'dueDate'>;
-
-export function getDayOfMonth(date: CalendarDate): number {
-  return toUtcDate(date).getUTCDate();
-}
 
 /** Returns the first date on or after `startDate` that matches `rule`. */
 export function getFirstMatchingDate(rule: RepeatRule, startDate: CalendarDate): CalendarDate {

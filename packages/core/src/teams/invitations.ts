@@ -1,11 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Invitation } from '../rows/team';
 
 export const INVITATION_LIFETIME_DAYS = 14;
 
-const DAY_MS = 24 * 60 * 60 * 1_000;
-
 export function calculateInvitationExpiry(sentAt: Date): Date {
-  return new Date(sentAt.getTime() + INVITATION_LIFETIME_DAYS * DAY_MS);
+  return new Date(sentAt.getTime() + INVITATION_LIFETIME_DAYS * millisecondsInDay);
 }
 
 /** Returns the status at `now`. The stored one stays `pending` when `expiresAt` passes. */

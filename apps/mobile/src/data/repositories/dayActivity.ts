@@ -1,12 +1,13 @@
-import { sumBy } from '@longarc/core/collections';
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getInstantRange } from '@longarc/core/dates/timeZone';
+import { sumFocusedSec } from '@longarc/core/sessions/totals';
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { tasks } from '../db/syncedTables';
 import { IS_COUNTED_SESSION, isStartedWithin } from './focusTotals';
 import { selectSessionSummaries } from './sessionSummaries';
+import { hasTaskStatus } from './taskSummaries';
 
 /** Reads the counted sessions of `date` and the user's tasks that were completed on it, in time order. */
 export async function readDayActivity(context: ReadContext, date: CalendarDate, timeZone: string) {
@@ -20,8 +21,7 @@ export async function readDayActivity(context: ReadContext, date: CalendarDate, 
     .from(tasks)
     .where(
       and(
-        eq(tasks.deleted, false),
-        eq(tasks.status, 'done'),
+        hasTaskStatus('done'),
         gte(tasks.completedAt, range.start),
         lt(tasks.completedAt, range.end),
         eq(sql`coalesce(${tasks.assigneeId}, ${tasks.ownerId})`, context.userId),
@@ -30,7 +30,7 @@ export async function readDayActivity(context: ReadContext, date: CalendarDate, 
     .orderBy(tasks.completedAt);
 
   return {
-    focusedSec: sumBy(sessions, (session) => session.focusedSec),
+    focusedSec: sumFocusedSec(sessions),
     sessions: sessions.reverse(),
     doneTasks,
   };

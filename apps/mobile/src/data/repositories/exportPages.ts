@@ -14,8 +14,8 @@ import {
   SYNCED_TABLES,
   tasks,
 } from '../db/syncedTables';
+import { EFFECTIVE_LIFE_AREA_ID, IS_SESSION_GOAL, IS_TASK_GOAL } from './joins';
 import { IS_ENDED_SESSION } from './sessionSummaries';
-import { EFFECTIVE_LIFE_AREA_ID } from './taskSummaries';
 
 // Each function reads the page that follows `lastRow`, or the first page without one.
 
@@ -59,7 +59,7 @@ export function readSessionPage({ db }: ReadContext, lastRow?: { id: string; sta
     })
     .from(focusSessions)
     .leftJoin(tasks, eq(tasks.id, focusSessions.taskId))
-    .leftJoin(goals, and(eq(goals.id, focusSessions.resolvedGoalId), eq(goals.deleted, false)))
+    .leftJoin(goals, IS_SESSION_GOAL)
     .leftJoin(projects, eq(projects.id, tasks.projectId))
     .leftJoin(presets, eq(presets.id, focusSessions.presetId))
     .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
@@ -93,7 +93,7 @@ export function readTaskPage({ db }: ReadContext, lastRow?: { id: string }) {
       notes: tasks.notes,
     })
     .from(tasks)
-    .leftJoin(goals, and(eq(goals.id, tasks.goalId), eq(goals.deleted, false)))
+    .leftJoin(goals, IS_TASK_GOAL)
     .leftJoin(projects, eq(projects.id, tasks.projectId))
     .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
     .where(and(isNotDeleted, lastRow && gt(tasks.id, lastRow.id)))

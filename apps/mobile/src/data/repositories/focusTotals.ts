@@ -22,7 +22,7 @@ export function selectFocusedSec(condition: SQL | undefined): SQL<number> {
     WHERE ${and(IS_COUNTED_SESSION, condition)})`;
 }
 
-export async function sumFocusedSec(
+export async function readFocusedSec(
   { db }: ReadContext,
   condition: SQL | undefined,
 ): Promise<number> {

@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { tasks } from '../db/syncedTables';
-import { selectTaskSummaries, type TaskSummary } from './taskSummaries';
+import { hasTaskStatus, selectTaskSummaries, type TaskSummary } from './taskSummaries';
 
 /** Sorts by planned date, else due date, with undated tasks last. The first task is the next action. */
 export const GOAL_ACTION_ORDER = [
@@ -12,7 +12,7 @@ export const GOAL_ACTION_ORDER = [
 ];
 
 export function isOpenActionOf(goalId: string | SQLWrapper): SQL | undefined {
-  return and(eq(tasks.goalId, goalId), eq(tasks.deleted, false), eq(tasks.status, 'open'));
+  return and(eq(tasks.goalId, goalId), hasTaskStatus('open'));
 }
 
 export function listGoalActions(

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
-import { getFirstScheduledDate } from '@longarc/core/goals/dailyAction';
 import type { DayPlanItem } from '@longarc/core/goals/dayPlan';
 import { LIMITS } from '@longarc/core/limits';
-import type { Task } from '@longarc/core/rows/task';
+import type { RepeatRule, Task } from '@longarc/core/rows/task';
+import { getFirstMatchingDate } from '@longarc/core/tasks/repeat';
 
 import { translate } from '@/i18n/translate';
 
@@ -20,10 +20,11 @@ export function createDailyAction(
   transaction: Transaction,
   { weekdays, today, ...values }: DailyActionValues,
 ): Promise<Task> {
+  const repeat: RepeatRule = { type: 'weekly', weekdays };
   return createTask(transaction, {
     ...values,
-    plannedDate: getFirstScheduledDate(weekdays, today),
-    repeat: { type: 'weekly', weekdays },
+    repeat,
+    plannedDate: getFirstMatchingDate(repeat, today),
   });
 }
 

@@ -1,4 +1,9 @@
-import { addCalendarDays, getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import {
+  addCalendarDays,
+  getWeekEnd,
+  getWeekStart,
+  type CalendarDate,
+} from '@longarc/core/dates/calendarDate';
 import type { HabitDay } from '@longarc/core/habits/habitDay';
 import { getArchiveDate } from '@longarc/core/habits/schedule';
 import type { Streaks } from '@longarc/core/habits/streaks';
@@ -43,13 +48,7 @@ export async function readHabitOverview(
   const habits = await listHabits(context);
   const activeHabits = habits.filter(({ archived }) => !archived);
   const weekStart = getWeekStart(date);
-  const days = await readHabitDays(
-    context,
-    activeHabits,
-    weekStart,
-    addCalendarDays(weekStart, 6),
-    today,
-  );
+  const days = await readHabitDays(context, activeHabits, weekStart, getWeekEnd(weekStart), today);
 
   const summaries: HabitSummary[] = [];
   for (const day of days.filter((weekDay) => weekDay.date === date)) {
@@ -71,7 +70,7 @@ export async function findHabitHistory(
   if (!habit) return null;
 
   const today = getArchiveDate(habit, timeZone) ?? currentDate;
-  const endDate = addCalendarDays(getWeekStart(today), 6);
+  const endDate = getWeekEnd(getWeekStart(today));
   const startDate = addCalendarDays(endDate, 1 - GRID_WEEK_COUNT * 7);
   const streakSinceDate = addCalendarDays(today, -BEST_STREAK_DAY_COUNT);
   return {

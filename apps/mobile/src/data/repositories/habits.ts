@@ -8,6 +8,7 @@ import { translate } from '@/i18n/translate';
 import type { ReadContext, TableName, Transaction } from '../db/localStore';
 import { habits } from '../db/syncedTables';
 import { UserError } from '../userError';
+import { getNextOrder, reorderRows } from './rowOrder';
 import { insertRow, updateRow, type NewRow, type RowPatch } from './rows';
 
 export const HABIT_TABLES: TableName[] = ['habit', 'habitLog'];
@@ -44,8 +45,10 @@ export async function createHabit(
   transaction: Transaction,
   values: NewRow<'habit'>,
 ): Promise<Habit> {
-  const lastHabit = (await listHabits(transaction)).at(-1);
-  return insertRow(transaction, 'habit', { ...values, order: (lastHabit?.order ?? 0) + 1 });
+  return insertRow(transaction, 'habit', {
+    ...values,
+    order: await getNextOrder(transaction, 'habit'),
+  });
 }
 
 /** Applies `patch`. A new target or new weekdays apply from `today`. */
@@ -58,9 +61,13 @@ export async function updateHabit(
   return updateRow(transaction, 'habit', id, { ...patch, pastSchedules });
 }
 
+/** Reorders `habitIds` among their own indexes. The other habits keep theirs. */
 export async function reorderHabits(transaction: Transaction, habitIds: string[]): Promise<void> {
-  for (const [order, id] of habitIds.entries())
-    await updateRow(transaction, 'habit', id, { order });
+  const remainingIds = [...habitIds];
+  const allIds = (await listHabits(transaction)).map(({ id }) =>
+    habitIds.includes(id) ? (remainingIds.shift() ?? id) : id,
+  );
+  await reorderRows(transaction, 'habit', allIds);
 }
 
 function selectHabits({ db }: ReadContext, condition?: SQL) {

@@ -6,6 +6,7 @@ import type { ReadContext, Transaction } from '../db/localStore';
 import { inboxItems, projects, tasks, teamMembers } from '../db/syncedTables';
 import { updateRows } from './rows';
 import { planTasks } from './tasks';
+import { hasTaskStatus } from './taskSummaries';
 
 /** An assignment notice. Its `refId` is the id of the task. */
 export interface AssignmentNotice extends InboxItem {
@@ -22,7 +23,7 @@ function isCurrentAssignment({ db, userId }: ReadContext) {
   const openTaskIds = db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(and(eq(tasks.assigneeId, userId), eq(tasks.deleted, false), eq(tasks.status, 'open')));
+    .where(and(eq(tasks.assigneeId, userId), hasTaskStatus('open')));
   return and(
     eq(inboxItems.deleted, false),
     eq(inboxItems.kind, 'assignment'),

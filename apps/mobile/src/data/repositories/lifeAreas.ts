@@ -10,6 +10,7 @@ import { translate } from '@/i18n/translate';
 import type { ReadContext, Transaction } from '../db/localStore';
 import { lifeAreas } from '../db/syncedTables';
 import { UserError } from '../userError';
+import { getNextOrder } from './rowOrder';
 import { insertRow, updateRow } from './rows';
 
 /** Lists the life areas in the user's order, archived ones included. */
@@ -30,7 +31,7 @@ export async function createLifeArea(
   return insertRow(transaction, 'lifeArea', {
     ...createLifeAreaValuesSchema(otherLifeAreas).parse(values),
     id,
-    order: (otherLifeAreas.at(-1)?.order ?? -1) + 1,
+    order: await getNextOrder(transaction, 'lifeArea'),
   });
 }
 
@@ -50,10 +51,6 @@ export async function setLifeAreaArchived(
   if (archived && otherLifeAreas.every((other) => other.archived))
     throw new UserError(translate('lifeAreas.lastLifeArea'));
   return updateRow(transaction, 'lifeArea', id, { archived });
-}
-
-export async function reorderLifeAreas(transaction: Transaction, ids: string[]): Promise<void> {
-  for (const [order, id] of ids.entries()) await updateRow(transaction, 'lifeArea', id, { order });
 }
 
 async function listOtherLifeAreas(context: ReadContext, lifeAreaId: string): Promise<LifeArea[]> {

@@ -11,8 +11,7 @@ export function listRejectedChanges({ db }: ReadContext, limit: number): Promise
 }
 
 export async function countRejectedChanges({ db }: ReadContext): Promise<number> {
-  const result = await db.select({ changeCount: count() }).from(rejectedChanges).get();
-  return result?.changeCount ?? 0;
+  return db.$count(rejectedChanges);
 }
 
 export async function deleteRejectedChange(

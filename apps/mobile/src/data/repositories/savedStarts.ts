@@ -1,12 +1,13 @@
 import { choosePreset } from '@longarc/core/presets/choosePreset';
 import type { Preset } from '@longarc/core/rows/preset';
 import type { SavedStart } from '@longarc/core/rows/savedStart';
-import { eq, max } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { ReadContext, TableName, Transaction } from '../db/localStore';
 import { savedStarts } from '../db/syncedTables';
 import { listPresets } from './presets';
-import { insertRow, updateRow, type NewRow } from './rows';
+import { getNextOrder } from './rowOrder';
+import { insertRow, type NewRow } from './rows';
 import type { SessionSetup } from './sessionCommands';
 import { describeSessionLinks, resolveCurrentLinks, type SessionLinkDetails } from './sessionLinks';
 import { toPresetSetup } from './sessionSetup';
@@ -43,17 +44,8 @@ export async function createSavedStart(
   transaction: Transaction,
   values: NewRow<'savedStart'>,
 ): Promise<SavedStart> {
-  const last = await transaction.db
-    .select({ order: max(savedStarts.order) })
-    .from(savedStarts)
-    .get();
-  return insertRow(transaction, 'savedStart', { ...values, order: (last?.order ?? -1) + 1 });
-}
-
-export async function reorderSavedStarts(transaction: Transaction, ids: string[]): Promise<void> {
-  for (const [order, id] of ids.entries()) {
-    await updateRow(transaction, 'savedStart', id, { order });
-  }
+  const order = await getNextOrder(transaction, 'savedStart');
+  return insertRow(transaction, 'savedStart', { ...values, order });
 }
 
 async function summarizeSavedStart(

@@ -1,4 +1,4 @@
-import { getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import { getMonthStart, getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getInstantRange, getZonedDate } from '@longarc/core/dates/timeZone';
 import { and, count, desc, eq, gt, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
@@ -6,7 +6,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import { isAnyOf } from '../db/conditions';
 import type { ReadContext } from '../db/localStore';
 import { focusSessions } from '../db/syncedTables';
-import { IS_COUNTED_SESSION, isStartedWithin } from './focusTotals';
+import { IS_COUNTED_SESSION, isStartedWithin, readFocusedSec } from './focusTotals';
 import { IS_ENDED_SESSION, selectSessionSummaries, type SessionSummary } from './sessionSummaries';
 
 /** Bounds the index range that the overlap check reads for each session. */
@@ -54,24 +54,19 @@ export async function listSessionHistory(
 
 /** Returns the focused seconds of the day, week and month of `today`. */
 export async function getHistoryTotals(
-  { db }: ReadContext,
+  context: ReadContext,
   { goalId, timeZone }: HistoryFilter,
   today: CalendarDate,
 ) {
-  async function sumSince(startDate: CalendarDate): Promise<number> {
+  function readTotalSince(startDate: CalendarDate): Promise<number> {
     const range = getInstantRange(startDate, today, timeZone);
-    const total = await db
-      .select({ focusedSec: sql<number | null>`sum(${focusSessions.focusedSec})` })
-      .from(focusSessions)
-      .where(and(IS_COUNTED_SESSION, matchGoal(goalId), isStartedWithin(range)))
-      .get();
-    return total?.focusedSec ?? 0;
+    return readFocusedSec(context, and(matchGoal(goalId), isStartedWithin(range)));
   }
 
   return {
-    daySec: await sumSince(today),
-    weekSec: await sumSince(getWeekStart(today)),
-    monthSec: await sumSince(`${today.slice(0, 7)}-01`),
+    daySec: await readTotalSince(today),
+    weekSec: await readTotalSince(getWeekStart(today)),
+    monthSec: await readTotalSince(getMonthStart(today)),
   };
 }
 
@@ -83,12 +78,10 @@ export async function countEarlierSessions(
 ): Promise<number> {
   const date = getZonedDate(startedAt, timeZone);
   const { start } = getInstantRange(date, date, timeZone);
-  const result = await db
-    .select({ sessionCount: count() })
-    .from(focusSessions)
-    .where(and(IS_COUNTED_SESSION, isStartedWithin({ start, end: startedAt })))
-    .get();
-  return result?.sessionCount ?? 0;
+  return db.$count(
+    focusSessions,
+    and(IS_COUNTED_SESSION, isStartedWithin({ start, end: startedAt })),
+  );
 }
 
 function matchGoal(goalId: string | null): SQL | undefined {

@@ -8,7 +8,7 @@ import type { ReadContext } from '../db/localStore';
 import { findStoredRows } from '../db/storedRows';
 import { tasks } from '../db/syncedTables';
 import { findRow } from './rows';
-import { selectTaskSummaries, type TaskSummary } from './taskSummaries';
+import { hasTaskStatus, selectTaskSummaries, type TaskSummary } from './taskSummaries';
 
 const TASK_OPTION_LIMIT = 40;
 
@@ -86,7 +86,7 @@ export function listLinkableTasks(
 async function findOpenOccurrenceId({ db }: ReadContext, task: Task): Promise<string | null> {
   if (task.status === 'open' && !task.deleted) return task.id;
   const seriesId = task.seriesId ?? task.id;
-  const isOpen = and(eq(tasks.deleted, false), eq(tasks.status, 'open'));
+  const isOpen = hasTaskStatus('open');
   const occurrence = await db
     .select({ id: tasks.id })
     .from(tasks)

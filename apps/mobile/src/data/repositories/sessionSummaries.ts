@@ -5,7 +5,7 @@ import { translate } from '@/i18n/translate';
 
 import type { ReadContext, TableName } from '../db/localStore';
 import { focusSessions, goals, lifeAreas, presets, projects, tasks } from '../db/syncedTables';
-import { EFFECTIVE_LIFE_AREA_ID } from './taskSummaries';
+import { EFFECTIVE_LIFE_AREA_ID, IS_SESSION_GOAL } from './joins';
 
 /** A session with the names that are shown beside it. */
 export interface SessionSummary extends FocusSession {
@@ -44,7 +44,7 @@ export function selectSessionSummaries({ db }: ReadContext, condition: SQL | und
     })
     .from(focusSessions)
     .leftJoin(tasks, eq(tasks.id, focusSessions.taskId))
-    .leftJoin(goals, and(eq(goals.id, focusSessions.resolvedGoalId), eq(goals.deleted, false)))
+    .leftJoin(goals, IS_SESSION_GOAL)
     .leftJoin(projects, eq(projects.id, tasks.projectId))
     .leftJoin(presets, eq(presets.id, focusSessions.presetId))
     .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))

@@ -6,13 +6,9 @@ import { and, eq, gte, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { containsSearchTerm, isAnyOf } from '../db/conditions';
 import type { ReadContext } from '../db/localStore';
 import { goals, projects, tasks } from '../db/syncedTables';
+import { EFFECTIVE_LIFE_AREA_ID, IS_TASK_GOAL, IS_TASK_PROJECT } from './joins';
 import { listTagSpellings } from './taskSuggestions';
-import {
-  EFFECTIVE_LIFE_AREA_ID,
-  hasTaskStatus,
-  IS_TASK_GOAL,
-  IS_TASK_PROJECT,
-} from './taskSummaries';
+import { hasTaskStatus } from './taskSummaries';
 
 export interface TaskFilter {
   status: Task['status'];

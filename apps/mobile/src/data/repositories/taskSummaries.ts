@@ -5,6 +5,7 @@ import { isAnyOf } from '../db/conditions';
 import type { ReadContext, TableName } from '../db/localStore';
 import { focusSessions, goals, lifeAreas, projects, tasks, teamMembers } from '../db/syncedTables';
 import { selectFocusedSec } from './focusTotals';
+import { EFFECTIVE_LIFE_AREA_ID, IS_TASK_GOAL, IS_TASK_PROJECT } from './joins';
 
 /** A task with everything that a list row shows. */
 export interface TaskSummary extends Omit<Task, 'notes'> {
@@ -27,10 +28,6 @@ export const TASK_SUMMARY_TABLES: TableName[] = [
   'focusSession',
   'teamMember',
 ];
-
-export const IS_TASK_GOAL = and(eq(goals.id, tasks.goalId), eq(goals.deleted, false));
-
-export const IS_TASK_PROJECT = and(eq(projects.id, tasks.projectId), eq(projects.deleted, false));
 
 /** Matches the undeleted tasks that have `status`. */
 export function hasTaskStatus(status: Task['status']): SQL | undefined {
@@ -76,8 +73,3 @@ export async function listTaskSummariesByIds(
   const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
   return ids.flatMap((id) => summariesById.get(id) ?? []);
 }
-
-/** The life area of a task or session, in a query that joins its goal, task and project. */
-export const EFFECTIVE_LIFE_AREA_ID = sql<
-  string | null
->`coalesce(${goals.lifeAreaId}, ${tasks.lifeAreaId}, ${projects.lifeAreaId})`;

@@ -1,13 +1,14 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { Task } from '@longarc/core/rows/task';
-import { and, eq, isNull, max } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { translate } from '@/i18n/translate';
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { findStoredRows } from '../db/storedRows';
-import { focusSessions, tasks } from '../db/syncedTables';
+import { focusSessions } from '../db/syncedTables';
 import { UserError } from '../userError';
+import { getNextOrder } from './rowOrder';
 import { findRow, insertRow, updateRow, updateRows, type NewRow, type RowPatch } from './rows';
 import { setTaskStatus } from './taskStatus';
 
@@ -21,7 +22,7 @@ export async function createTask(transaction: Transaction, values: NewRow<'task'
 
   const goal = values.goalId ? await findRow(transaction, 'goal', values.goalId) : null;
   return insertRow(transaction, 'task', {
-    order: await getNextOrder(transaction),
+    order: await getNextOrder(transaction, 'task'),
     ...values,
     lifeAreaId: values.lifeAreaId ?? goal?.lifeAreaId,
   });
@@ -51,7 +52,7 @@ export async function planTasks(
   { ids, plannedDate }: { ids: string[]; plannedDate: CalendarDate | null },
 ): Promise<TaskPosition[]> {
   const previousTasks = await findStoredRows(transaction, 'task', ids);
-  const firstOrder = await getNextOrder(transaction);
+  const firstOrder = await getNextOrder(transaction, 'task');
   await setTaskPositions(
     transaction,
     ids.map((id, index) => ({ id, plannedDate, order: firstOrder + index })),
@@ -65,14 +66,6 @@ export async function setTaskPositions(
 ): Promise<void> {
   for (const { id, order, plannedDate } of positions)
     await updateRow(transaction, 'task', id, { order, plannedDate });
-}
-
-async function getNextOrder({ db }: ReadContext): Promise<number> {
-  const result = await db
-    .select({ maxOrder: max(tasks.order) })
-    .from(tasks)
-    .get();
-  return (result?.maxOrder ?? 0) + 1;
 }
 
 async function findTeamId(context: ReadContext, projectId?: string | null): Promise<string | null> {

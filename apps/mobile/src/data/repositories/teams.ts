@@ -5,6 +5,7 @@ import type { ReadContext } from '../db/localStore';
 import { invitations, projects, tasks, teamMembers, teams } from '../db/syncedTables';
 import { listProjectProgress, type ProjectProgress } from './projectSummaries';
 import { findRow } from './rows';
+import { hasTaskStatus } from './taskSummaries';
 
 export interface TeamSummary extends Team {
   memberCount: number;
@@ -46,7 +47,7 @@ export function listTeamMembers({ db }: ReadContext, teamId: string): Promise<Me
     .select({ assigneeId: tasks.assigneeId, taskCount: count().as('taskCount') })
     .from(projects)
     .innerJoin(tasks, eq(tasks.projectId, projects.id))
-    .where(and(eq(projects.teamId, teamId), eq(tasks.deleted, false), eq(tasks.status, 'open')))
+    .where(and(eq(projects.teamId, teamId), hasTaskStatus('open')))
     .groupBy(tasks.assigneeId)
     .as('workload');
   return db

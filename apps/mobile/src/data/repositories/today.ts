@@ -5,6 +5,7 @@ import { and, desc, eq, gte, isNull, lt, lte, or, sql, type SQL } from 'drizzle-
 import type { ReadContext } from '../db/localStore';
 import { focusSessions, goals, lifeAreas, tasks } from '../db/syncedTables';
 import { IS_COUNTED_SESSION, isStartedWithin } from './focusTotals';
+import { IS_SESSION_GOAL } from './joins';
 import { hasTaskStatus, listTaskSummariesByIds, type TaskSummary } from './taskSummaries';
 
 export const DAY_PAGE_ROW_COUNT = 50;
@@ -62,7 +63,7 @@ export function listGoalGains(
   return db
     .select({ goalId: goals.id, goalTitle: goals.title, color: lifeAreas.color, focusedSec })
     .from(focusSessions)
-    .leftJoin(goals, and(eq(goals.id, focusSessions.resolvedGoalId), eq(goals.deleted, false)))
+    .leftJoin(goals, IS_SESSION_GOAL)
     .leftJoin(lifeAreas, eq(lifeAreas.id, goals.lifeAreaId))
     .where(and(IS_COUNTED_SESSION, isStartedWithin(getInstantRange(date, date, timeZone))))
     .groupBy(goals.id)

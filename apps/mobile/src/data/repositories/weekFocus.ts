@@ -1,12 +1,12 @@
-import { listDates, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import { getWeekEnd, listDates, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getInstantRange, getZonedInstant } from '@longarc/core/dates/timeZone';
-import { getWeekEnd, summarizeWeekFocus, type WeekFocus } from '@longarc/core/review/weekFocus';
+import { summarizeWeekFocus, type WeekFocus } from '@longarc/core/review/weekFocus';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { focusSessions, goals, lifeAreas, projects, tasks } from '../db/syncedTables';
 import { IS_COUNTED_SESSION, isStartedWithin } from './focusTotals';
-import { EFFECTIVE_LIFE_AREA_ID } from './taskSummaries';
+import { EFFECTIVE_LIFE_AREA_ID, IS_SESSION_GOAL } from './joins';
 
 export async function readWeekFocus(
   { db }: ReadContext,
@@ -23,7 +23,7 @@ export async function readWeekFocus(
     })
     .from(focusSessions)
     .leftJoin(tasks, eq(tasks.id, focusSessions.taskId))
-    .leftJoin(goals, and(eq(goals.id, focusSessions.resolvedGoalId), eq(goals.deleted, false)))
+    .leftJoin(goals, IS_SESSION_GOAL)
     .leftJoin(projects, eq(projects.id, tasks.projectId))
     .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
     .where(and(IS_COUNTED_SESSION, isStartedWithin(getInstantRange(weekStart, weekEnd, timeZone))))

@@ -2,11 +2,12 @@ import { sumBy } from '@longarc/core/collections';
 import {
   addCalendarDays,
   countDaysBetween,
+  getWeekEnd,
   type CalendarDate,
 } from '@longarc/core/dates/calendarDate';
 import { getInstantRange, type InstantRange } from '@longarc/core/dates/timeZone';
 import { findEnergyPattern, type EnergyPattern } from '@longarc/core/review/energyPattern';
-import { getWeekEnd, type WeekFocus } from '@longarc/core/review/weekFocus';
+import type { WeekFocus } from '@longarc/core/review/weekFocus';
 import type { Goal } from '@longarc/core/rows/goal';
 import { and, desc, eq, gt, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
 

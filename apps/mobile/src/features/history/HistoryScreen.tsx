@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from '@longarc/core/collections';
+import { groupBy } from '@longarc/core/collections';
+import { sumFocusedSec } from '@longarc/core/sessions/totals';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -104,9 +105,7 @@ function HistoryList({ sessions, goalId, onEndReached }: HistoryListProps) {
       renderSectionHeader={({ date }) => (
         <SectionHeader
           title={formatRelativeDate(date, today)}
-          detail={formatSeconds(
-            sumBy(countedSessionsByDate.get(date) ?? [], ({ focusedSec }) => focusedSec),
-          )}
+          detail={formatSeconds(sumFocusedSec(countedSessionsByDate.get(date) ?? []))}
         />
       )}
       renderRow={(session) => (

@@ -1,6 +1,5 @@
-import { countDaysBetween, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import { countDaysBetween, getWeekEnd, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { RATING_FIELDS, type RatingField } from '@longarc/core/review/journal';
-import { getWeekEnd } from '@longarc/core/review/weekFocus';
 import type { JournalEntry } from '@longarc/core/rows/journalEntry';
 
 import { formatDate, formatDayAndMonth, formatRelativeDate, isSameYear } from '@/i18n/dates';

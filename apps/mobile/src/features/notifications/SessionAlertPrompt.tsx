@@ -13,7 +13,7 @@ const promptSchema = z.enum(['request', 'refused', 'exactAlarm']);
 type Prompt = z.output<typeof promptSchema>;
 
 const DISMISSED_PROMPTS_SETTING: LocalSetting<Prompt[]> = {
-  key: 'dismissedSessionAlertPrompts',
+  key: 'notifications.dismissedSessionPrompts',
   schema: z.array(promptSchema).default([]),
 };
 

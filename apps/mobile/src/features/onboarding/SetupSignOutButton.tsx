@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { Button } from '@/components/Button';
 import { translate } from '@/i18n/translate';
-import { useAuthService } from '@/state/AppContext';
+import { useSignOut } from '@/queries/signOut';
 
 /** Signs out without asking, because nothing can be edited before set-up is complete. */
 export function SetupSignOutButton() {
-  const signOut = useMutation({ mutationFn: useAuthService().signOut });
+  const signOut = useSignOut();
   return (
     <Button
       size="small"

@@ -25,7 +25,7 @@ export function EditSavedStartSheet({ savedStart, onClose }: EditSavedStartSheet
       title={translate('presets.savedStarts.edit')}
       defaultValues={defaultValues}
       onSave={(_values, { links, ...patch }) =>
-        updateSavedStart.mutateAsync({ id, ...patch, ...links })
+        updateSavedStart.mutateAsync({ id, patch: { ...patch, ...links } })
       }
       onClose={onClose}
     >

@@ -46,7 +46,10 @@ export function PresetFormSheet({
 
   const submitForm = useFormSubmit(form, async (values) => {
     if (preset)
-      await updatePreset.mutateAsync({ id: preset.id, ...pickDirtyValues(values, dirtyFields) });
+      await updatePreset.mutateAsync({
+        id: preset.id,
+        patch: pickDirtyValues(values, dirtyFields),
+      });
     else await createPreset.mutateAsync(values);
     onClose();
   });

@@ -3,12 +3,11 @@ import { useState } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet } from '@/components/overlays/MenuSheet';
-import { showUndoToast } from '@/components/overlays/toasts';
 import { navigateBack } from '@/components/screen/navigateBack';
 import type { ProjectDetail } from '@/data/repositories/projectSummaries';
 import { translate } from '@/i18n/translate';
 import { useProfile } from '@/queries/profile';
-import { useDeleteProject, useRestoreProject, useUpdateProject } from '@/queries/projects';
+import { useDeleteProject, useUpdateProject } from '@/queries/projects';
 
 import { ProjectFormSheet } from './ProjectFormSheet';
 
@@ -16,11 +15,7 @@ export function ProjectMenuButton({ project }: { project: ProjectDetail }) {
   const profile = useProfile();
   const [openSheet, setOpenSheet] = useState<'menu' | 'form' | null>(null);
   const updateProject = useUpdateProject();
-  const restoreProject = useRestoreProject();
-  const deleteProject = useDeleteProject((deletion) => {
-    navigateBack();
-    showUndoToast(formatDeletion(deletion.taskIds.length), () => restoreProject.mutate(deletion));
-  });
+  const deleteProject = useDeleteProject(navigateBack);
   const { id, teamId, archived } = project;
   const canDelete = profile.id === project.ownerId || profile.id === project.teamOwnerId;
 
@@ -72,10 +67,4 @@ export function ProjectMenuButton({ project }: { project: ProjectDetail }) {
       )}
     </>
   );
-}
-
-function formatDeletion(taskCount: number): string {
-  return taskCount === 0
-    ? translate('projects.toasts.deleted')
-    : translate('projects.toasts.deletedWithTasks', { count: taskCount });
 }

@@ -1,5 +1,5 @@
-import { sumBy } from '@longarc/core/collections';
 import { calculateProgressFraction, calculateProgressPercent } from '@longarc/core/goals/progress';
+import { sumFocusedSec } from '@longarc/core/sessions/totals';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -103,10 +103,6 @@ function listGainLines(gains: GoalGain[]): GoalGain[] {
       focusedSec: sumFocusedSec(otherGains),
     },
   ];
-}
-
-function sumFocusedSec(gains: GoalGain[]): number {
-  return sumBy(gains, ({ focusedSec }) => focusedSec);
 }
 
 function formatGain({ focusedSec }: GoalGain): string {

@@ -10,6 +10,7 @@ import { getStateChangedAt } from '@longarc/core/sessions/timing';
 
 import type { ReadContext, TableName } from '@/data/db/localStore';
 import { findGoalProgress } from '@/data/repositories/goalProgress';
+import { HABIT_TABLES } from '@/data/repositories/habits';
 import { listPresets } from '@/data/repositories/presets';
 import { listSavedStarts, type SavedStartSummary } from '@/data/repositories/savedStarts';
 import { resolveSetup, toPresetSetup } from '@/data/repositories/sessionSetup';
@@ -29,10 +30,9 @@ const MAX_LIST_LENGTH = 20;
 
 export const SNAPSHOT_TABLES: TableName[] = [
   ...SESSION_SUMMARY_TABLES,
+  ...HABIT_TABLES,
   'profile',
   'savedStart',
-  'habit',
-  'habitLog',
 ];
 
 /** Builds the snapshot for `now`. Its lists are shortened until it fits in `MAX_BYTE_COUNT`. */

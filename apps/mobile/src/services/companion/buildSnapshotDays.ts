@@ -5,7 +5,7 @@ import { requiresNumberEntry } from '@longarc/core/habits/checkIn';
 import { isCheckInDue, type HabitDay } from '@longarc/core/habits/habitDay';
 
 import type { ReadContext } from '@/data/db/localStore';
-import { isStartedWithin, sumFocusedSec } from '@/data/repositories/focusTotals';
+import { isStartedWithin, readFocusedSec } from '@/data/repositories/focusTotals';
 import { listHabitDays } from '@/data/repositories/habitDays';
 import { getProfile } from '@/data/repositories/profile';
 import { resolveTaskSetup } from '@/data/repositories/sessionSetup';
@@ -47,7 +47,7 @@ export async function buildSnapshotDays(
       date,
       startsAtMs: Date.parse(range.start),
       endsAtMs: Date.parse(range.end),
-      focusedSec: await sumFocusedSec(context, isStartedWithin(range)),
+      focusedSec: await readFocusedSec(context, isStartedWithin(range)),
       tasks,
       omittedTaskCount: openTaskCount - Math.min(openTasks.length, maxListLength),
       habits: habitDays.filter(isCheckInDue).slice(0, maxListLength).map(toHabitEntry),

@@ -5,6 +5,7 @@ import { Mutex } from 'async-mutex';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import type { SurfaceAction } from '@/platform/companion';
 
+import { attemptSync } from '../attemptSync';
 import type { Account } from '../auth/account';
 import type { AuthService } from '../auth/authService';
 import { applyCompanionCommand } from './applyCommand';
@@ -20,8 +21,7 @@ export async function runSurfaceAction(auth: AuthService, action: SurfaceAction)
 
   await tapMutex.runExclusive(() => applyAction(account, action));
   await publishSnapshot(account);
-  // The sync client records and retries its own failures.
-  await account.sync.syncNow().catch(() => {});
+  await attemptSync(account);
 }
 
 async function applyAction(account: Account, action: SurfaceAction): Promise<void> {

@@ -1,12 +1,13 @@
 import { listHealthConsents } from '@/data/repositories/healthConsents';
 
+import { attemptSync } from '../attemptSync';
 import type { Account, AccountService } from '../auth/account';
 import { coalesceRuns } from '../coalesceRuns';
 import { refreshHealthLogs } from './refreshHealth';
 
 /** Reads health values at start-up, on foreground, and when a habit or a consent changes. */
 export function startHealthTriggers(account: Account): AccountService {
-  const { store, sync, dependencies } = account;
+  const { store, dependencies } = account;
   const { appLifecycle, reportError } = dependencies;
   let latestRun = Promise.resolve();
   let isStopped = false;
@@ -14,7 +15,7 @@ export function startHealthTriggers(account: Account): AccountService {
   const refresh = coalesceRuns(async () => {
     if (isStopped || (await store.read(listHealthConsents)).length === 0) return;
     // The sync delivers a revocation from another device. Offline, the stored consent applies.
-    await sync.syncNow().catch(() => {});
+    await attemptSync(account);
     if (!isStopped && appLifecycle.isForeground()) await refreshHealthLogs(account);
   });
 

@@ -6,7 +6,7 @@ import type { NotificationAccess } from '@/platform/notificationPermissions';
 import type { Account } from '../auth/account';
 
 const WAS_PROMPTED_SETTING: LocalSetting<boolean> = {
-  key: 'wasPromptedForNotifications',
+  key: 'notifications.wasPrompted',
   schema: z.boolean().default(false),
 };
 

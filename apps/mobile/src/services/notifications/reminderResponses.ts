@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { NotificationResponse } from '@/platform/pushService';
 
+import { attemptSync } from '../attemptSync';
 import type { Account } from '../auth/account';
 import type { AuthService } from '../auth/authService';
 import { applyCompanionCommand } from '../companion/applyCommand';
@@ -48,6 +49,5 @@ export async function handleBackgroundResponse(
   const account = await auth.restoreAccount();
   if (!account) return;
   await handleReminderResponse(account, response);
-  // After a failure the check-in stays in the outbox for the next sync.
-  await account.sync.syncNow().catch(() => {});
+  await attemptSync(account);
 }

@@ -6,7 +6,7 @@ import { createSignedInApp } from '@test/testApp';
 import { editHabitDay } from '../habitDayEdits';
 import { listHabitCompletion, listHabitDays } from '../habitDays';
 import { restoreHabitLogs, setHabitValue } from '../habitLogs';
-import { findHabit, listHabits, reorderHabits, updateHabit } from '../habits';
+import { createHabit, findHabit, listHabits, reorderHabits, updateHabit } from '../habits';
 import { skipHabitRange, unarchiveHabit, unskipHabitRange } from '../habitSkips';
 import { readStreaks } from '../habitStreaks';
 import { findHabitHistory } from '../habitSummaries';
@@ -244,4 +244,31 @@ it('lists the completion of the habits that had started by that week', async () 
   );
 
   expect(completion).toMatchObject([{ metCount: 5, scheduledCount: 7 }]);
+});
+
+describe('order', () => {
+  const buildHabits = (...names) =>
+    names.map((name, index) => buildHabit({ name, order: index + 1 }));
+  const listNames = async (store) => (await store.read(listHabits)).map(({ name }) => name);
+
+  it('adds a habit after those of its kind when a reduce habit has a lower order', async () => {
+    const { store, runWrite } = await createAppWithHabit(
+      { name: 'Coffee', kind: 'reduce' },
+      [],
+      buildHabits('Read', 'Walk'),
+    );
+
+    await runWrite(createHabit, buildHabit({ name: 'Stretch' }));
+
+    expect(await listNames(store)).toEqual(['Read', 'Walk', 'Stretch', 'Coffee']);
+  });
+
+  it('keeps the index of a habit that is not among the reordered ones', async () => {
+    const [read, walk] = buildHabits('Read', 'Walk');
+    const { store, runWrite } = await createAppWithHabit({ name: 'Yoga' }, [], [read, walk]);
+
+    await runWrite(reorderHabits, [walk.id, read.id]);
+
+    expect(await listNames(store)).toEqual(['Yoga', 'Walk', 'Read']);
+  });
 });

@@ -1,14 +1,9 @@
 import { buildLifeArea } from '@longarc/core/test/builders';
 import { createSignedInApp } from '@test/testApp';
 
-import {
-  createLifeArea,
-  listLifeAreas,
-  reorderLifeAreas,
-  setLifeAreaArchived,
-  updateLifeArea,
-} from '../lifeAreas';
+import { createLifeArea, listLifeAreas, setLifeAreaArchived, updateLifeArea } from '../lifeAreas';
 import { getSetupStage, saveOnboarding } from '../onboarding';
+import { reorderRows } from '../rowOrder';
 
 const health = buildLifeArea({ name: 'Health', order: 0 });
 const archivedWork = buildLifeArea({ name: 'Work', order: 1, archived: true });
@@ -57,7 +52,10 @@ it('restores an archived life area', async () => {
 });
 
 it('reorders life areas', async () => {
-  const lifeAreas = await applyEdit(reorderLifeAreas, [archivedWork.id, health.id]);
+  const lifeAreas = await applyEdit(
+    (transaction, ids) => reorderRows(transaction, 'lifeArea', ids),
+    [archivedWork.id, health.id],
+  );
 
   expect(lifeAreas.map(({ name }) => name)).toEqual(['Work', 'Health']);
 });

@@ -8,7 +8,8 @@ import {
 import { createSignedInApp } from '@test/testApp';
 
 import { deletePreset, listPresets } from '../presets';
-import { createSavedStart, listSavedStarts, reorderSavedStarts } from '../savedStarts';
+import { reorderRows } from '../rowOrder';
+import { createSavedStart, listSavedStarts } from '../savedStarts';
 import { listLinkableTasks } from '../sessionLinks';
 import { resolveRepeatSetup, resolveTaskSetup } from '../sessionSetup';
 import { setTaskStatus } from '../taskStatus';
@@ -104,7 +105,7 @@ describe('a Saved Start', () => {
     const { store } = await createSignedInApp({ rows: { savedStart: rows } });
 
     await store.write(async (transaction) => {
-      await reorderSavedStarts(transaction, [rows[1].id, rows[0].id]);
+      await reorderRows(transaction, 'savedStart', [rows[1].id, rows[0].id]);
       await createSavedStart(transaction, { label: 'C', presetId: preset.id });
     });
 

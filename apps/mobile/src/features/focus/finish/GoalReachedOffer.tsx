@@ -4,15 +4,13 @@ import { useEffect, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { playHaptic } from '@/components/haptics';
-import { updateGoal } from '@/data/repositories/goals';
 import { translate } from '@/i18n/translate';
-import { useSetGoalStatus } from '@/queries/goals';
-import { useLocalMutation } from '@/queries/localStore';
+import { useSetGoalStatus, useUpdateGoal } from '@/queries/goals';
 
 /** Offers, once for each goal, to mark a goal that has reached its target as achieved. */
 export function GoalReachedOffer({ goal }: { goal: Goal }) {
   const { id, status, achievementOffered } = goal;
-  const { mutate: saveGoal } = useLocalMutation(updateGoal);
+  const { mutate: saveGoal } = useUpdateGoal();
   const setGoalStatus = useSetGoalStatus();
   const [isOffered] = useState(status === 'active' && !achievementOffered);
   useEffect(() => {

@@ -24,7 +24,7 @@ interface GoalEditorProps {
 export function GoalEditor({ goal, defaultLifeAreaId }: GoalEditorProps) {
   const { data: lifeAreas = [] } = useLifeAreas();
   const createGoal = useCreateGoal();
-  const updateGoal = useUpdateGoal();
+  const updateGoal = useUpdateGoal({ hasInlineError: true });
   const [isAddingLifeArea, setIsAddingLifeArea] = useState(false);
   const form = useGoalForm(goal ?? { lifeAreaId: defaultLifeAreaId });
   const { isDirty, dirtyFields, isSubmitting } = form.formState;

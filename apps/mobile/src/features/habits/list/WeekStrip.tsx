@@ -1,5 +1,5 @@
 import {
-  addCalendarDays,
+  getWeekEnd,
   getWeekStart,
   listDates,
   type CalendarDate,
@@ -38,7 +38,7 @@ export function WeekStrip({ selectedDate, days, onSelect }: WeekStripProps) {
       onLayout={onLayout}
       style={styles.card}
     >
-      {listDates(weekStart, addCalendarDays(weekStart, 6)).map((date) => (
+      {listDates(weekStart, getWeekEnd(weekStart)).map((date) => (
         <DayButton
           key={date}
           date={date}

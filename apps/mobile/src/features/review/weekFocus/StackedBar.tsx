@@ -1,5 +1,6 @@
 import { sumBy } from '@longarc/core/collections';
 import type { LifeAreaFocus } from '@longarc/core/review/weekFocus';
+import { sumFocusedSec } from '@longarc/core/sessions/totals';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
@@ -24,7 +25,7 @@ export function StackedBar({ segments, height, isDimmed }: StackedBarProps) {
   const barHeight = Math.max(MIN_HEIGHT, height);
   const easedHeight = useEasedValue(barHeight, MIN_HEIGHT);
   const heightStyle = useAnimatedStyle(() => ({ height: easedHeight.get() }));
-  const totalSec = sumBy(segments, ({ focusedSec }) => focusedSec);
+  const totalSec = sumFocusedSec(segments);
   const getSegmentHeight = ({ focusedSec }: LifeAreaFocus) => (focusedSec / totalSec) * barHeight;
 
   return (

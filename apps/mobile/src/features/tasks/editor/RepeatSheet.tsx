@@ -1,6 +1,10 @@
-import { getIsoWeekday, WEEKDAYS, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import {
+  getDayOfMonth,
+  getIsoWeekday,
+  WEEKDAYS,
+  type CalendarDate,
+} from '@longarc/core/dates/calendarDate';
 import { taskSchema, type RepeatRule } from '@longarc/core/rows/task';
-import { getDayOfMonth } from '@longarc/core/tasks/repeat';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
