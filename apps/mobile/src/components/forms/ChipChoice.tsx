@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '../Chip';
+import { ChipGroup } from '../Chip';
 import { Section } from '../lists/Section';
+import { OptionChips } from './OptionChips';
 import type { OptionListProps } from './OptionList';
 
 interface ChipChoiceProps extends Omit<OptionListProps<string | null>, 'searchTerm'> {
@@ -9,22 +10,12 @@ interface ChipChoiceProps extends Omit<OptionListProps<string | null>, 'searchTe
   detail?: string;
 }
 
-export function ChipChoice({ label, detail, options, selectedValue, onSelect }: ChipChoiceProps) {
+export function ChipChoice({ label, detail, ...chipProps }: ChipChoiceProps) {
   return (
     <Section title={label} detail={detail}>
       <View role="radiogroup" aria-label={label}>
         <ChipGroup>
-          {options.map((option) => (
-            <Chip
-              key={String(option.value)}
-              role="radio"
-              label={option.label}
-              icon={option.icon}
-              dotColor={option.dotColor}
-              isSelected={option.value === selectedValue}
-              onPress={() => onSelect(option.value)}
-            />
-          ))}
+          <OptionChips {...chipProps} />
         </ChipGroup>
       </View>
     </Section>

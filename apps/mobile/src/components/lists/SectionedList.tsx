@@ -1,12 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
-import { SPACE } from '../theme/tokens';
 import { ListGroupCell } from './ListGroup';
+import { ScreenList, type ScreenListProps } from './ScreenList';
 
 interface SectionedListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'refreshControl' | 'onEndReached'
+  ScreenListProps<Item>,
+  | 'ref'
+  | 'paddingBottom'
+  | 'refreshControl'
+  | 'onEndReached'
+  | 'onEndReachedThreshold'
+  | 'ListEmptyComponent'
 > {
   items: Item[];
   /** Consecutive items with the same key share a card. */
@@ -16,7 +20,6 @@ interface SectionedListProps<Item> extends Pick<
   /** Scrolls with the list, above its first section. */
   header?: ReactElement;
   separatorInset?: number;
-  paddingBottom: number;
 }
 
 /** A virtualized list of rows in cards, each card under a header. */
@@ -27,21 +30,17 @@ export function SectionedList<Item extends { id: string }>({
   renderRow,
   header,
   separatorInset,
-  paddingBottom,
   ...listProps
 }: SectionedListProps<Item>) {
   const isSameSection = (item: Item, neighbor: Item | undefined) =>
     neighbor !== undefined && getSectionKey(neighbor) === getSectionKey(item);
 
   return (
-    <FlashList
+    <ScreenList
       {...listProps}
       data={items}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={header}
-      // Anchoring would hide a row that is added at the top, and follow one that moves down.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
       renderItem={({ item, index }) => {
         const isFirst = !isSameSection(item, items[index - 1]);
         const isLast = !isSameSection(item, items[index + 1]);

@@ -5,9 +5,11 @@ import { OptionList, type OptionListProps } from '../forms/OptionList';
 import { SearchField } from '../forms/SearchField';
 import { Sheet } from './Sheet';
 
+/** A shorter list fits on the screen, and needs no search field. */
+const MIN_SEARCHABLE_COUNT = 9;
+
 interface OptionSheetProps<Value> extends Omit<OptionListProps<Value>, 'searchTerm'> {
   title: string;
-  isSearchable?: boolean;
   onClose: () => void;
   /** Shown under the options. */
   children?: ReactNode;
@@ -16,12 +18,12 @@ interface OptionSheetProps<Value> extends Omit<OptionListProps<Value>, 'searchTe
 /** Picks one option, and closes when it is picked. */
 export function OptionSheet<Value>({
   title,
-  isSearchable = false,
   onSelect,
   onClose,
   children,
   ...listProps
 }: OptionSheetProps<Value>) {
+  const isSearchable = listProps.options.length >= MIN_SEARCHABLE_COUNT;
   const List = isSearchable ? SearchableOptionList : OptionList;
   return (
     <Sheet title={title} isFullHeight={isSearchable} onClose={onClose}>

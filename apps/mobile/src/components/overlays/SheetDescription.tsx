@@ -5,7 +5,7 @@ import { SPACE } from '../theme/tokens';
 
 export function SheetDescription({ children }: { children: string }) {
   return (
-    <Text color="textSecondary" style={styles.description}>
+    <Text color="textSecondary" aria-live="polite" style={styles.description}>
       {children}
     </Text>
   );

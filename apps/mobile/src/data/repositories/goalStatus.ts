@@ -4,7 +4,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Transaction } from '../db/localStore';
 import { focusSessions, tasks } from '../db/syncedTables';
-import { sumFocusedSec } from './focusTotals';
+import { readFocusedSec } from './focusTotals';
 import { isOpenActionOf } from './goalActions';
 import { getGoal } from './goals';
 import { updateRow } from './rows';
@@ -48,7 +48,7 @@ async function endRepeatingTasks(transaction: Transaction, goalId: string): Prom
     .where(and(isOpenActionOf(goalId), isNotNull(tasks.repeat)));
 
   for (const { id, notes } of repeatingTasks) {
-    const focusedSec = await sumFocusedSec(transaction, eq(focusSessions.taskId, id));
+    const focusedSec = await readFocusedSec(transaction, eq(focusSessions.taskId, id));
     const isEmpty = notes === '' && focusedSec === 0;
     await updateRow(transaction, 'task', id, { repeat: null, deleted: isEmpty });
   }

@@ -1,4 +1,4 @@
-import { count, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { rejectedChanges } from '../db/localTables';

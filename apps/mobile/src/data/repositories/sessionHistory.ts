@@ -1,6 +1,6 @@
 import { getMonthStart, getWeekStart, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getInstantRange, getZonedDate } from '@longarc/core/dates/timeZone';
-import { and, count, desc, eq, gt, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { isAnyOf } from '../db/conditions';

@@ -12,6 +12,7 @@ export const OVERDUE_GROUP_KEY = '0';
 export const NO_DATE_GROUP_KEY = '9';
 
 export interface GroupedTask {
+  id: string;
   task: TaskSummary;
   /** A date, `OVERDUE_GROUP_KEY` or `NO_DATE_GROUP_KEY`. */
   groupKey: string;
@@ -70,7 +71,7 @@ async function listOpenTasks(
   const summaries = await listTaskSummariesByIds(context, [...groupsByTaskId.keys()]);
   return summaries.flatMap((task) => {
     const group = groupsByTaskId.get(task.id);
-    return group ? { task, ...group } : [];
+    return group ? { id: task.id, task, ...group } : [];
   });
 }
 
@@ -111,6 +112,7 @@ async function listCompletedTasks(
     .orderBy(desc(tasks.completedAt))
     .limit(limit);
   return summaries.map((task) => ({
+    id: task.id,
     task,
     groupKey: task.completedAt ? getZonedDate(task.completedAt, timeZone) : NO_DATE_GROUP_KEY,
   }));

@@ -8,8 +8,8 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/forms/FormError';
 import { Sheet } from '@/components/overlays/Sheet';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import { showToast } from '@/components/overlays/toasts';
-import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 import { useRequestVerificationCode } from '@/queries/emailVerification';
@@ -63,9 +63,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
 
   return (
     <Sheet title={translate('auth.confirmEmail.title')} onClose={onClose}>
-      <Text color="textSecondary" aria-live="polite" style={styles.description}>
-        {translate(DESCRIPTION_KEYS[status], { email })}
-      </Text>
+      <SheetDescription>{translate(DESCRIPTION_KEYS[status], { email })}</SheetDescription>
       <CodeField control={form.control} name="code" onSubmitEditing={submitForm} />
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
       <FormError control={form.control} />
@@ -82,6 +80,5 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
 }
 
 const styles = StyleSheet.create({
-  description: { marginTop: -SPACE.xs, marginBottom: SPACE.xs, paddingHorizontal: SPACE.xs },
   buttons: { gap: SPACE.xs, marginTop: SPACE.xs },
 });

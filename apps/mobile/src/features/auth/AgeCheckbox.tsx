@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { CheckMark } from '@/components/forms/CheckMark';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { ListRow } from '@/components/lists/ListRow';
+import { CheckboxRow } from '@/components/lists/CheckboxRow';
 import { useTheme } from '@/components/theme/ThemeProvider';
 import { translate } from '@/i18n/translate';
 
@@ -17,18 +16,11 @@ export function AgeCheckbox({ age, isChecked, error, onChange }: AgeCheckboxProp
   const { colors } = useTheme();
   return (
     <FieldFrame error={error}>
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
+      <CheckboxRow
         title={translate('auth.signUp.age', { age })}
-        leading={
-          <CheckMark
-            shape="square"
-            isChecked={isChecked}
-            tint={error ? colors.error : colors.primary}
-          />
-        }
-        trailing={null}
+        shape="square"
+        isChecked={isChecked}
+        tint={error ? colors.error : colors.primary}
         onPress={() => onChange(!isChecked)}
         style={styles.row}
       />

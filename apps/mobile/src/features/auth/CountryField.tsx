@@ -45,7 +45,6 @@ export function CountryField({ countryCode, error, onChange }: CountryFieldProps
       {isPickerOpen && (
         <OptionSheet
           title={label}
-          isSearchable
           options={options}
           selectedValue={countryCode}
           onSelect={onChange}

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ColorDot } from '@/components/ColorDot';
-import { ProgressBar } from '@/components/progress/ProgressBar';
 import { Text } from '@/components/Text';
-import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
 import type { GoalProgress } from '@/data/repositories/goalProgress';
 
+import { GoalProgressBar } from '../goals/GoalProgressBar';
+
 interface GoalGainCardProps {
   goal: GoalProgress;
-  gain: { earlierFraction: number; fraction: number };
+  gain: { earlierSec: number; totalSec: number };
   /** Shown opposite the goal's title. */
   figure: ReactNode;
   children: ReactNode;
@@ -19,7 +19,6 @@ interface GoalGainCardProps {
 
 /** A goal's bar, with what one session adds to it in amber. */
 export function GoalGainCard({ goal, gain, figure, children }: GoalGainCardProps) {
-  const tint = useLifeAreaColor(goal.color);
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -29,11 +28,10 @@ export function GoalGainCard({ goal, gain, figure, children }: GoalGainCardProps
         </Text>
         {figure}
       </View>
-      <ProgressBar
-        label={goal.title}
-        fraction={gain.fraction}
-        gainedFraction={gain.fraction - gain.earlierFraction}
-        tint={tint}
+      <GoalProgressBar
+        goal={goal}
+        totalSec={gain.totalSec}
+        gainedSec={gain.totalSec - gain.earlierSec}
       />
       {children}
     </Card>

@@ -5,9 +5,6 @@ import { useActiveGoals } from '@/queries/goalProgress';
 
 import { formatGoalProgress } from './goalText';
 
-/** A shorter list fits on the screen, and needs no search field. */
-const MIN_SEARCHABLE_GOAL_COUNT = 8;
-
 interface GoalPickerSheetProps {
   selectedGoalId: string | null;
   onSelect: (goal: GoalProgress | null) => void;
@@ -25,7 +22,6 @@ export function GoalPickerSheet({ selectedGoalId, onSelect, onClose }: GoalPicke
   return (
     <OptionSheet
       title={translate('goals.pickerTitle')}
-      isSearchable={goals.length >= MIN_SEARCHABLE_GOAL_COUNT}
       options={[
         { value: null, label: translate('goals.noGoal'), icon: 'remove-circle-outline' },
         ...goalOptions,

@@ -2,16 +2,19 @@ import { calculateProgressFraction } from '@longarc/core/goals/progress';
 
 import { ProgressBar } from '@/components/progress/ProgressBar';
 import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
-import type { GoalSummary } from '@/data/repositories/goalSummaries';
+import type { GoalProgress } from '@/data/repositories/goalProgress';
 
-/** The progress of a goal, with this week's gain in amber. */
-export function GoalProgressBar({ goal }: { goal: GoalSummary }) {
+interface GoalProgressBarProps {
+  goal: Pick<GoalProgress, 'title' | 'color' | 'targetMinutes'>;
+  totalSec: number;
+  /** The part of `totalSec` that is drawn in amber. */
+  gainedSec: number;
+}
+
+export function GoalProgressBar({ goal, totalSec, gainedSec }: GoalProgressBarProps) {
   const tint = useLifeAreaColor(goal.color);
-  const fraction = calculateProgressFraction(goal.focusedSec, goal.targetMinutes);
-  const earlierFraction = calculateProgressFraction(
-    goal.focusedSec - goal.weekFocusedSec,
-    goal.targetMinutes,
-  );
+  const fraction = calculateProgressFraction(totalSec, goal.targetMinutes);
+  const earlierFraction = calculateProgressFraction(totalSec - gainedSec, goal.targetMinutes);
   return (
     <ProgressBar
       fraction={fraction}

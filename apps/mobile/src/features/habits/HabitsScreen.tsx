@@ -1,10 +1,9 @@
-import { addCalendarDays, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { DateSheet } from '@/components/overlays/DateSheet';
+import { PastDateSheet } from '@/components/overlays/PastDateSheet';
 import { QueryView } from '@/components/QueryView';
 import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
 import { formatDate } from '@/i18n/dates';
@@ -81,23 +80,14 @@ export function HabitsScreen() {
         )}
       </QueryView>
       {isChoosingDate && (
-        <DateSheet
+        <PastDateSheet
           title={translate('habits.list.chooseDay')}
           value={date}
           today={today}
-          maximumDate={today}
-          shortcuts={listDateShortcuts(today)}
           onSelect={selectDate}
           onClose={() => setIsChoosingDate(false)}
         />
       )}
     </TabScreen>
   );
-}
-
-function listDateShortcuts(today: CalendarDate) {
-  return [
-    { label: translate('common.dates.today'), date: today },
-    { label: translate('common.dates.yesterday'), date: addCalendarDays(today, -1) },
-  ];
 }

@@ -1,16 +1,12 @@
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { navigateBack } from '@/components/screen/navigateBack';
+import { MissingState } from '@/components/screen/MissingState';
 import { translate } from '@/i18n/translate';
 
 export function MissingHabitState() {
   return (
-    <EmptyState
+    <MissingState
       icon="leaf-outline"
       title={translate('habits.detail.missingTitle')}
       message={translate('habits.detail.missingMessage')}
-    >
-      <Button size="small" label={translate('common.actions.close')} onPress={navigateBack} />
-    </EmptyState>
+    />
   );
 }

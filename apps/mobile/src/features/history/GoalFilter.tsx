@@ -1,4 +1,5 @@
-import { Chip, ChipRow } from '@/components/Chip';
+import { ChipRow } from '@/components/Chip';
+import { OptionChips } from '@/components/forms/OptionChips';
 import { translate } from '@/i18n/translate';
 import { useActiveGoals, useGoalProgress } from '@/queries/goalProgress';
 
@@ -18,22 +19,14 @@ export function GoalFilter({ linkedGoalId, selectedGoalId, onSelect }: GoalFilte
 
   return (
     <ChipRow>
-      <Chip
-        role="radio"
-        label={translate('history.allGoals')}
-        isSelected={selectedGoalId === null}
-        onPress={() => onSelect(null)}
+      <OptionChips
+        options={[
+          { value: null, label: translate('history.allGoals') },
+          ...goals.map(({ id, title, color }) => ({ value: id, label: title, dotColor: color })),
+        ]}
+        selectedValue={selectedGoalId}
+        onSelect={onSelect}
       />
-      {goals.map(({ id, title, color }) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={title}
-          dotColor={color}
-          isSelected={id === selectedGoalId}
-          onPress={() => onSelect(id)}
-        />
-      ))}
     </ChipRow>
   );
 }

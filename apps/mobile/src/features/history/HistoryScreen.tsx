@@ -10,7 +10,6 @@ import { IconButton } from '@/components/IconButton';
 import { SectionHeader } from '@/components/lists/Section';
 import { SectionedList } from '@/components/lists/SectionedList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -89,7 +88,6 @@ interface HistoryListProps {
 function HistoryList({ sessions, goalId, onEndReached }: HistoryListProps) {
   const { today } = useToday();
   const refreshControl = useSyncRefreshControl();
-  const paddingBottom = useBottomInset();
   const countedSessionsByDate = groupBy(
     sessions.filter(({ state }) => state === 'finished'),
     ({ date }) => date,
@@ -113,7 +111,6 @@ function HistoryList({ sessions, goalId, onEndReached }: HistoryListProps) {
       )}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
-      paddingBottom={paddingBottom}
     />
   );
 }

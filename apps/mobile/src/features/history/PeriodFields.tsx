@@ -1,4 +1,3 @@
-import { addCalendarDays } from '@longarc/core/dates/calendarDate';
 import { getZonedDate, getZonedTime } from '@longarc/core/dates/timeZone';
 import {
   pausedMinSchema,
@@ -14,8 +13,8 @@ import { FieldMessage } from '@/components/forms/FieldMessage';
 import type { IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { DateSheet } from '@/components/overlays/DateSheet';
 import { DurationSheet } from '@/components/overlays/DurationSheet';
+import { PastDateSheet } from '@/components/overlays/PastDateSheet';
 import { TimeSheet } from '@/components/overlays/TimeSheet';
 import { formatInstantTime, formatRelativeDate } from '@/i18n/dates';
 import { formatSessionLength } from '@/i18n/sessionText';
@@ -81,15 +80,10 @@ function PeriodFieldSheet({ name, period, onChange, onClose }: PeriodFieldSheetP
   switch (name) {
     case 'date':
       return (
-        <DateSheet
+        <PastDateSheet
           {...sheetProps}
           value={getZonedDate(period.startedAt, timeZone)}
           today={today}
-          maximumDate={today}
-          shortcuts={[today, addCalendarDays(today, -1)].map((date) => ({
-            date,
-            label: formatRelativeDate(date, today),
-          }))}
           onSelect={(date) => onChange(setPeriodDate(period, date, timeZone))}
         />
       );

@@ -2,8 +2,7 @@ import { isSessionActive } from '@longarc/core/sessions/timing';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useSessionSummary } from '@/queries/sessions';
@@ -23,16 +22,16 @@ export function SessionEditScreen() {
   if (session && isSessionActive(session)) return <Redirect href="/focus" />;
   if (session) return <SessionEditor key={id} session={session} />;
   return (
-    <EditorScreen title={translate('history.editor.title')}>
-      <QueryView query={sessionQuery} skeleton={<ListSkeleton rowCount={5} />}>
-        {() => (
-          <EmptyState
-            icon="time-outline"
-            title={translate('history.editor.missingTitle')}
-            message={translate('history.editor.missingMessage')}
-          />
-        )}
-      </QueryView>
-    </EditorScreen>
+    <UnloadedEditorScreen
+      title={translate('history.editor.title')}
+      query={sessionQuery}
+      skeleton={<ListSkeleton rowCount={5} />}
+    >
+      <EmptyState
+        icon="time-outline"
+        title={translate('history.editor.missingTitle')}
+        message={translate('history.editor.missingMessage')}
+      />
+    </UnloadedEditorScreen>
   );
 }

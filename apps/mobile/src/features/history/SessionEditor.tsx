@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { FormError } from '@/components/forms/FormError';
 import { FormTextField } from '@/components/forms/TextField';
+import { ActionRow } from '@/components/lists/ActionRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { EditorScreen } from '@/components/screen/EditorScreen';
@@ -67,11 +68,10 @@ function SessionActions({ session, onDelete }: { session: SessionSummary; onDele
           title={translate('history.editor.saveAsStart')}
           onPress={() => setIsSavingStart(true)}
         />
-        <ListRow
+        <ActionRow
           icon="trash-outline"
           title={translate('history.editor.delete')}
-          titleColor="error"
-          trailing={null}
+          isDestructive
           onPress={() => {
             deleteSession.mutate(session.id);
             onDelete();

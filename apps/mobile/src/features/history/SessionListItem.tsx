@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { ColorDot } from '@/components/ColorDot';
 import { ENERGY_LEVEL_LABELS } from '@/components/forms/RatingPicker';
-import { SwipeableRow, type SwipeAction } from '@/components/lists/SwipeableRow';
+import { createDeleteAction, getAccessibilityActionProps } from '@/components/lists/rowActions';
+import { SwipeableRow } from '@/components/lists/SwipeableRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
@@ -50,18 +51,12 @@ export const SessionListItem = memo(function SessionListItem({
   const energyLabel = session.energy === null ? null : ENERGY_LEVEL_LABELS[session.energy - 1];
   const resultLabel = isCounted ? energyLabel : translate('history.notCounted');
 
-  const deleteAction: SwipeAction = {
-    label: translate('common.actions.delete'),
-    icon: 'trash-outline',
-    tone: 'error',
-    onPress: () => deleteSession.mutate(session.id),
-  };
+  const deleteAction = createDeleteAction(() => deleteSession.mutate(session.id));
 
   return (
     <SwipeableRow itemId={session.id} trailingActions={[deleteAction]}>
       <Touchable
-        accessibilityActions={[{ name: 'delete', label: deleteAction.label }]}
-        onAccessibilityAction={deleteAction.onPress}
+        {...getAccessibilityActionProps([deleteAction])}
         onPress={() => router.navigate(`/session/${session.id}`)}
         style={styles.row}
       >

@@ -5,7 +5,6 @@ import { IconButton } from '@/components/IconButton';
 import { SectionHeader } from '@/components/lists/Section';
 import { SectionedList } from '@/components/lists/SectionedList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -63,7 +62,6 @@ interface InboxListProps {
 
 function InboxList({ invitationItems, notices, onEndReached }: InboxListProps) {
   const refreshControl = useSyncRefreshControl();
-  const bottomInset = useBottomInset();
   const { data: unreadCount } = useUnreadCount();
   const markAllItemsRead = useMarkAllItemsRead();
 
@@ -101,7 +99,6 @@ function InboxList({ invitationItems, notices, onEndReached }: InboxListProps) {
       )}
       renderRow={(notice) => <AssignmentItem key={notice.id} notice={notice} />}
       separatorInset={NOTICE_TEXT_INSET}
-      paddingBottom={bottomInset}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
     />

@@ -1,16 +1,14 @@
 import { parsePastDate } from '@longarc/core/review/journal';
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentProps } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
-import { CardSkeleton } from '@/components/Skeleton';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { translate } from '@/i18n/translate';
 import { useJournalEntry, useStoredDraft } from '@/queries/journal';
 import { useToday } from '@/state/TodayContext';
 
 import { EntryEditor } from './EntryEditor';
+import { EntrySkeleton } from './EntryFields';
 
 /** Starts an entry for today, or for the `date` parameter, which has a draft of its own. */
 export function EntryCreateScreen() {
@@ -20,7 +18,8 @@ export function EntryCreateScreen() {
   const draftQuery = useStoredDraft(draftKey);
 
   const title = translate('journal.newEntry');
-  if (!draftQuery.data) return <UnloadedEditor title={title} query={draftQuery} />;
+  if (!draftQuery.data)
+    return <UnloadedEditorScreen title={title} query={draftQuery} skeleton={<EntrySkeleton />} />;
   return (
     <EntryEditor
       key={draftKey}
@@ -38,8 +37,15 @@ export function EntryEditScreen() {
   const draftQuery = useStoredDraft(id);
 
   const title = translate('journal.editor.title');
-  if (!draftQuery.data) return <UnloadedEditor title={title} query={draftQuery} />;
-  if (!entryQuery.data) return <UnloadedEditor title={title} query={entryQuery} />;
+  if (!draftQuery.data)
+    return <UnloadedEditorScreen title={title} query={draftQuery} skeleton={<EntrySkeleton />} />;
+  if (!entryQuery.data) {
+    return (
+      <UnloadedEditorScreen title={title} query={entryQuery} skeleton={<EntrySkeleton />}>
+        <EmptyState icon="book-outline" title={translate('common.errors.rowMissing')} />
+      </UnloadedEditorScreen>
+    );
+  }
   return (
     <EntryEditor
       key={id}
@@ -48,22 +54,5 @@ export function EntryEditScreen() {
       draftKey={id}
       storedDraft={draftQuery.data}
     />
-  );
-}
-
-/** Shows that `query` is loading, has failed or has found no entry. */
-function UnloadedEditor({
-  title,
-  query,
-}: {
-  title: string;
-  query: ComponentProps<typeof QueryView>['query'];
-}) {
-  return (
-    <EditorScreen title={title}>
-      <QueryView query={query} skeleton={<CardSkeleton height={320} />}>
-        {() => <EmptyState icon="book-outline" title={translate('common.errors.rowMissing')} />}
-      </QueryView>
-    </EditorScreen>
   );
 }

@@ -1,11 +1,10 @@
-import { addCalendarDays } from '@longarc/core/dates/calendarDate';
 import { useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { DateSheet } from '@/components/overlays/DateSheet';
+import { PastDateSheet } from '@/components/overlays/PastDateSheet';
 import { EditorScreen } from '@/components/screen/EditorScreen';
 import { useDiscardGuard } from '@/components/screen/useDiscardGuard';
 import { translate } from '@/i18n/translate';
@@ -51,15 +50,10 @@ export function EntryEditor({ title, ...options }: EntryFormOptions & { title: s
         />
       )}
       {isDateSheetOpen && (
-        <DateSheet
+        <PastDateSheet
           title={translate('journal.editor.day')}
           value={date}
           today={today}
-          maximumDate={today}
-          shortcuts={[
-            { label: translate('common.dates.today'), date: today },
-            { label: translate('common.dates.yesterday'), date: addCalendarDays(today, -1) },
-          ]}
           onSelect={(selectedDate) => form.changeValues({ date: selectedDate })}
           onClose={() => setIsDateSheetOpen(false)}
         />

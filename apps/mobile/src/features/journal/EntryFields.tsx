@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ENERGY_LEVEL_LABELS, RatingPicker } from '@/components/forms/RatingPicker';
 import { TextField } from '@/components/forms/TextField';
 import { confirmDiscard } from '@/components/overlays/dialogs';
+import { CardSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE, SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
@@ -64,6 +65,10 @@ export function EntryFields({ form }: { form: EntryForm }) {
       </View>
     </>
   );
+}
+
+export function EntrySkeleton() {
+  return <CardSkeleton height={330} />;
 }
 
 const styles = StyleSheet.create({

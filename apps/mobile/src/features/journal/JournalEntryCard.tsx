@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { createDeleteAction, getAccessibilityActionProps } from '@/components/lists/rowActions';
 import { SwipeableRow } from '@/components/lists/SwipeableRow';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
@@ -30,19 +31,12 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   const { today } = useToday();
   const { energy, progress } = entry;
   const excerpt = getEntryExcerpt(entry.text, searchTerm);
-  const deleteLabel = translate('common.actions.delete');
-  const deleteEntry = () => onDelete(entry.id);
+  const swipeActions = [createDeleteAction(() => onDelete(entry.id))];
   return (
     <Card style={styles.card}>
-      <SwipeableRow
-        itemId={entry.id}
-        trailingActions={[
-          { label: deleteLabel, icon: 'trash-outline', tone: 'error', onPress: deleteEntry },
-        ]}
-      >
+      <SwipeableRow itemId={entry.id} trailingActions={swipeActions}>
         <Touchable
-          accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-          onAccessibilityAction={deleteEntry}
+          {...getAccessibilityActionProps(swipeActions)}
           onPress={() => router.navigate(`/journal/${entry.id}`)}
           style={styles.content}
         >

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
 import { IconButton } from '@/components/IconButton';
+import { ScreenList } from '@/components/lists/ScreenList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { Screen } from '@/components/screen/Screen';
 import { CardSkeleton } from '@/components/Skeleton';
 import { SPACE } from '@/components/theme/tokens';
@@ -34,7 +33,6 @@ export function JournalView({ viewSwitcher }: { viewSwitcher: ReactNode }) {
   const entriesQuery = useJournalEntries(searchTerm);
   const { mutate: deleteEntry } = useDeleteJournalEntry();
   const refreshControl = useSyncRefreshControl();
-  const bottomInset = useBottomInset();
   useBackButton(() => setSearchText(null), useIsFocused() && isSearching);
 
   return (
@@ -61,7 +59,7 @@ export function JournalView({ viewSwitcher }: { viewSwitcher: ReactNode }) {
           />
         </View>
       )}
-      <FlashList
+      <ScreenList
         data={entriesQuery.data}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (
@@ -81,11 +79,7 @@ export function JournalView({ viewSwitcher }: { viewSwitcher: ReactNode }) {
           </QueryView>
         }
         onEndReached={entriesQuery.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset }}
       />
     </Screen>
   );

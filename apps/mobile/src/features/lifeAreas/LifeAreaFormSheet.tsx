@@ -8,8 +8,8 @@ import type { LifeArea } from '@longarc/core/rows/lifeArea';
 import { useController, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { confirmDiscard } from '@/components/overlays/dialogs';
@@ -48,7 +48,7 @@ export function LifeAreaFormSheet({
     },
   });
   const { control } = form;
-  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
   const color = useController({ control, name: 'color' });
 
   async function saveLifeArea(values: LifeAreaValues) {
@@ -91,8 +91,7 @@ export function LifeAreaFormSheet({
       <ListGroup>
         <LifeAreaColorPicker value={color.field.value} onChange={color.field.onChange} />
       </ListGroup>
-      <FormError control={control} />
-      <Button label={translate('common.actions.save')} isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton control={control} onPress={submitForm} />
       {lifeArea && (
         <>
           <Button

@@ -3,6 +3,8 @@ import { OptionSheet } from '@/components/overlays/OptionSheet';
 import { translate } from '@/i18n/translate';
 import { useLifeAreas } from '@/queries/lifeAreas';
 
+import { filterSelectableLifeAreas, toLifeAreaOption } from './lifeAreaOptions';
+
 interface LifeAreaPickerSheetProps {
   selectedLifeAreaId: string | null;
   onSelect: (lifeAreaId: string | null) => void;
@@ -17,9 +19,7 @@ export function LifeAreaPickerSheet({
   const { data: lifeAreas = [] } = useLifeAreas();
   const options: Option<string | null>[] = [
     { value: null, label: translate('lifeAreas.none'), icon: 'remove-circle-outline' },
-    ...lifeAreas
-      .filter(({ id, archived }) => !archived || id === selectedLifeAreaId)
-      .map(({ id, name, color }) => ({ value: id, label: name, dotColor: color })),
+    ...filterSelectableLifeAreas(lifeAreas, selectedLifeAreaId).map(toLifeAreaOption),
   ];
   return (
     <OptionSheet

@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { createDurationTextSchema } from '@/components/forms/durationTextSchema';
-import { FormError } from '@/components/forms/FormError';
 import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { formatMinutes } from '@/i18n/numbers';
@@ -40,7 +40,7 @@ export function PresetFormSheet({
     defaultValues: { name: preset?.name ?? '', durationMin: String(preset?.durationMin ?? 25) },
   });
   const { control } = form;
-  const { dirtyFields, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
   const typedMin = parseDurationMin(useWatch({ control, name: 'durationMin' }));
   const original = preset?.builtIn && BUILT_IN_PRESETS.find(({ kind }) => kind === preset.kind);
 
@@ -91,8 +91,7 @@ export function PresetFormSheet({
           />
         ))}
       </ChipRow>
-      <FormError control={control} />
-      <Button label={translate('common.actions.save')} isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton control={control} onPress={submitForm} />
       {original && (
         <Button
           variant="plain"

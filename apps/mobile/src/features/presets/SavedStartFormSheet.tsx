@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { SessionLinks } from '@/data/repositories/sessionLinks';
@@ -42,7 +41,7 @@ export function SavedStartFormSheet({
   const { data: presets = [] } = usePresets();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const { control } = form;
-  const { dirtyFields, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
   const presetField = useController({ control, name: 'presetId' }).field;
   const linksField = useController({ control, name: 'links' }).field;
   const submitForm = useFormSubmit(form, async (values) => {
@@ -64,8 +63,7 @@ export function SavedStartFormSheet({
         onSelect={presetField.onChange}
       />
       <SessionLinkFields links={linksField.value} onChange={linksField.onChange} />
-      <FormError control={control} />
-      <Button label={translate('common.actions.save')} isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton control={control} onPress={submitForm} />
       {children}
     </Sheet>
   );

@@ -3,9 +3,9 @@ import { projectSchema, type Project } from '@longarc/core/rows/project';
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
 import { ChipChoice } from '@/components/forms/ChipChoice';
-import { FormError } from '@/components/forms/FormError';
+import { pickDirtyValues } from '@/components/forms/pickDirtyValues';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { translate } from '@/i18n/translate';
@@ -14,6 +14,8 @@ import { useCreateProject, useUpdateProject } from '@/queries/projects';
 import { useTeams } from '@/queries/teams';
 import { useAccount } from '@/state/AccountContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { filterSelectableLifeAreas, toLifeAreaOption } from '../lifeAreas/lifeAreaOptions';
 
 const formSchema = projectSchema.pick({ name: true, lifeAreaId: true, teamId: true });
 
@@ -35,20 +37,14 @@ export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFor
     resolver: zodResolver(formSchema),
     defaultValues: { name: project?.name ?? '', lifeAreaId: project?.lifeAreaId ?? null, teamId },
   });
-  const {
-    control,
-    formState: { dirtyFields, isDirty, isSubmitting },
-  } = form;
+  const { control } = form;
+  const { dirtyFields, isDirty } = form.formState;
   const { field: teamField } = useController({ control, name: 'teamId' });
   const { field: lifeAreaField } = useController({ control, name: 'lifeAreaId' });
 
   const submitForm = useFormSubmit(form, async (values) => {
     if (project) {
-      await updateProject.mutateAsync({
-        id: project.id,
-        name: dirtyFields.name ? values.name : undefined,
-        lifeAreaId: dirtyFields.lifeAreaId ? values.lifeAreaId : undefined,
-      });
+      await updateProject.mutateAsync({ id: project.id, ...pickDirtyValues(values, dirtyFields) });
     } else {
       const { id } = await createProject.mutateAsync(values);
       router.navigate(`/project/${id}`);
@@ -58,9 +54,9 @@ export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFor
 
   const isShared = Boolean(project?.teamId ?? teamId);
   const creationTitle = translate(isShared ? 'projects.newSharedProject' : 'projects.newProject');
-  const lifeAreaOptions = lifeAreas
-    .filter(({ id, archived }) => !archived || id === project?.lifeAreaId)
-    .map(({ id, name, color }) => ({ value: id, label: name, dotColor: color }));
+  const lifeAreaOptions = filterSelectableLifeAreas(lifeAreas, project?.lifeAreaId).map(
+    toLifeAreaOption,
+  );
 
   return (
     <Sheet
@@ -97,10 +93,9 @@ export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFor
           onSelect={lifeAreaField.onChange}
         />
       )}
-      <FormError control={control} />
-      <Button
+      <SubmitButton
+        control={control}
         label={translate(project ? 'common.actions.save' : 'projects.form.create')}
-        isBusy={isSubmitting}
         onPress={submitForm}
       />
     </Sheet>

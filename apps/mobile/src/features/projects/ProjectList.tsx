@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { SectionHeader } from '@/components/lists/Section';
 import { SectionedList } from '@/components/lists/SectionedList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { ListSkeleton } from '@/components/Skeleton';
 import type { ProjectProgress } from '@/data/repositories/projectSummaries';
@@ -18,7 +17,6 @@ import { PROJECT_TEXT_INSET, ProjectListItem } from './ProjectListItem';
 export function ProjectList({ isShared }: { isShared: boolean }) {
   const projectsQuery = useProjectProgress();
   const refreshControl = useSyncRefreshControl();
-  const bottomInset = useBottomInset();
   const [newProject, setNewProject] = useState<{ teamId: string | null } | null>(null);
   const openForm = (teamId: string | null) => setNewProject({ teamId });
 
@@ -53,7 +51,6 @@ export function ProjectList({ isShared }: { isShared: boolean }) {
         renderSectionHeader={renderSectionHeader}
         renderRow={(project) => <ProjectListItem project={project} />}
         separatorInset={PROJECT_TEXT_INSET}
-        paddingBottom={bottomInset}
         refreshControl={refreshControl}
       />
     );

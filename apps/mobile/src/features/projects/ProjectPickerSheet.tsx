@@ -4,8 +4,6 @@ import type { ProjectSummary } from '@/data/repositories/projectSummaries';
 import { translate } from '@/i18n/translate';
 import { useProjects } from '@/queries/projects';
 
-const MIN_SEARCHABLE_COUNT = 8;
-
 interface ProjectPickerSheetProps {
   selectedProjectId: string | null;
   /** Offers only this team's projects, for a task that the user may not move out of it. */
@@ -35,7 +33,6 @@ export function ProjectPickerSheet({
   return (
     <OptionSheet
       title={translate('projects.pickerTitle')}
-      isSearchable={projectOptions.length >= MIN_SEARCHABLE_COUNT}
       options={requiredTeamId ? projectOptions : [noProjectOption, ...projectOptions]}
       selectedValue={selectedProjectId}
       onSelect={(projectId) => onSelect(projects.find(({ id }) => id === projectId) ?? null)}

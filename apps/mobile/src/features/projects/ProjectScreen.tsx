@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { navigateBack } from '@/components/screen/navigateBack';
+import { MissingState } from '@/components/screen/MissingState';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -41,12 +39,10 @@ export function ProjectScreen() {
 
 function MissingProject() {
   return (
-    <EmptyState
+    <MissingState
       icon="folder-open-outline"
       title={translate('projects.detail.missingTitle')}
       message={translate('projects.detail.missingMessage')}
-    >
-      <Button size="small" label={translate('common.actions.close')} onPress={navigateBack} />
-    </EmptyState>
+    />
   );
 }

@@ -1,14 +1,14 @@
-import { calculateProgressFraction, calculateProgressPercent } from '@longarc/core/goals/progress';
+import { calculateProgressPercent } from '@longarc/core/goals/progress';
 import { router } from 'expo-router';
 
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Section } from '@/components/lists/Section';
-import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
 import type { GoalDelta } from '@/data/repositories/weeklyReview';
 import { formatPercent, formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
+import { GoalProgressBar } from '../goals/GoalProgressBar';
 import { ProgressRow } from './ProgressRow';
 
 export function GoalDeltaSection({ goalDeltas }: { goalDeltas: GoalDelta[] }) {
@@ -17,21 +17,21 @@ export function GoalDeltaSection({ goalDeltas }: { goalDeltas: GoalDelta[] }) {
     <Section title={translate('review.goals.title')}>
       <ListGroup separatorInset={SPACE.lg}>
         {goalDeltas.map((goalDelta) => (
-          <GoalDeltaRow key={goalDelta.id} {...goalDelta} />
+          <GoalDeltaRow key={goalDelta.id} goal={goalDelta} />
         ))}
       </ListGroup>
     </Section>
   );
 }
 
-function GoalDeltaRow({ id, title, color, targetMinutes, earlierSec, gainedSec }: GoalDelta) {
-  const tint = useLifeAreaColor(color);
+function GoalDeltaRow({ goal }: { goal: GoalDelta }) {
+  const { id, title, targetMinutes, earlierSec, gainedSec } = goal;
   const startPercent = calculateProgressPercent(earlierSec, targetMinutes);
   const endPercent = calculateProgressPercent(earlierSec + gainedSec, targetMinutes);
-  const endFraction = calculateProgressFraction(earlierSec + gainedSec, targetMinutes);
+
   return (
     <ProgressRow
-      label={title}
+      title={title}
       detail={
         endPercent > startPercent
           ? translate('review.goals.from', { percent: formatPercent(startPercent) })
@@ -43,10 +43,9 @@ function GoalDeltaRow({ id, title, color, targetMinutes, earlierSec, gainedSec }
           ? translate('review.goals.gained', { duration: formatSeconds(gainedSec) })
           : translate('review.goals.noneGained')
       }
-      tint={tint}
-      fraction={endFraction}
-      gainedFraction={endFraction - calculateProgressFraction(earlierSec, targetMinutes)}
       onPress={() => router.navigate(`/goal/${id}`)}
-    />
+    >
+      <GoalProgressBar goal={goal} totalSec={earlierSec + gainedSec} gainedSec={gainedSec} />
+    </ProgressRow>
   );
 }

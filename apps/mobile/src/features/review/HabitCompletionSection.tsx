@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Section } from '@/components/lists/Section';
+import { ProgressBar } from '@/components/progress/ProgressBar';
 import { useTheme } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
 import type { HabitCompletion } from '@/data/repositories/habitDays';
@@ -19,12 +20,16 @@ export function HabitCompletionSection({ completions }: { completions: HabitComp
         {completions.map((completion) => (
           <ProgressRow
             key={completion.habit.id}
-            label={completion.habit.name}
+            title={completion.habit.name}
             {...formatCompletion(completion)}
-            tint={colors.primary}
-            fraction={(completion.percent ?? 0) / 100}
             onPress={() => router.navigate(`/habit/${completion.habit.id}`)}
-          />
+          >
+            <ProgressBar
+              label={completion.habit.name}
+              tint={colors.primary}
+              fraction={(completion.percent ?? 0) / 100}
+            />
+          </ProgressRow>
         ))}
       </ListGroup>
     </Section>

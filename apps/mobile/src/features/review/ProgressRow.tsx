@@ -1,26 +1,35 @@
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from '@/components/progress/ProgressBar';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 
-interface ProgressRowProps extends ComponentProps<typeof ProgressBar> {
+interface ProgressRowProps {
+  title: string;
   /** Text that leads up to `result`. */
   detail: string;
   result?: string;
   footnote?: string;
   onPress: () => void;
+  /** The bar. */
+  children: ReactNode;
 }
 
 /** A goal or habit with its figures for the week, over a bar. */
-export function ProgressRow({ detail, result, footnote, onPress, ...barProps }: ProgressRowProps) {
+export function ProgressRow({
+  title,
+  detail,
+  result,
+  footnote,
+  onPress,
+  children,
+}: ProgressRowProps) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.labels}>
         <Text weight="semibold" numberOfLines={2} style={styles.title}>
-          {barProps.label}
+          {title}
         </Text>
         <Text variant="subhead" color="textSecondary" align="right" style={styles.figures}>
           {detail}
@@ -29,9 +38,7 @@ export function ProgressRow({ detail, result, footnote, onPress, ...barProps }: 
           </Text>
         </Text>
       </View>
-      <View aria-hidden>
-        <ProgressBar {...barProps} />
-      </View>
+      <View aria-hidden>{children}</View>
       {footnote !== undefined && (
         <Text variant="caption" color="textSecondary">
           {footnote}

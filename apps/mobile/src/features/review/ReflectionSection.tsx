@@ -7,14 +7,13 @@ import { Icon } from '@/components/Icon';
 import { Section } from '@/components/lists/Section';
 import { QueryView } from '@/components/QueryView';
 import { useScreenScrollRef } from '@/components/screen/ScrollContent';
-import { CardSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 import { useStoredDraft, useWeeklyEntry } from '@/queries/journal';
 import { useToday } from '@/state/TodayContext';
 
-import { EntryFields } from '../journal/EntryFields';
+import { EntryFields, EntrySkeleton } from '../journal/EntryFields';
 import { useEntryForm, type EntryFormOptions } from '../journal/useEntryForm';
 import { OutlookSection } from './OutlookSection';
 
@@ -33,13 +32,12 @@ export function ReflectionSection({ weekStart }: { weekStart: CalendarDate }) {
     setShouldRevealOutlook(false);
   }
 
-  const skeleton = <CardSkeleton height={330} />;
   return (
     <>
       <Section title={translate('review.reflection.title')}>
-        <QueryView query={entryQuery} skeleton={skeleton}>
+        <QueryView query={entryQuery} skeleton={<EntrySkeleton />}>
           {(entry) => (
-            <QueryView query={draftQuery} skeleton={skeleton}>
+            <QueryView query={draftQuery} skeleton={<EntrySkeleton />}>
               {(storedDraft) => (
                 <ReflectionForm
                   entry={entry ?? { type: 'weekly', date: weekStart }}

@@ -1,12 +1,11 @@
 import { listTimeZoneChoices, searchTimeZoneChoices } from '@longarc/core/dates/timeZoneChoices';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
 import { ListGroupCell } from '@/components/lists/ListGroup';
-import { useBottomInset } from '@/components/screen/bottomInset';
+import { ScreenList } from '@/components/lists/ScreenList';
 import { navigateBack } from '@/components/screen/navigateBack';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
@@ -18,7 +17,6 @@ import { useChooseTimeZone, useDeviceTimeZone } from '@/queries/timeZone';
 import { TimeZoneOption } from './TimeZoneOption';
 
 export function TimeZoneScreen() {
-  const bottomInset = useBottomInset();
   const { timezone } = useProfile();
   const deviceTimeZone = useDeviceTimeZone();
   const chooseTimeZone = useChooseTimeZone();
@@ -44,7 +42,7 @@ export function TimeZoneScreen() {
           onChangeText={setSearchTerm}
         />
       </View>
-      <FlashList
+      <ScreenList
         data={choices}
         keyExtractor={({ timeZone }) => timeZone}
         renderItem={({ item: choice, index }) => (
@@ -64,10 +62,6 @@ export function TimeZoneScreen() {
             message={translate('settings.timeZone.noMatchesHint')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset }}
       />
     </Screen>
   );

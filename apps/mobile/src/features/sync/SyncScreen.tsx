@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-
+import { ScreenList } from '@/components/lists/ScreenList';
 import { SectionHeader } from '@/components/lists/Section';
 import { requestConfirmation } from '@/components/overlays/dialogs';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { Screen } from '@/components/screen/Screen';
 import { CardSkeleton } from '@/components/Skeleton';
-import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 import {
   useClearRejectedChanges,
@@ -19,18 +16,16 @@ import { RejectedChangeCard } from './RejectedChangeCard';
 import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncScreen() {
-  const bottomInset = useBottomInset();
   const changesQuery = useRejectedChanges();
   const rejectedCount = useRejectedChangeCount();
   return (
     <Screen>
       <NavigationBar title={translate('sync.title')} />
-      <FlashList
+      <ScreenList
         data={changesQuery.data}
         keyExtractor={({ sequence }) => String(sequence)}
         renderItem={({ item }) => <RejectedChangeCard change={item} />}
         onEndReached={changesQuery.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <SyncStatusCard />
@@ -45,7 +40,6 @@ export function SyncScreen() {
             {() => null}
           </QueryView>
         }
-        contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset }}
       />
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo, useState } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '@/components/forms/CheckMark';
 import { playHaptic } from '@/components/haptics';
+import { getAccessibilityActionProps } from '@/components/lists/rowActions';
 import type { ReorderActions } from '@/components/lists/SortableListGroup';
 import { SwipeableRow } from '@/components/lists/SwipeableRow';
 import { Text } from '@/components/Text';
@@ -40,12 +41,6 @@ export const TaskListItem = memo(function TaskListItem({
     setTaskStatus.mutate({ id: task.id, status: isDone ? 'open' : 'done' });
   }
 
-  function runAccessibilityAction(event: AccessibilityActionEvent) {
-    const swipeAction = swipeActions.find(({ label }) => label === event.nativeEvent.actionName);
-    if (swipeAction) swipeAction.onPress();
-    else reorderActions?.onAccessibilityAction(event);
-  }
-
   return (
     <SwipeableRow itemId={task.id} leadingAction={leadingAction} trailingActions={trailingActions}>
       <View style={styles.row}>
@@ -59,11 +54,7 @@ export const TaskListItem = memo(function TaskListItem({
           <CheckMark isChecked={isDone} tint={tint} />
         </Touchable>
         <Touchable
-          accessibilityActions={[
-            ...swipeActions.map(({ label }) => ({ name: label, label })),
-            ...(reorderActions?.accessibilityActions ?? []),
-          ]}
-          onAccessibilityAction={runAccessibilityAction}
+          {...getAccessibilityActionProps(swipeActions, reorderActions)}
           onPress={() => router.navigate(`/task/${task.id}`)}
           style={styles.labels}
         >

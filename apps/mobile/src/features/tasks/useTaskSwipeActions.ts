@@ -1,5 +1,6 @@
 import { addCalendarDays } from '@longarc/core/dates/calendarDate';
 
+import { createDeleteAction } from '@/components/lists/rowActions';
 import type { SwipeAction } from '@/components/lists/SwipeableRow';
 import type { TaskSummary } from '@/data/repositories/taskSummaries';
 import { translate } from '@/i18n/translate';
@@ -43,12 +44,7 @@ export function useTaskSwipeActions(task: TaskSummary, onPickDay: () => void): T
     tone: 'warning',
     onPress: () => setTaskStatus.mutate({ id: task.id, status: 'skipped' }),
   };
-  const deleteAction: SwipeAction = {
-    label: translate('common.actions.delete'),
-    icon: 'trash-outline',
-    tone: 'error',
-    onPress: () => deleteTask.mutate(task.id),
-  };
+  const deleteAction = createDeleteAction(() => deleteTask.mutate(task.id));
 
   if (task.status === 'done') return { trailingActions: [deleteAction] };
   const planActions =

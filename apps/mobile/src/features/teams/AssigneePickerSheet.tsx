@@ -6,8 +6,6 @@ import { useAccount } from '@/state/AccountContext';
 
 import { formatMemberName, formatWorkload } from './memberText';
 
-const MIN_SEARCHABLE_COUNT = 8;
-
 interface AssigneePickerSheetProps {
   teamId: string;
   selectedAssigneeId: string | null;
@@ -34,7 +32,6 @@ export function AssigneePickerSheet({
   return (
     <OptionSheet
       title={translate('teams.assignee.pickerTitle')}
-      isSearchable={members.length >= MIN_SEARCHABLE_COUNT}
       options={[
         { value: null, label: translate('teams.assignee.none'), icon: 'remove-circle-outline' },
         ...memberOptions,

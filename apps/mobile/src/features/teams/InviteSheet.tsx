@@ -3,9 +3,8 @@ import { invitationRequestSchema } from '@longarc/core/api/teams';
 import { INVITATION_LIFETIME_DAYS } from '@longarc/core/teams/invitations';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { EMAIL_INPUT_PROPS } from '@/components/forms/inputPresets';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { translate } from '@/i18n/translate';
@@ -49,10 +48,9 @@ export function InviteSheet({ teamId, onClose }: { teamId: string; onClose: () =
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={translate('teams.invitations.send')}
-        isBusy={form.formState.isSubmitting}
         onPress={submitForm}
       />
     </Sheet>

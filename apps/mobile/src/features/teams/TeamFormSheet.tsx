@@ -5,8 +5,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { translate } from '@/i18n/translate';
@@ -56,10 +55,9 @@ export function TeamFormSheet({ team, onClose }: TeamFormSheetProps) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={translate(team ? 'common.actions.save' : 'teams.form.create')}
-        isBusy={form.formState.isSubmitting}
         onPress={submitForm}
       />
     </Sheet>

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { navigateBack } from '@/components/screen/navigateBack';
+import { MissingState } from '@/components/screen/MissingState';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { ListSkeleton } from '@/components/Skeleton';
@@ -63,12 +62,10 @@ export function TeamScreen() {
 
 function MissingTeam() {
   return (
-    <EmptyState
+    <MissingState
       icon="people-outline"
       title={translate('teams.missingTitle')}
       message={translate('teams.missingMessage')}
-    >
-      <Button size="small" label={translate('common.actions.close')} onPress={navigateBack} />
-    </EmptyState>
+    />
   );
 }

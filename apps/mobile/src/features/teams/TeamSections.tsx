@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { ActionRow } from '@/components/lists/ActionRow';
 import { ListGroup } from '@/components/lists/ListGroup';
-import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
 import { PageTitle } from '@/components/screen/PageTitle';
 import type { TeamDetail } from '@/data/repositories/teams';
@@ -69,13 +69,7 @@ function ProjectsSection({ team }: { team: TeamDetail }) {
           <ProjectListItem key={project.id} project={project} />
         ))}
         {!hasProjects && (
-          <ListRow
-            icon="add"
-            title={translate('teams.firstProject')}
-            titleColor="primary"
-            trailing={null}
-            onPress={openForm}
-          />
+          <ActionRow icon="add" title={translate('teams.firstProject')} onPress={openForm} />
         )}
       </ListGroup>
       {isFormOpen && <ProjectFormSheet teamId={team.id} onClose={() => setIsFormOpen(false)} />}

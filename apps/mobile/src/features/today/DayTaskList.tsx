@@ -2,8 +2,8 @@ import { calculateOrderUpdates } from '@longarc/core/tasks/ordering';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ActionRow } from '@/components/lists/ActionRow';
 import { Separator } from '@/components/lists/ListGroup';
-import { ListRow } from '@/components/lists/ListRow';
 import { SortableListGroup, type ReorderActions } from '@/components/lists/SortableListGroup';
 import { createStyleHook } from '@/components/theme/ThemeProvider';
 import { CORNER_RADIUS } from '@/components/theme/tokens';
@@ -38,12 +38,10 @@ export function DayTaskList({ tasks, taskCount, rowLimit, onShowMore, footer }: 
 
   const footerWithShowMore = (
     <>
-      <ListRow
+      <ActionRow
         icon="chevron-down"
         title={translate('today.showMore')}
-        titleColor="primary"
         value={formatNumber(taskCount - rowLimit)}
-        trailing={null}
         onPress={onShowMore}
       />
       {footer && <Separator />}

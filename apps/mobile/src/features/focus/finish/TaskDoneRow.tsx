@@ -1,7 +1,6 @@
-import { CheckMark } from '@/components/forms/CheckMark';
 import { playHaptic } from '@/components/haptics';
+import { CheckboxRow } from '@/components/lists/CheckboxRow';
 import { ListGroup } from '@/components/lists/ListGroup';
-import { ListRow } from '@/components/lists/ListRow';
 import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import { translate } from '@/i18n/translate';
 import { useLinkedTask } from '@/queries/sessionSetup';
@@ -16,12 +15,10 @@ export function TaskDoneRow({ taskId, color }: { taskId: string; color: string |
   const isDone = task.status === 'done';
   return (
     <ListGroup>
-      <ListRow
-        role="checkbox"
-        aria-checked={isDone}
-        leading={<CheckMark isChecked={isDone} tint={tint} />}
+      <CheckboxRow
         title={translate('focus.result.markTaskDone')}
-        trailing={null}
+        isChecked={isDone}
+        tint={tint}
         onPress={() => {
           playHaptic(isDone ? 'selection' : 'success');
           setTaskStatus.mutate({ id: taskId, status: isDone ? 'open' : 'done' });

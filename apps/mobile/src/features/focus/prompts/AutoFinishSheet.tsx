@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ColorDot } from '@/components/ColorDot';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
-import { Text } from '@/components/Text';
-import { SPACE } from '@/components/theme/tokens';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import { formatSessionLength, formatSessionTimes } from '@/i18n/sessionText';
 import { translate } from '@/i18n/translate';
 import { useAcknowledgeAutoFinish, useUnacknowledgedAutoFinish } from '@/queries/sessions';
@@ -23,9 +21,7 @@ export function AutoFinishSheet() {
   const closeSheet = () => acknowledge.mutate(session.id);
   return (
     <Sheet key={session.id} title={translate('focus.autoFinish.title')} onClose={closeSheet}>
-      <Text color="textSecondary" style={styles.message}>
-        {translate('focus.autoFinish.message')}
-      </Text>
+      <SheetDescription>{translate('focus.autoFinish.message')}</SheetDescription>
       <ListGroup>
         <ListRow
           leading={<ColorDot color={session.color} size={10} />}
@@ -46,5 +42,3 @@ export function AutoFinishSheet() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: SPACE.xs } });

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ColorDot } from '@/components/ColorDot';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
-import { Text } from '@/components/Text';
-import { SPACE } from '@/components/theme/tokens';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import { formatInstantTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
@@ -28,9 +26,7 @@ export function FinishFirstSheet() {
   const { name, color, state, startedAt } = prompt.activeSession;
   return (
     <Sheet title={translate('focus.finishFirst.title')} onClose={() => answerFinishFirst(false)}>
-      <Text color="textSecondary" style={styles.message}>
-        {translate('focus.finishFirst.message')}
-      </Text>
+      <SheetDescription>{translate('focus.finishFirst.message')}</SheetDescription>
       <ListGroup>
         <ListRow
           leading={<ColorDot color={color} size={10} />}
@@ -53,5 +49,3 @@ export function FinishFirstSheet() {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ message: { paddingHorizontal: SPACE.xs } });

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import type { GoalProgress } from '@/data/repositories/goalProgress';
-import { formatMinutes, formatSeconds } from '@/i18n/numbers';
+import { formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useGoalPace } from '@/queries/goalPace';
 import { useToday } from '@/state/TodayContext';
 
+import { formatGoalProgress } from '../../goals/goalText';
 import { formatPace } from '../../goals/paceText';
 import { GoalGainCard } from '../GoalGainCard';
 import { useFocusedSec } from '../useClockValue';
@@ -37,10 +38,7 @@ export function LiveGoalCard({ session, goal }: { session: FocusSession; goal: G
     >
       <View style={styles.footer}>
         <Text variant="caption" color="textSecondary">
-          {translate('goals.progress', {
-            focused: formatSeconds(gain.totalSec),
-            target: formatMinutes(goal.targetMinutes),
-          })}
+          {formatGoalProgress({ ...goal, focusedSec: gain.totalSec })}
         </Text>
         <Text variant="caption" color="textSecondary">
           {gain.fraction === 1 ? translate('goals.pace.reached') : paceText}

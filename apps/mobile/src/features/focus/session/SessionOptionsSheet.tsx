@@ -1,6 +1,7 @@
 import type { FocusSession } from '@longarc/core/rows/focusSession';
 import { router } from 'expo-router';
 
+import { ActionRow } from '@/components/lists/ActionRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { SwitchRow } from '@/components/lists/SwitchRow';
@@ -44,11 +45,10 @@ export function SessionOptionsSheet({ session, onClose }: SessionOptionsSheetPro
             router.navigate('/history');
           }}
         />
-        <ListRow
+        <ActionRow
           icon="trash-outline"
           title={translate('focus.options.discard')}
-          titleColor="error"
-          trailing={null}
+          isDestructive
           onPress={() => discardSession.mutate(session.id)}
         />
       </ListGroup>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { ActionRow } from '@/components/lists/ActionRow';
 import { ListGroup } from '@/components/lists/ListGroup';
-import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
 import { QueryView } from '@/components/QueryView';
 import { ListSkeleton } from '@/components/Skeleton';
@@ -61,11 +61,9 @@ function ActionList({ goalId }: { goalId: string }) {
             <TaskListItem key={task.id} task={task} listKind="goal" />
           ))}
           {tasks.length > rowCount && (
-            <ListRow
+            <ActionRow
               icon="chevron-down"
               title={translate('goals.detail.moreActions')}
-              titleColor="primary"
-              trailing={null}
               onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
             />
           )}

@@ -31,7 +31,7 @@ export function GoalTotalCard({ goal, history }: GoalDetail) {
         <GoalChart goal={goal} history={history} />
       ) : (
         <>
-          <GoalProgressBar goal={goal} />
+          <GoalProgressBar goal={goal} totalSec={goal.focusedSec} gainedSec={goal.weekFocusedSec} />
           <Text variant="caption" color="textSecondary">
             {translate('goals.chart.empty')}
           </Text>

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
-import { ListSkeleton } from '@/components/Skeleton';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { translate } from '@/i18n/translate';
 import { useLifeAreas } from '@/queries/lifeAreas';
 
@@ -12,13 +10,7 @@ export function GoalCreateScreen() {
   const { lifeAreaId } = useLocalSearchParams<{ lifeAreaId?: string }>();
   const query = useLifeAreas();
   if (!query.data) {
-    return (
-      <EditorScreen title={translate('goals.newGoal')}>
-        <QueryView query={query} skeleton={<ListSkeleton />}>
-          {() => null}
-        </QueryView>
-      </EditorScreen>
-    );
+    return <UnloadedEditorScreen title={translate('goals.newGoal')} query={query} />;
   }
 
   const lifeAreas = query.data.filter(({ archived }) => !archived);

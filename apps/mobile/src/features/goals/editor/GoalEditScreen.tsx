@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
-import { ListSkeleton } from '@/components/Skeleton';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { translate } from '@/i18n/translate';
 import { useGoalProgress } from '@/queries/goalProgress';
 
@@ -14,10 +12,8 @@ export function GoalEditScreen() {
   const query = useGoalProgress(id);
   if (query.data) return <GoalEditor goal={query.data} />;
   return (
-    <EditorScreen title={translate('goals.actions.edit')}>
-      <QueryView query={query} skeleton={<ListSkeleton />}>
-        {() => <MissingGoalState />}
-      </QueryView>
-    </EditorScreen>
+    <UnloadedEditorScreen title={translate('goals.actions.edit')} query={query}>
+      <MissingGoalState />
+    </UnloadedEditorScreen>
   );
 }

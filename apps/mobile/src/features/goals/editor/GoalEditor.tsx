@@ -12,6 +12,7 @@ import { useLifeAreas } from '@/queries/lifeAreas';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
 import { LifeAreaFormSheet } from '../../lifeAreas/LifeAreaFormSheet';
+import { filterSelectableLifeAreas } from '../../lifeAreas/lifeAreaOptions';
 import { GoalFields } from './GoalFields';
 import { useGoalForm } from './useGoalForm';
 
@@ -52,7 +53,7 @@ export function GoalEditor({ goal, defaultLifeAreaId }: GoalEditorProps) {
     >
       <GoalFields
         form={form}
-        lifeAreas={lifeAreas.filter(({ id, archived }) => !archived || id === goal?.lifeAreaId)}
+        lifeAreas={filterSelectableLifeAreas(lifeAreas, goal?.lifeAreaId)}
         focusedSec={goal?.focusedSec}
         autoFocus={!goal}
         onAddLifeArea={() => setIsAddingLifeArea(true)}

@@ -60,7 +60,12 @@ export const GoalCard = memo(function GoalCard({ goal, onBreakDown }: GoalCardPr
           </Text>
         </View>
         {/* The key keeps a recycled cell from animating from another goal's value. */}
-        <GoalProgressBar key={goal.id} goal={goal} />
+        <GoalProgressBar
+          key={goal.id}
+          goal={goal}
+          totalSec={goal.focusedSec}
+          gainedSec={goal.weekFocusedSec}
+        />
         <View style={[styles.wrappingRow, styles.totals]}>
           <Text variant="caption" color="textSecondary">
             {progress}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenList } from '@/components/lists/ScreenList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { CardSkeleton } from '@/components/Skeleton';
 import { SPACE } from '@/components/theme/tokens';
@@ -25,7 +24,6 @@ interface GoalListProps {
 export function GoalList({ filter, emptyState, footer }: GoalListProps) {
   const query = usePagedGoalSummaries(filter);
   const refreshControl = useSyncRefreshControl();
-  const bottomInset = useBottomInset();
   const [goalToBreakDown, setGoalToBreakDown] = useState<GoalSummary | null>(null);
 
   if (query.data?.length === 0) {
@@ -48,7 +46,7 @@ export function GoalList({ filter, emptyState, footer }: GoalListProps) {
         }
       >
         {(goals) => (
-          <FlashList
+          <ScreenList
             data={goals}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
@@ -57,11 +55,8 @@ export function GoalList({ filter, emptyState, footer }: GoalListProps) {
               </View>
             )}
             ListFooterComponent={footer}
-            // Otherwise a goal that is added or unfiltered at the top stays scrolled out of view.
-            maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={query.loadMore}
             refreshControl={refreshControl}
-            contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomInset }}
           />
         )}
       </QueryView>

@@ -3,8 +3,11 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
+import { OptionChips } from '@/components/forms/OptionChips';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
+
+import { toLifeAreaOption } from '../../lifeAreas/lifeAreaOptions';
 
 interface LifeAreaFilterProps {
   lifeAreas: LifeArea[];
@@ -17,22 +20,14 @@ export function LifeAreaFilter({ lifeAreas, selectedLifeAreaId, onSelect }: Life
   return (
     <View style={styles.container}>
       <ChipRow>
-        <Chip
-          role="radio"
-          label={translate('goals.list.all')}
-          isSelected={selectedLifeAreaId === undefined}
-          onPress={() => onSelect(undefined)}
+        <OptionChips
+          options={[
+            { value: undefined, label: translate('goals.list.all') },
+            ...lifeAreas.map(toLifeAreaOption),
+          ]}
+          selectedValue={selectedLifeAreaId}
+          onSelect={onSelect}
         />
-        {lifeAreas.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            dotColor={color}
-            isSelected={id === selectedLifeAreaId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
         <Chip
           icon="options-outline"
           label={translate('goals.list.editLifeAreas')}

@@ -8,9 +8,8 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/forms/FieldMessage';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { WeekdayPicker } from '@/components/forms/WeekdayPicker';
 import { playHaptic } from '@/components/haptics';
@@ -106,10 +105,9 @@ export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: 
           selectTextOnFocus
           enterKeyHint="done"
         />
-        <FormError control={control} />
-        <Button
+        <SubmitButton
+          control={control}
           label={translate('goals.breakDown.submit')}
-          isBusy={formState.isSubmitting}
           onPress={submitForm}
         />
       </Sheet>

@@ -1,7 +1,7 @@
 import type { DayPlanItem } from '@longarc/core/goals/dayPlan';
 
-import { CheckMark } from '@/components/forms/CheckMark';
 import { Icon } from '@/components/Icon';
+import { CheckboxRow } from '@/components/lists/CheckboxRow';
 import { ListRow } from '@/components/lists/ListRow';
 import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import type { GoalSummary } from '@/data/repositories/goalSummaries';
@@ -47,13 +47,12 @@ export function DayPlanRow({ goal, neededTodayMin, isSelected, onToggle }: DayPl
     plannedDate &&
     translate('goals.planMyDay.movesFrom', { date: formatDate(plannedDate, 'weekdayDayMonth') });
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
+    <CheckboxRow
       title={title}
       subtitle={moveNote ? `${details}\n${moveNote}` : details}
-      leading={<CheckMark isChecked={isSelected} tint={tint} shape="square" />}
-      trailing={null}
+      isChecked={isSelected}
+      tint={tint}
+      shape="square"
       onPress={onToggle}
     />
   );

@@ -7,9 +7,8 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextInput } from '@/components/forms/TextInput';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -98,12 +97,7 @@ export function HabitAmountForm({ day, onEdit, onSaved }: HabitAmountFormProps) 
           style={styles.stepButton}
         />
       </FieldFrame>
-      <FormError control={form.control} />
-      <Button
-        label={translate('common.actions.save')}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton control={form.control} onPress={submitForm} />
     </>
   );
 }

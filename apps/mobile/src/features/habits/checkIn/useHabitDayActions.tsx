@@ -1,7 +1,7 @@
 import type { HabitDay } from '@longarc/core/habits/habitDay';
 import { useState } from 'react';
-import type { AccessibilityActionEvent } from 'react-native';
 
+import { getAccessibilityActionProps } from '@/components/lists/rowActions';
 import type { ReorderActions } from '@/components/lists/SortableListGroup';
 import type { SwipeAction } from '@/components/lists/SwipeableRow';
 import { translate } from '@/i18n/translate';
@@ -31,17 +31,7 @@ export function useHabitDayActions(day: HabitDay, reorderActions?: ReorderAction
 
   return {
     swipeActions,
-    accessibilityProps: {
-      accessibilityActions: [
-        ...swipeActions.map(({ label }) => ({ name: label, label })),
-        ...(reorderActions?.accessibilityActions ?? []),
-      ],
-      onAccessibilityAction(event: AccessibilityActionEvent) {
-        const action = swipeActions.find(({ label }) => label === event.nativeEvent.actionName);
-        if (action) action.onPress();
-        else reorderActions?.onAccessibilityAction(event);
-      },
-    },
+    accessibilityProps: getAccessibilityActionProps(swipeActions, reorderActions),
     sheet: isEditing && <HabitDaySheet day={day} onClose={() => setIsEditing(false)} />,
   };
 }

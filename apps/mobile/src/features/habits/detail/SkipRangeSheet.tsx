@@ -10,9 +10,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/forms/FieldMessage';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { SwitchRow } from '@/components/lists/SwitchRow';
@@ -48,7 +47,7 @@ export function SkipRangeSheet({ habitId, onClose }: { habitId: string; onClose:
       includesAllHabits: false,
     },
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors } = form.formState;
   const [startDate, endDate, includesAllHabits] = useWatch({
     control: form.control,
     name: ['startDate', 'endDate', 'includesAllHabits'],
@@ -93,12 +92,11 @@ export function SkipRangeSheet({ habitId, onClose }: { habitId: string; onClose:
             hint={translate('habits.skip.description')}
           />
         </View>
-        <FormError control={form.control} />
-        <Button
+        <SubmitButton
+          control={form.control}
           label={translate('habits.skip.submit', {
             count: countDaysBetween(startDate, endDate) + 1,
           })}
-          isBusy={isSubmitting}
           onPress={submitForm}
         />
       </Sheet>

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
-import { ListSkeleton } from '@/components/Skeleton';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { translate } from '@/i18n/translate';
 import { useHabit } from '@/queries/habits';
 
@@ -15,10 +13,8 @@ export function HabitEditScreen() {
 
   if (habitQuery.data) return <HabitEditor habitId={id} initialHabit={habitQuery.data} />;
   return (
-    <EditorScreen title={translate('habits.form.editTitle')}>
-      <QueryView query={habitQuery} skeleton={<ListSkeleton />}>
-        {() => <MissingHabitState />}
-      </QueryView>
-    </EditorScreen>
+    <UnloadedEditorScreen title={translate('habits.form.editTitle')} query={habitQuery}>
+      <MissingHabitState />
+    </UnloadedEditorScreen>
   );
 }

@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
-import { EditorScreen } from '@/components/screen/EditorScreen';
-import { navigateBack } from '@/components/screen/navigateBack';
+import { MissingState } from '@/components/screen/MissingState';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useTask } from '@/queries/tasks';
@@ -29,18 +26,16 @@ export function TaskEditScreen() {
     </>
   );
   return (
-    <EditorScreen title={translate('tasks.editor.title')}>
-      <QueryView query={taskQuery} skeleton={skeleton}>
-        {() => (
-          <EmptyState
-            icon="trash-outline"
-            title={translate('tasks.editor.missingTitle')}
-            message={translate('tasks.editor.missingMessage')}
-          >
-            <Button size="small" label={translate('common.actions.close')} onPress={navigateBack} />
-          </EmptyState>
-        )}
-      </QueryView>
-    </EditorScreen>
+    <UnloadedEditorScreen
+      title={translate('tasks.editor.title')}
+      query={taskQuery}
+      skeleton={skeleton}
+    >
+      <MissingState
+        icon="trash-outline"
+        title={translate('tasks.editor.missingTitle')}
+        message={translate('tasks.editor.missingMessage')}
+      />
+    </UnloadedEditorScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { CheckMark } from '@/components/forms/CheckMark';
+import { CheckboxRow } from '@/components/lists/CheckboxRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
@@ -32,12 +32,10 @@ export function TaskProgressSection({
             task.status === 'open' && <TaskFocusButton taskId={task.id} title={task.title} />
           }
         />
-        <ListRow
-          role="checkbox"
-          aria-checked={isDone}
-          leading={<CheckMark isChecked={isDone} tint={tint} />}
+        <CheckboxRow
           title={translate('tasks.editor.markDone')}
-          trailing={null}
+          isChecked={isDone}
+          tint={tint}
           onPress={() => form.setValue('status', isDone ? 'open' : 'done')}
         />
       </ListGroup>

@@ -7,8 +7,6 @@ import { useRecentTags } from '@/queries/tasks';
 
 import { TASK_FIELD_ICONS } from '../taskFieldIcons';
 
-const MIN_SEARCHABLE_COUNT = 8;
-
 interface FilterSheetProps {
   onSelect: (value: string) => void;
   onClose: () => void;
@@ -29,13 +27,7 @@ export function FilterOptionSheet({ emptyMessage, ...sheetProps }: FilterOptionS
       </Sheet>
     );
   }
-  return (
-    <OptionSheet
-      {...sheetProps}
-      selectedValue=""
-      isSearchable={options.length >= MIN_SEARCHABLE_COUNT}
-    />
-  );
+  return <OptionSheet {...sheetProps} selectedValue="" />;
 }
 
 export function TagFilterSheet(props: FilterSheetProps) {

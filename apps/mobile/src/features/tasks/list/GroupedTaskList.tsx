@@ -1,12 +1,11 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListGroupCell } from '@/components/lists/ListGroup';
 import { SectionHeader } from '@/components/lists/Section';
+import { SectionedList } from '@/components/lists/SectionedList';
 import { QueryView } from '@/components/QueryView';
-import { useBottomInset } from '@/components/screen/bottomInset';
 import { ListSkeleton } from '@/components/Skeleton';
 import { SPACE } from '@/components/theme/tokens';
 import {
@@ -28,7 +27,6 @@ import { EmptyTaskList, type EmptyTaskListProps } from './EmptyTaskList';
 export function GroupedTaskList(props: EmptyTaskListProps) {
   const tasksQuery = useGroupedTasks(props.filter);
   const refreshControl = useSyncRefreshControl();
-  const paddingBottom = useBottomInset();
   const list = useRef<FlashListRef<GroupedTask>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -42,54 +40,29 @@ export function GroupedTaskList(props: EmptyTaskListProps) {
   return (
     <QueryView query={tasksQuery} skeleton={skeleton}>
       {(rows) => (
-        <FlashList
+        <SectionedList
           ref={list}
-          data={rows}
-          keyExtractor={({ task }) => task.id}
-          renderItem={({ item, index }) => (
-            <GroupedTaskCell
-              row={item}
-              isFirst={rows[index - 1]?.groupKey !== item.groupKey}
-              isLast={rows[index + 1]?.groupKey !== item.groupKey}
-            />
-          )}
+          items={rows}
+          getSectionKey={({ groupKey }) => groupKey}
+          renderSectionHeader={(row) => <GroupHeader row={row} />}
+          renderRow={({ task }) => <TaskListItem task={task} listKind="all" />}
           ListEmptyComponent={<EmptyTaskList {...props} />}
-          // The default would scroll after a row that moves to another day.
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={tasksQuery.loadMore}
           onEndReachedThreshold={2}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
         />
       )}
     </QueryView>
   );
 }
 
-function GroupedTaskCell({
-  row,
-  isFirst,
-  isLast,
-}: {
-  row: GroupedTask;
-  isFirst: boolean;
-  isLast: boolean;
-}) {
+function GroupHeader({ row }: { row: GroupedTask }) {
   const { today } = useToday();
   return (
-    <>
-      {isFirst && (
-        <SectionHeader
-          title={formatGroupTitle(row, today)}
-          detail={row.groupTaskCount === undefined ? undefined : formatNumber(row.groupTaskCount)}
-        />
-      )}
-      <ListGroupCell isFirst={isFirst} isLast={isLast}>
-        <TaskListItem task={row.task} listKind="all" />
-      </ListGroupCell>
-    </>
+    <SectionHeader
+      title={formatGroupTitle(row, today)}
+      detail={row.groupTaskCount === undefined ? undefined : formatNumber(row.groupTaskCount)}
+    />
   );
 }
 
