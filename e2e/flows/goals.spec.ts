@@ -105,7 +105,7 @@ test('a goal is archived, reopened, deleted and restored', async ({ openDevice }
   await goalCard.click();
   await pressButton(page, 'Goal options');
   await pressButton(page, 'Delete goal');
-  await expect(page.getByText('What are you working toward?')).toBeVisible();
+  await expect(page.getByText('What are you working towards?')).toBeVisible();
   await pressButton(page, 'Undo');
   await expect(goalCard).toBeVisible();
 });

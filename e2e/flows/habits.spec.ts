@@ -71,7 +71,7 @@ test('Undo brings a deleted habit back with its check-in', async ({ openDevice }
   await page.getByRole('checkbox', { name: 'Stretch' }).click();
   await openHabit(page, 'Stretch');
   await pressButton(page, 'More');
-  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete habit');
   await expect(page.getByText('No habits yet')).toBeVisible();
 
   await pressButton(page, 'Undo');

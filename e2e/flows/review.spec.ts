@@ -30,14 +30,14 @@ test('acceptance 12: the weekly reminder arrives on Sunday at 18:00, and saving 
   await notification.click();
   await expect(page.getByText('Sunday, 18:00')).toHaveCount(0);
   await page.getByLabel('Your week').fill('Mornings worked best.');
-  await pressButton(page, 'Save review');
+  await pressButton(page, 'Save reflection');
 
   await expect
     .poll(() => user.pullRows('journalEntry'))
     .toMatchObject([{ type: 'weekly', date: '2027-01-11', text: 'Mornings worked best.' }]);
   await openTab(page, 'Journal');
   await expect(
-    page.getByRole('button', { name: '11 Jan – 17 Jan Weekly review Mornings worked best.' }),
+    page.getByRole('button', { name: '11 – 17 January Reflection Mornings worked best.' }),
   ).toBeVisible();
 });
 
@@ -58,7 +58,7 @@ test('a weekly reminder that starts the app days later opens its own week', asyn
 
   await pressButton(page, 'Cold start');
 
-  await expect(page.getByText('11 Jan – 17 Jan')).toBeVisible();
+  await expect(page.getByText('11 – 17 January')).toBeVisible();
 });
 
 test('a draft survives closing the editor and restarting the app', async ({ openDevice }) => {

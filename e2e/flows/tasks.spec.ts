@@ -11,7 +11,7 @@ test('acceptance 2: a new account has an empty Today, Goals and Habits', async (
 
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
   await openTab(page, 'Goals');
-  await expect(page.getByText('What are you working toward?')).toBeVisible();
+  await expect(page.getByText('What are you working towards?')).toBeVisible();
   await openTab(page, 'Habits');
   await expect(page.getByText('No habits yet')).toBeVisible();
 });

@@ -61,7 +61,7 @@ test('focus paused, its options and the session bar', async ({ openDevice }) => 
   await pressButton(page, 'Start focus on Call the bank');
   await captureWithText(page, 'Keep going', 'focus-finish-first');
   await pressButton(page, 'Finish and start');
-  await captureWithText(page, 'Count toward a goal', 'focus-no-goal');
+  await captureWithText(page, 'Count towards a goal', 'focus-no-goal');
   await pressButton(page, 'Finish');
   await captureWithText(page, 'Under a minute', 'focus-under-a-minute');
 });
@@ -107,7 +107,7 @@ test('focus on first use', async ({ openDevice }) => {
   await pressButton(page, 'Done');
   await captureWithText(page, 'in the future', 'history-add-error');
   await page.goto('/session/unknown');
-  await captureWithText(page, 'This session is gone', 'history-missing');
+  await captureWithText(page, 'This session was deleted', 'history-missing');
 });
 
 test('presets and Saved Starts', async ({ openDevice }) => {
@@ -128,7 +128,7 @@ test('presets and Saved Starts', async ({ openDevice }) => {
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit Saved Starts');
-  await captureWithText(page, 'Hold and drag', 'saved-starts');
+  await captureWithText(page, 'Touch and hold', 'saved-starts');
   await page.getByRole('button', { name: /^Morning pages/ }).click();
   await captureWithText(page, 'Edit Saved Start', 'saved-start-edit');
 });
@@ -165,5 +165,5 @@ test('history after two offline starts', async ({ openDevice }) => {
   await pressButton(page, 'Got it');
   await pressButton(page, 'Focus');
   await pressButton(page, 'History');
-  await captureWithText(page, 'Overlaps another', 'history-marks');
+  await captureWithText(page, 'Overlaps another session', 'history-marks');
 });

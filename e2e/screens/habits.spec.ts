@@ -90,7 +90,7 @@ test('habit with a long name, archived and missing', async ({ openDevice }) => {
 
   await openHabit(page, 'Practise');
   await pressButton(page, 'More');
-  await pressButton(page, 'Edit');
+  await pressButton(page, 'Edit habit');
   await captureWithText(page, 'Changes apply from today', 'habit-editor-existing');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'More');

@@ -56,7 +56,7 @@ function scrollToTopOf(locator) {
 test('review with history', async ({ openDevice }) => {
   const page = await openDevice(await createUserWithHistory());
   await openTab(page, 'Review');
-  await expect(page.getByText('on these days last week')).toBeVisible();
+  await expect(page.getByText('on this time last week')).toBeVisible();
   await captureScreen(page, 'review-current');
 
   await pressButton(page, 'Previous week');
@@ -70,13 +70,13 @@ test('review with history', async ({ openDevice }) => {
   await captureScreen(page, 'review-habits');
 
   await pressButton(page, 'Next week');
-  await expect(page.getByRole('button', { name: 'Save review' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save reflection' })).toBeVisible();
   await page.getByRole('radio', { name: '4, Good' }).click();
   await page.getByLabel('Your week').fill('Early starts worked. Keep Friday for feedback.');
   await scrollToTopOf(page.getByRole('heading', { name: 'Reflection' }));
   await captureScreen(page, 'review-reflection');
 
-  await pressButton(page, 'Save review');
+  await pressButton(page, 'Save reflection');
   await expect(page.getByRole('button', { name: 'Plan Spring 10K' })).toBeInViewport();
   await captureScreen(page, 'review-outlook');
 
@@ -135,7 +135,7 @@ test('journal with history', async ({ openDevice }) => {
   await captureScreen(page, 'journal');
 
   await page.getByText('Two sessions before lunch').click();
-  await expect(page.getByText('What this day held')).toBeVisible();
+  await expect(page.getByText('On this day')).toBeVisible();
   await captureScreen(page, 'journal-editor');
 
   await pressButton(page, 'Cancel');

@@ -50,7 +50,7 @@ test('first use', async ({ openDevice }) => {
   await openProjects(page);
   await captureWithText(page, 'Keep related tasks together', 'projects-empty');
   await openTab(page, 'Shared');
-  await captureWithText(page, 'Shared projects start with a team', 'projects-shared-empty');
+  await captureWithText(page, 'Sharing starts with a team', 'projects-shared-empty');
   await openTab(page, 'Teams');
   await captureWithText(page, 'Work on projects together', 'teams-empty');
   await pressButton(page, 'New team');

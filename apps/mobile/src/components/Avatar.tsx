@@ -22,10 +22,10 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }) {
       }}
     >
       <Text
-        variant={size > 40 ? 'headline' : 'subhead'}
         weight="bold"
         color="onPrimary"
         allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.5 }}
       >
         {characters[0]?.toUpperCase()}
       </Text>

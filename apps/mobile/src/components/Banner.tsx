@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACE.xl,
+    columnGap: SPACE.lg,
     marginTop: -SPACE.xs,
     marginBottom: -SPACE.md,
   },

@@ -20,9 +20,9 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <CircularProgress size={128} strokeWidth={4} fraction={0.14} tint={colors.highlight}>
+      <CircularProgress size={104} strokeWidth={4} fraction={0.14} tint={colors.highlight}>
         <View style={styles.iconCircle}>
-          <Icon name={icon} size={42} color="primary" />
+          <Icon name={icon} size={36} color="primary" />
         </View>
       </CircularProgress>
       <Text variant="headline" align="center" style={styles.title}>
@@ -45,11 +45,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xxl,
+    paddingVertical: SPACE.xl,
   },
   iconCircle: {
-    width: 96,
-    height: 96,
+    width: 78,
+    height: 78,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER_RADIUS.pill,
@@ -61,6 +61,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACE.sm,
+    marginHorizontal: -SPACE.lg,
     marginTop: SPACE.lg,
   },
 }));

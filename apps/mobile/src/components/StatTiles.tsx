@@ -1,20 +1,26 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 
 import { Card } from './Card';
 import { Text } from './Text';
-import { MAX_FONT_SCALE, SPACE } from './theme/tokens';
+import { SPACE } from './theme/tokens';
 
-const MIN_TILE_WIDTH = 80;
+/** The row width that three values such as "16 h 23 min" need at the regular size. */
+const MIN_REGULAR_ROW_WIDTH = 340;
 
-/** Tiles in a row, which wraps when the text is large. */
+/** Three tiles in a row. A tile whose text does not fit moves to the next line. */
 export function StatTiles({ stats }: { stats: { label: string; value: string }[] }) {
-  const minWidth = MIN_TILE_WIDTH * Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const { width, onLayout } = useMeasuredWidth();
+  const isCompact = width > 0 && width < MIN_REGULAR_ROW_WIDTH;
   return (
-    <View style={styles.row}>
+    <View onLayout={onLayout} style={styles.row}>
       {stats.map(({ label, value }) => (
-        <Card key={label} accessible style={[styles.tile, { minWidth }]}>
-          <Text variant="headline">{value}</Text>
-          <Text variant="caption" color="textSecondary">
+        <Card key={label} accessible style={[styles.tile, isCompact && styles.compactTile]}>
+          <Text variant="headline" style={isCompact && styles.compactValue}>
+            {value}
+          </Text>
+          <Text variant={isCompact ? 'small' : 'caption'} color="textSecondary">
             {label}
           </Text>
         </Card>
@@ -25,5 +31,7 @@ export function StatTiles({ stats }: { stats: { label: string; value: string }[]
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  tile: { flex: 1, gap: 1, padding: SPACE.md, paddingRight: SPACE.xs },
+  tile: { flexGrow: 1, minWidth: '31%', gap: 1, padding: SPACE.md, paddingRight: SPACE.sm },
+  compactTile: { minWidth: '28%', paddingLeft: 10 },
+  compactValue: { fontSize: 15 },
 });

@@ -24,6 +24,8 @@ const DATE_FORMATS = {
   day: createFormat({ day: 'numeric' }),
   /** 14 Jan */
   dayMonth: createFormat({ day: 'numeric', month: 'short' }),
+  /** 14 January */
+  dayLongMonth: createFormat({ day: 'numeric', month: 'long' }),
   /** 14 Jan 2027 */
   dayMonthYear: createFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
   /** Thu 14 Jan */

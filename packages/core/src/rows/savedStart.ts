@@ -6,7 +6,7 @@ export const savedStartSchema = ownedRowSchema.extend({
   presetId: idSchema,
   taskId: allowNull(idSchema),
   goalId: allowNull(idSchema),
-  label: createNameSchema('Give the Saved Start a label.'),
+  label: createNameSchema('Give the Saved Start a name.'),
   order: z.int32().default(0),
 });
 

@@ -10,7 +10,7 @@ import { navigateBack } from './navigateBack';
 export function MissingState(props: Omit<ComponentProps<typeof EmptyState>, 'children'>) {
   return (
     <EmptyState {...props}>
-      <Button size="small" label={translate('common.actions.close')} onPress={navigateBack} />
+      <Button size="small" label={translate('common.actions.goBack')} onPress={navigateBack} />
     </EmptyState>
   );
 }

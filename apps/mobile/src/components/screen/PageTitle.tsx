@@ -4,6 +4,9 @@ import { ColorDot } from '../ColorDot';
 import { Text } from '../Text';
 import { SPACE } from '../theme/tokens';
 
+/** A longer title would push the content off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 interface PageTitleProps {
   title: string;
   overline?: string;
@@ -24,7 +27,7 @@ export function PageTitle({ title, overline, dotColor, description }: PageTitleP
           </Text>
         </View>
       )}
-      <Text role="heading" variant="largeTitle">
+      <Text role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
         {title}
       </Text>
       {description !== undefined && (

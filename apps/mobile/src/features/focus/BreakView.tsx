@@ -20,7 +20,6 @@ import { useToday } from '@/state/TodayContext';
 
 import { ButtonPair } from './ButtonPair';
 import { TimerDial } from './dial/TimerDial';
-import { FocusHeader } from './FocusHeader';
 import { FocusHeading } from './FocusHeading';
 import { useBreakRemainingSec } from './useClockValue';
 import { useCompletionHaptic } from './useCompletionHaptic';
@@ -31,28 +30,25 @@ export function BreakView({ currentBreak }: { currentBreak: Break }) {
   const endBreak = useEndBreak();
 
   return (
-    <>
-      <FocusHeader />
-      <ScrollContent
-        footer={
-          <ButtonPair>
-            <Button
-              variant="secondary"
-              label={translate('focus.break.end')}
-              onPress={() => endBreak.mutate()}
-            />
-            <Button
-              icon="play"
-              label={translate('focus.break.startNext')}
-              onPress={() => nextSetup && startSession(nextSetup)}
-            />
-          </ButtonPair>
-        }
-      >
-        <BreakTimer currentBreak={currentBreak} />
-        <View style={styles.details}>{nextSetup && <NextSession setup={nextSetup} />}</View>
-      </ScrollContent>
-    </>
+    <ScrollContent
+      footer={
+        <ButtonPair>
+          <Button
+            variant="secondary"
+            label={translate('focus.break.end')}
+            onPress={() => endBreak.mutate()}
+          />
+          <Button
+            icon="play"
+            label={translate('focus.break.startNext')}
+            onPress={() => nextSetup && startSession(nextSetup)}
+          />
+        </ButtonPair>
+      }
+    >
+      <BreakTimer currentBreak={currentBreak} />
+      <View style={styles.details}>{nextSetup && <NextSession setup={nextSetup} />}</View>
+    </ScrollContent>
   );
 }
 

@@ -11,6 +11,7 @@ import { useDependencies } from '@/state/AppContext';
 
 import { BreakView } from './BreakView';
 import { FinishSheet } from './finish/FinishSheet';
+import { FocusHeader } from './FocusHeader';
 import { FocusSkeleton } from './FocusSkeleton';
 import { ReadyView } from './ready/ReadyView';
 import { SessionView } from './session/SessionView';
@@ -60,18 +61,21 @@ function FocusContent({ linkedSource }: { linkedSource: SetupSource }) {
     );
   }
   return (
-    <QueryView query={sessionQuery} skeleton={<FocusSkeleton />}>
-      {() => (
-        <QueryView query={breakQuery} skeleton={<FocusSkeleton />}>
-          {(currentBreak) =>
-            currentBreak && Date.parse(currentBreak.endsAt) + BREAK_EXPIRY_MS > openedAtMs ? (
-              <BreakView currentBreak={currentBreak} />
-            ) : (
-              <ReadyView source={source} onChange={setSource} />
-            )
-          }
-        </QueryView>
-      )}
-    </QueryView>
+    <>
+      <FocusHeader />
+      <QueryView query={sessionQuery} skeleton={<FocusSkeleton />}>
+        {() => (
+          <QueryView query={breakQuery} skeleton={<FocusSkeleton />}>
+            {(currentBreak) =>
+              currentBreak && Date.parse(currentBreak.endsAt) + BREAK_EXPIRY_MS > openedAtMs ? (
+                <BreakView currentBreak={currentBreak} />
+              ) : (
+                <ReadyView source={source} onChange={setSource} />
+              )
+            }
+          </QueryView>
+        )}
+      </QueryView>
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { isSessionActive } from '@longarc/core/sessions/timing';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { EmptyState } from '@/components/EmptyState';
 import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
@@ -27,7 +26,7 @@ export function SessionEditScreen() {
       query={sessionQuery}
       skeleton={<ListSkeleton rowCount={5} />}
     >
-      <EmptyState
+      <MissingState
         icon="time-outline"
         title={translate('history.editor.missingTitle')}
         message={translate('history.editor.missingMessage')}

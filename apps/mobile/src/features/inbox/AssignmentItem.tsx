@@ -9,7 +9,8 @@ import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import type { AssignmentNotice } from '@/data/repositories/inbox';
-import { formatRelativeDate, formatTimeAgo } from '@/i18n/dates';
+import { formatTimeAgo } from '@/i18n/dates';
+import { formatInlineDate } from '@/i18n/taskText';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useMarkItemRead, usePlanAssignedTask } from '@/queries/inbox';
@@ -55,8 +56,8 @@ export function AssignmentItem({ notice }: { notice: AssignmentNotice }) {
           </Text>
           {plannedDate && (
             <Text variant="caption" weight="semibold" color="primary">
-              {translate('inbox.assignments.planned', {
-                date: formatRelativeDate(plannedDate, today),
+              {translate('tasks.details.plannedFor', {
+                date: formatInlineDate(plannedDate, today),
               })}
             </Text>
           )}
@@ -76,19 +77,23 @@ function PlanActions({ notice }: { notice: AssignmentNotice }) {
 
   return (
     <View style={styles.actions}>
-      <ChipGroup>
-        <Chip
-          isSelected
-          icon="sunny-outline"
-          label={translate('tasks.actions.planToday')}
-          onPress={() => planTask(today)}
-        />
-        <Chip
-          isOnCard
-          label={translate('tasks.actions.pickDay')}
-          onPress={() => setIsDateSheetOpen(true)}
-        />
-      </ChipGroup>
+      <View style={styles.indent} />
+      <View style={styles.chips}>
+        {' '}
+        <ChipGroup>
+          <Chip
+            isSelected
+            icon="sunny-outline"
+            label={translate('tasks.actions.planToday')}
+            onPress={() => planTask(today)}
+          />
+          <Chip
+            isOnCard
+            label={translate('tasks.actions.pickDay')}
+            onPress={() => setIsDateSheetOpen(true)}
+          />
+        </ChipGroup>
+      </View>
       {isDateSheetOpen && (
         <DateSheet
           title={translate('tasks.actions.pickDay')}
@@ -112,5 +117,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   labels: { flex: 1, gap: 1 },
-  actions: { marginTop: -SPACE.xs, paddingLeft: NOTICE_TEXT_INSET, paddingBottom: 10 },
+  actions: {
+    flexDirection: 'row',
+    marginTop: -SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: 10,
+  },
+  // The indent shrinks before the chips wrap.
+  indent: { flex: 1, maxWidth: AVATAR_SIZE + SPACE.md },
+  chips: { flexShrink: 1 },
 });

@@ -6,11 +6,19 @@ import { formatDate, formatDayAndMonth, formatRelativeDate, isSameYear } from '@
 import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
-/** Formats as "4 Jan – 10 Jan", ending in the year when it is not that of `today`. */
+/** Formats as "4 – 10 January", "29 Mar – 4 Apr" or, outside the year of `today`, "7 Dec – 13 Dec 2026". */
 export function formatWeekRange(weekStart: CalendarDate, today: CalendarDate): string {
+  const weekEnd = getWeekEnd(weekStart);
+  const isInOneMonth = formatDate(weekStart, 'monthYear') === formatDate(weekEnd, 'monthYear');
+  if (isInOneMonth && isSameYear(weekEnd, today)) {
+    const endDay = formatDate(weekEnd, 'day');
+    const days = translate('review.range', { start: formatDate(weekStart, 'day'), end: endDay });
+    // Hermes has no `formatRange`. Replacing the day keeps the locale's order of day and month.
+    return formatDate(weekEnd, 'dayLongMonth').replace(endDay, days);
+  }
   return translate('review.range', {
     start: formatDate(weekStart, 'dayMonth'),
-    end: formatDayAndMonth(getWeekEnd(weekStart), today),
+    end: formatDayAndMonth(weekEnd, today),
   });
 }
 

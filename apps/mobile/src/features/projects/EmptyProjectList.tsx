@@ -23,7 +23,7 @@ export function EmptyProjectList({ isShared, onCreate }: EmptyProjectListProps) 
       <Button
         size="small"
         icon="add"
-        label={translate('projects.newProject')}
+        label={translate('projects.addProject')}
         onPress={() => onCreate(null)}
       />
     </EmptyState>
@@ -47,7 +47,7 @@ function EmptySharedList({ onCreate }: Pick<EmptyProjectListProps, 'onCreate'>) 
       <Button
         size="small"
         icon="add"
-        label={translate(firstTeam ? 'projects.newSharedProject' : 'teams.newTeam')}
+        label={translate(firstTeam ? 'projects.addProject' : 'teams.startTeam')}
         onPress={() => (firstTeam ? onCreate(firstTeam.id) : setIsTeamFormOpen(true))}
       />
       {isTeamFormOpen && <TeamFormSheet onClose={() => setIsTeamFormOpen(false)} />}

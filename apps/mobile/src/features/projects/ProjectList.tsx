@@ -22,14 +22,13 @@ export function ProjectList({ isShared }: { isShared: boolean }) {
 
   function renderSectionHeader({ archived, teamId, teamName }: ProjectProgress) {
     if (archived) return <SectionHeader title={translate('projects.archived')} />;
+    if (!teamName) return <SectionHeader title={translate('projects.active')} />;
     return (
       <SectionHeader
-        title={teamName ?? translate('projects.active')}
+        title={teamName}
         action={{
           label: translate('projects.newProject'),
-          accessibleLabel: teamName
-            ? translate('projects.newProjectInTeam', { teamName })
-            : undefined,
+          accessibleLabel: translate('projects.newProjectInTeam', { teamName }),
           onPress: () => openForm(teamId),
         }}
       />

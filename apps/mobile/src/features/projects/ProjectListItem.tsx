@@ -31,7 +31,7 @@ export function ProjectListItem({ project }: { project: ProjectProgress }) {
       ])}
       leading={
         <CircularProgress size={RING_SIZE} strokeWidth={4.5} fraction={percent / 100} tint={tint}>
-          {percent === 100 && <Icon name="checkmark" size={16} tint={tint} />}
+          <Icon name={percent === 100 ? 'checkmark' : 'folder'} size={13} tint={tint} />
         </CircularProgress>
       }
       onPress={() => router.navigate(`/project/${project.id}`)}

@@ -31,6 +31,7 @@ export function ProjectOverview({ project }: { project: ProjectDetail }) {
       />
       {project.archived && (
         <Banner
+          tone="neutral"
           icon="archive-outline"
           message={translate('projects.detail.archivedMessage')}
           actions={[

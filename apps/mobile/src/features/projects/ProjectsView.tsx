@@ -1,27 +1,24 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
-import { useProfile } from '@/queries/profile';
 
 import { TeamList } from '../teams/TeamList';
 import { ProjectList } from './ProjectList';
+import { PROJECT_SCOPES, type useProjectScope } from './useProjectScope';
 
-const SCOPES = ['personal', 'shared', 'teams'] as const;
-
-/** The Projects half of the Tasks tab. Basic mode shows personal projects only. */
-export function ProjectsView() {
-  const isAdvanced = useProfile().mode === 'advanced';
-  const [selectedScope, setSelectedScope] = useState<(typeof SCOPES)[number]>('personal');
-  const scope = isAdvanced ? selectedScope : 'personal';
-
+/** The Projects half of the Tasks tab. */
+export function ProjectsView({
+  scope,
+  canChooseScope,
+  selectScope,
+}: ReturnType<typeof useProjectScope>) {
   return (
     <View style={styles.container}>
-      {isAdvanced && (
+      {canChooseScope && (
         <View role="tablist" aria-label={translate('projects.scopes.label')} style={styles.tabs}>
-          {SCOPES.map((value) => (
+          {PROJECT_SCOPES.map((value) => (
             <Chip
               key={value}
               role="tab"
@@ -29,7 +26,7 @@ export function ProjectsView() {
               aria-selected={value === scope}
               label={translate(`projects.scopes.${value}`)}
               isSelected={value === scope}
-              onPress={() => setSelectedScope(value)}
+              onPress={() => selectScope(value)}
             />
           ))}
         </View>

@@ -12,7 +12,9 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { translate } from '@/i18n/translate';
 
 import { TabHeader } from '../navigation/TabScreen';
+import { ProjectsAddButton } from '../projects/ProjectsAddButton';
 import { ProjectsView } from '../projects/ProjectsView';
+import { useProjectScope } from '../projects/useProjectScope';
 import { GroupedTaskList } from './list/GroupedTaskList';
 import { TaskFilterBar } from './list/TaskFilterBar';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -21,6 +23,7 @@ const VIEWS = ['tasks', 'projects'] as const;
 
 export function TasksScreen() {
   const showsProjects = useLocalSearchParams().view === 'projects';
+  const projectScope = useProjectScope();
   const [filter, setFilter] = useState(DEFAULT_TASK_FILTER);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
@@ -37,7 +40,9 @@ export function TasksScreen() {
   return (
     <Screen>
       <TabHeader title={translate('common.tabs.tasks')}>
-        {!showsProjects && (
+        {showsProjects ? (
+          <ProjectsAddButton scope={projectScope.scope} />
+        ) : (
           <>
             <IconButton
               icon={showsSearch ? 'close' : 'search'}
@@ -72,7 +77,7 @@ export function TasksScreen() {
         {!showsProjects && <TaskFilterBar filter={filter} onFilterChange={changeFilter} />}
       </View>
       {showsProjects ? (
-        <ProjectsView />
+        <ProjectsView {...projectScope} />
       ) : (
         <GroupedTaskList filter={filter} onFilterChange={changeFilter} onAddTask={openQuickAdd} />
       )}

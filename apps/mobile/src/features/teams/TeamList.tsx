@@ -27,7 +27,6 @@ export function TeamList() {
   const teamsQuery = useTeams();
   const refreshControl = useSyncRefreshControl();
   const [isFormOpen, setIsFormOpen] = useState(false);
-  const createAction = { label: translate('teams.newTeam'), onPress: () => setIsFormOpen(true) };
 
   function renderTeams(teams: TeamSummary[]) {
     if (teams.length === 0) {
@@ -37,13 +36,18 @@ export function TeamList() {
           title={translate('teams.emptyTitle')}
           message={translate('teams.emptyMessage')}
         >
-          <Button size="small" icon="add" {...createAction} />
+          <Button
+            size="small"
+            icon="add"
+            label={translate('teams.startTeam')}
+            onPress={() => setIsFormOpen(true)}
+          />
         </EmptyState>
       );
     }
     return (
       <>
-        <SectionHeader title={translate('teams.listTitle')} action={createAction} />
+        <SectionHeader title={translate('teams.listTitle')} />
         <ListGroup separatorInset={SPACE.lg + ICON_SIZE + SPACE.md}>
           {teams.map((team) => (
             <TeamListItem key={team.id} team={team} />

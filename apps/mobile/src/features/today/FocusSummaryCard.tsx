@@ -12,6 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import type { GoalGain } from '@/data/repositories/today';
 import { formatMinutes, formatPercent, formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
+import { useActiveSession } from '@/queries/activeSession';
 import { useProfile } from '@/queries/profile';
 
 export const SUMMARY_CARD_HEIGHT = 136;
@@ -47,11 +48,7 @@ export function FocusSummaryCard({ gains }: { gains: GoalGain[] }) {
           {gainLines.map((gain) => (
             <GainLine key={gain.goalId} gain={gain} />
           ))}
-          {gainLines.length === 0 && (
-            <Text variant="caption" color="textSecondary">
-              {translate(focusedSec === 0 ? 'today.summary.noFocus' : 'today.summary.noGoal')}
-            </Text>
-          )}
+          {gainLines.length === 0 && <NoGainHint hasFocusTime={focusedSec > 0} />}
         </View>
         <CircularProgress
           size={96}
@@ -75,6 +72,16 @@ export function FocusSummaryCard({ gains }: { gains: GoalGain[] }) {
   );
 }
 
+function NoGainHint({ hasFocusTime }: { hasFocusTime: boolean }) {
+  const { data: activeSession } = useActiveSession();
+  const idleHint = hasFocusTime ? 'noGoal' : 'noFocus';
+  return (
+    <Text variant="caption" color="textSecondary">
+      {translate(`today.summary.${activeSession ? 'inSession' : idleHint}`)}
+    </Text>
+  );
+}
+
 function GainLine({ gain }: { gain: GoalGain }) {
   return (
     <View style={styles.gain}>
@@ -82,7 +89,7 @@ function GainLine({ gain }: { gain: GoalGain }) {
       <Text variant="caption" numberOfLines={1} style={styles.goalTitle}>
         {gain.goalTitle}
       </Text>
-      <Text variant="caption" weight="bold" color="highlight">
+      <Text variant="caption" weight="bold" color="highlight" style={styles.gainDuration}>
         {formatGain(gain)}
       </Text>
     </View>
@@ -124,5 +131,6 @@ const styles = StyleSheet.create({
   duration: { marginBottom: 6 },
   gain: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 3 },
   goalTitle: { flexShrink: 1 },
+  gainDuration: { flexShrink: 0 },
   target: { marginTop: -3 },
 });

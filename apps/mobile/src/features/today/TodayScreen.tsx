@@ -62,9 +62,11 @@ function DayPlan() {
 
   return (
     <>
-      <QueryView query={gainsQuery} skeleton={<CardSkeleton height={SUMMARY_CARD_HEIGHT} />}>
-        {(gains) => (!isEmpty || gains.length > 0) && <FocusSummaryCard gains={gains} />}
-      </QueryView>
+      {!tasksQuery.isError && (
+        <QueryView query={gainsQuery} skeleton={<CardSkeleton height={SUMMARY_CARD_HEIGHT} />}>
+          {(gains) => (!isEmpty || gains.length > 0) && <FocusSummaryCard gains={gains} />}
+        </QueryView>
+      )}
       <QueryView query={tasksQuery} skeleton={<ListSkeleton />}>
         {(dayTasks) =>
           isEmpty ? (

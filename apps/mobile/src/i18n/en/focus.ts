@@ -36,9 +36,9 @@ export const focus = {
     goal: 'Goal',
     noTask: 'No task',
     doneTask: 'Done',
-    addGoal: 'Count toward a goal',
-    searchHint: 'Search to find any other task, including finished ones.',
-    followsTask: 'Time on this task counts toward its goal, %{goal}.',
+    addGoal: 'Count towards a goal',
+    searchHint: 'Search to find any other task, including completed ones.',
+    followsTask: 'Time on this task counts towards its goal, %{goal}.',
   },
   options: {
     title: 'Session options',
@@ -59,8 +59,7 @@ export const focus = {
     markAchieved: 'Mark as achieved',
     achieved: 'Goal achieved. Well done.',
     shortTitle: 'Under a minute',
-    shortMessage:
-      'That one was too short to count, and that’s fine. Start again when you’re ready.',
+    shortMessage: 'Too short to count, and that’s fine. Start again when you’re ready.',
     startAgain: 'Start again',
   },
   break: {
@@ -86,7 +85,7 @@ export const focus = {
     cancel: 'Keep going',
   },
   autoFinish: {
-    title: 'An earlier session was finished for you',
+    title: 'We finished an earlier session',
     message:
       'Two of your devices each had a session going. The earlier one now ends where the later one began.',
     confirm: 'Got it',

@@ -20,14 +20,14 @@ export const goals = {
     overdue: 'Past its date',
     onPace: 'On pace',
     behind: 'Needs %{needed} a day',
-    needsMore: 'Needs more',
+    needsMore: 'Needs more time',
     tooFewSessions: '%{needed} a day',
   },
   list: {
     all: 'All',
     addGoal: 'Add a goal',
     editLifeAreas: 'Life areas',
-    emptyTitle: 'What are you working toward?',
+    emptyTitle: 'What are you working towards?',
     emptyMessage: 'Give a goal a number of hours. Every focus session moves it forward.',
     emptyLifeAreaTitle: 'No active goals in %{name}',
     achievedEmptyTitle: 'No achieved goals yet',
@@ -40,7 +40,7 @@ export const goals = {
   actions: {
     menu: 'Goal options',
     edit: 'Edit goal',
-    achieve: 'Mark achieved',
+    achieve: 'Mark as achieved',
     archive: 'Archive',
     archiveDescription: 'Put it aside and keep its hours',
     reopen: 'Reopen',
@@ -70,7 +70,7 @@ export const goals = {
   },
   missing: {
     title: 'This goal was deleted',
-    message: 'Its tasks and sessions are still in Tasks and History.',
+    message: 'Its tasks and sessions are kept.',
     showGoals: 'See your goals',
   },
   detail: {
@@ -87,7 +87,7 @@ export const goals = {
     },
     zeroAverage: 'No sessions in the last four weeks. One brings the forecast back.',
     reachedTitle: 'You reached %{target}',
-    reachedMessage: 'Mark the goal achieved, or raise the target and keep going.',
+    reachedMessage: 'Mark it as achieved, or raise the target and keep going.',
     overdueMessage: 'This was due %{date}, with %{remaining} to go.',
     achievedMessage: 'You achieved this goal with %{focused} of focus.',
     archivedMessage: 'This goal is archived, with %{focused} of focus kept.',
@@ -118,7 +118,7 @@ export const goals = {
     forGoal: 'Break it down: %{title}',
     description: 'Turn this goal into a daily action',
     offerMessage:
-      'Pick your days and Longarc works out the time. It waits in Today, one tap from starting.',
+      'Pick your days and Longarc works out the time. The action waits in Today, one tap from starting.',
     addSingleAction: 'Add a single action',
     remainingByDate: '%{remaining} to go by %{date}. Pick your days.',
     remaining: '%{remaining} to go. Pick your days.',
@@ -141,7 +141,7 @@ export const goals = {
     newAction: 'New action',
     submit: { one: 'Plan 1 action', other: 'Plan %{count} actions' },
     planned: { one: '1 action planned for today', other: '%{count} actions planned for today' },
-    coveredTitle: 'Your goals have had their time today',
+    coveredTitle: 'Your goals are covered today',
     coveredMessage: 'Anything more puts you ahead.',
   },
 } as const;

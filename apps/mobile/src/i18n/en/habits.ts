@@ -23,6 +23,7 @@ export const habits = {
   dayCount: { one: '1 day', other: '%{count} days' },
   streakLabel: '%{count}-day streak',
   weekLabel: '%{metCount} of %{scheduledCount} met in the week',
+  delete: 'Delete habit',
   deleted: 'Habit deleted',
   list: {
     week: 'Days of the week',
@@ -79,11 +80,11 @@ export const habits = {
     saved: 'Skipped %{from} to %{until}',
     banner: 'Skipped days run until %{date}.',
     cancel: 'Stop skipping',
-    cancelled: 'No more days are skipped',
+    cancelled: 'Skipping stopped',
   },
   archive: {
     action: 'Archive',
-    menuHint: 'Hide it and keep its history',
+    menuHint: 'Put it aside and keep its history',
     listTitle: 'Archived habits',
     archived: 'Habit archived',
     banner: 'This habit is archived. Restore it to carry on where you left off.',
@@ -103,7 +104,7 @@ export const habits = {
     editToday: 'Change today',
     tick: { build: 'Mark today as done', reduce: 'Record a slip today' },
     missingTitle: 'This habit was deleted',
-    missingMessage: 'It may have been removed on another device.',
+    missingMessage: 'Your other habits are unchanged.',
   },
   form: {
     newTitle: 'New habit',

@@ -12,7 +12,7 @@ export const health = {
       title: 'What is read',
       text: 'Only what you choose, kept as one total a day. Longarc never writes health data.',
     },
-    why: { title: 'Why', text: 'To fill in the habits you link, also while the app is closed.' },
+    why: { title: 'Why', text: 'To fill in the habits you link, even while the app is closed.' },
     where: {
       title: 'Where it goes',
       text: 'The daily total syncs to your Longarc account. It is never sold or shown to a team.',
@@ -71,8 +71,9 @@ export const health = {
     consents: 'Your consent',
     agreedOn: 'Agreed on %{date}',
     notRead: 'Not read',
-    revokeHint: 'Turning one off stops its reads on all your devices. Totals already logged stay.',
-    revoked: 'Consent withdrawn. Your logs are still here.',
+    revokeHint:
+      'Turn one off and Longarc stops reading it on all your devices. Past check-ins stay.',
+    revoked: 'Consent withdrawn. Your check-ins are still here.',
     about: 'How it works',
   },
   privacy: {

@@ -10,7 +10,7 @@ export const history = {
   timeRange: '%{start}–%{end}',
   seconds: '%{seconds} s',
   notCounted: 'Not counted',
-  overlaps: 'Overlaps another',
+  overlaps: 'Overlaps another session',
   autoFinished: 'Finished for you',
   note: 'Note',
   deleted: 'Session deleted',
@@ -32,7 +32,7 @@ export const history = {
     energy: 'Energy',
     saveAsStart: 'Add to Saved Starts',
     delete: 'Delete session',
-    missingTitle: 'This session is gone',
-    missingMessage: 'It was deleted, perhaps on another device.',
+    missingTitle: 'This session was deleted',
+    missingMessage: 'It no longer counts towards your totals.',
   },
 } as const;

@@ -26,6 +26,5 @@ export const inbox = {
   },
   assignments: {
     title: 'Assigned to you',
-    planned: 'Planned: %{date}',
   },
 } as const;

@@ -2,7 +2,7 @@ export const journal = {
   newEntry: 'New entry',
   search: 'Search the journal',
   closeSearch: 'Close search',
-  weeklyBadge: 'Weekly review',
+  weeklyBadge: 'Reflection',
   deleted: 'Entry deleted',
   ratings: { energy: 'Energy', progress: 'Progress' },
   ratingValue: '%{label} %{rating} of 5',
@@ -32,7 +32,7 @@ export const journal = {
     deletedElsewhere: 'This entry was deleted on another device. Saving brings it back.',
   },
   activity: {
-    title: 'What this day held',
+    title: 'On this day',
     focus: 'Focus',
     sessions: { one: 'Session', other: 'Sessions' },
     tasksDone: { one: 'Task done', other: 'Tasks done' },

@@ -6,7 +6,7 @@ export const notifications = {
   },
   sessionEnd: {
     title: 'That’s %{duration} of focus',
-    body: '%{name}: finish now, or keep going. Extra time counts too.',
+    body: '%{name}: finish now, or keep going. Overtime counts too.',
   },
   breakEnd: { title: 'Your break is over', body: 'Start the next session when you’re ready.' },
   checkHabit: {

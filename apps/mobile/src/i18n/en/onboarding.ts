@@ -30,7 +30,7 @@ export const onboarding = {
     },
   },
   goal: {
-    title: 'What are you\nworking toward?',
+    title: 'What are you\nworking towards?',
     description: 'Give it a number of hours. Every focus session moves it forward.',
     submit: 'Create goal',
     skip: 'Skip for now',

@@ -24,7 +24,7 @@ export const settings = {
     thisPhone: 'This phone',
     offerTitle: 'This phone is on %{deviceCity} time',
     offerMessage: 'Today and your weeks still follow %{profileCity} time.',
-    switch: 'Switch to %{deviceCity}',
+    switch: 'Use %{deviceCity}',
     keep: 'Keep %{profileCity}',
   },
   password: {
@@ -33,7 +33,7 @@ export const settings = {
     current: 'Current password',
     forgottenHint: 'Forgot it? Sign out, then choose “Forgot password?”.',
     submit: 'Save password',
-    changed: 'Your password is changed.',
+    changed: 'Password changed',
   },
   signOut: {
     label: 'Sign out',
@@ -77,7 +77,7 @@ export const settings = {
       },
       sessions: { title: 'Focus sessions', description: 'Times, goal, task, energy and note' },
       tasks: { title: 'Tasks', description: 'Open and done, with dates, tags and notes' },
-      habitLogs: { title: 'Habit logs', description: 'Every check-in, day by day' },
+      habitLogs: { title: 'Habit check-ins', description: 'Every habit, day by day' },
     },
   },
   privacy: {
@@ -98,7 +98,7 @@ export const settings = {
       },
       health: {
         title: 'Health and fitness',
-        text: 'Only the metrics that you agree to, as one total a day, saved and synced as a habit log. Taking back consent stops the reading and keeps past logs.',
+        text: 'Only the metrics that you agree to, as one total a day, saved and synced as a habit log. Withdrawing consent stops the reading and keeps past logs.',
       },
       identifiers: {
         title: 'Identifiers',

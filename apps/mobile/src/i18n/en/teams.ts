@@ -1,9 +1,9 @@
 export const teams = {
   listTitle: 'Your teams',
   newTeam: 'New team',
+  startTeam: 'Start a team',
   emptyTitle: 'Work on projects together',
-  emptyMessage:
-    'A team shares projects and tasks. Your plans, goals, habits and journal stay private.',
+  emptyMessage: 'A team shares projects and tasks. Everything else stays private.',
   privateTeam: 'Private team',
   memberCount: { one: '1 member', other: '%{count} members' },
   projectCount: { one: '1 project', other: '%{count} projects' },
@@ -16,7 +16,7 @@ export const teams = {
   offlineMessage:
     'You’re offline. Projects and tasks still work, but members and invitations need a connection.',
   missingTitle: 'This team is no longer here',
-  missingMessage: 'It was deleted, or you’re no longer a member. Your focused time is kept.',
+  missingMessage: 'It was deleted, or you’re no longer a member. Your focus time is kept.',
   working: 'Working on it',
   assignee: { pickerTitle: 'Assign to', none: 'Nobody' },
   form: {
@@ -33,16 +33,16 @@ export const teams = {
   leave: {
     title: 'Leave “%{teamName}”?',
     message:
-      'You’ll lose access to its projects, and your open tasks there will be unassigned. Your focused time is kept.',
+      'You’ll lose access to its projects, and your open tasks there will be unassigned. Your focus time is kept.',
     successorMessage: '%{name} becomes the owner.',
     lastMemberMessage:
-      'You’re its only member, so the team will be deleted with its projects and tasks. Your focused time is kept.',
+      'You’re its only member, so the team will be deleted with its projects and tasks. Your focus time is kept.',
     done: 'You left “%{teamName}”',
   },
   delete: {
     title: 'Delete “%{teamName}”?',
     message:
-      'Its projects and tasks will be deleted for every member. Everyone keeps their focused time. This can’t be undone.',
+      'Its projects and tasks will be deleted for every member. Everyone keeps their focus time. This can’t be undone.',
     done: 'Team deleted',
   },
   member: {

@@ -10,9 +10,13 @@ import { Touchable } from '@/components/Touchable';
 import { DialArcs, type DialProgress } from './DialArcs';
 
 const HEIGHT_RANGES = {
-  compact: { minHeight: 168, maxHeight: 270 },
+  compact: { minHeight: 80, maxHeight: 270 },
   large: { minHeight: 200, maxHeight: 320 },
 };
+
+/** In less height the dial shows only its digits, so that the controls below it stay in view. */
+const MIN_ARC_DIAMETER = 150;
+const FONT_SIZE_WITHOUT_ARCS = 52;
 
 interface TimerDialProps extends DialProgress {
   size: keyof typeof HEIGHT_RANGES;
@@ -34,7 +38,10 @@ export function TimerDial({
 }: TimerDialProps) {
   const [measuredDiameter, setMeasuredDiameter] = useState(0);
   const diameter = measuredDiameter || HEIGHT_RANGES[size].minHeight;
-  const fontSize = diameter * Math.min(0.22, 1.25 / digits.length);
+  const showsArcs = diameter >= MIN_ARC_DIAMETER;
+  const fontSize = showsArcs
+    ? diameter * Math.min(0.22, 1.25 / digits.length)
+    : FONT_SIZE_WITHOUT_ARCS;
 
   const labels = (
     <>
@@ -63,8 +70,8 @@ export function TimerDial({
       }
       style={[styles.container, HEIGHT_RANGES[size], measuredDiameter === 0 && styles.unmeasured]}
     >
-      <View style={[styles.dial, { width: diameter, height: diameter }]}>
-        <DialArcs diameter={diameter} {...progress} />
+      <View style={[styles.dial, showsArcs && { width: diameter, height: diameter }]}>
+        {showsArcs && <DialArcs diameter={diameter} {...progress} />}
         {editAction ? (
           <Touchable
             aria-label={editAction.label}

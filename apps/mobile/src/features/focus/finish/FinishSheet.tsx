@@ -54,7 +54,12 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
 
   return (
     <Sheet title={title} isTitleHidden onClose={onDismiss}>
-      <ResultHeading title={title} focusedSec={session.focusedSec} detail={session.name} />
+      <ResultHeading
+        title={title}
+        focusedSec={session.focusedSec}
+        detail={session.name}
+        maxDetailLineCount={1}
+      />
       {isLengthInQuestion && (
         <OvertimeOffer
           period={getSessionPeriod(session)}
@@ -110,16 +115,22 @@ interface ResultHeadingProps {
   title: string;
   focusedSec: number;
   detail: string;
+  maxDetailLineCount?: number;
 }
 
-function ResultHeading({ title, focusedSec, detail }: ResultHeadingProps) {
+function ResultHeading({ title, focusedSec, detail, maxDetailLineCount }: ResultHeadingProps) {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="subhead" color="textSecondary">
         {title}
       </Text>
       <Text variant="display">{formatSessionLength(focusedSec)}</Text>
-      <Text variant="subhead" color="textSecondary" align="center" numberOfLines={3}>
+      <Text
+        variant="subhead"
+        color="textSecondary"
+        align="center"
+        numberOfLines={maxDetailLineCount}
+      >
         {detail}
       </Text>
     </View>

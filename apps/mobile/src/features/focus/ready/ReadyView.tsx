@@ -6,7 +6,6 @@ import { usePresets } from '@/queries/presets';
 import { useSessionSetup, type SetupSource } from '@/queries/sessionSetup';
 import { useStartSession } from '@/queries/sessionStart';
 
-import { FocusHeader } from '../FocusHeader';
 import { FocusSkeleton } from '../FocusSkeleton';
 import { SessionLinkFields } from '../SessionLinkFields';
 import { PresetSection } from './PresetSection';
@@ -30,33 +29,30 @@ export function ReadyView({ source, onChange }: ReadyViewProps) {
         // Only a one-off length is pinned, so that the length otherwise follows edits of the preset.
         const plannedMin = setup.plannedMin === preset?.durationMin ? undefined : setup.plannedMin;
         return (
-          <>
-            <FocusHeader />
-            <ScrollContent
-              footer={
-                <Button
-                  icon="play"
-                  label={translate('focus.start')}
-                  onPress={() => startSession(setup)}
-                />
-              }
-            >
-              <ReadyDial
-                setup={setup}
-                onChangeLength={(minutes) => onChange({ ...setup, plannedMin: minutes })}
+          <ScrollContent
+            footer={
+              <Button
+                icon="play"
+                label={translate('focus.start')}
+                onPress={() => startSession(setup)}
               />
-              <PresetSection
-                presets={presets}
-                selectedId={setup.presetId}
-                onSelect={(presetId) => onChange({ ...setup, presetId, plannedMin: undefined })}
-              />
-              <SessionLinkFields
-                links={setup}
-                onChange={(links) => onChange({ ...setup, plannedMin, ...links })}
-              />
-              <SavedStartSection setup={setup} onStart={startSession} />
-            </ScrollContent>
-          </>
+            }
+          >
+            <ReadyDial
+              setup={setup}
+              onChangeLength={(minutes) => onChange({ ...setup, plannedMin: minutes })}
+            />
+            <PresetSection
+              presets={presets}
+              selectedId={setup.presetId}
+              onSelect={(presetId) => onChange({ ...setup, presetId, plannedMin: undefined })}
+            />
+            <SessionLinkFields
+              links={setup}
+              onChange={(links) => onChange({ ...setup, plannedMin, ...links })}
+            />
+            <SavedStartSection setup={setup} onStart={startSession} />
+          </ScrollContent>
         );
       }}
     </QueryView>

@@ -65,7 +65,7 @@ it('offers to mark a goal achieved once its target is reached', async () => {
     focusSession: [buildFinishedSession({ goalId: goal.id })],
   });
 
-  await pressControl('button', 'Mark achieved');
+  await pressControl('button', 'Mark as achieved');
 
   expect(await screen.findByText('You achieved this goal with 30 min of focus.')).toBeOnTheScreen();
 });

@@ -7,9 +7,9 @@ import { OptionList } from '@/components/forms/OptionList';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
+import { SheetDescription } from '@/components/overlays/SheetDescription';
 import type { HabitDayEdit } from '@/data/repositories/habitDayEdits';
 import { formatRelativeDate } from '@/i18n/dates';
-import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useEditHabitDay } from '@/queries/habitLogs';
 import { useToday } from '@/state/TodayContext';
@@ -33,11 +33,8 @@ export function HabitDaySheet({ day, onClose }: { day: HabitDay; onClose: () => 
   }
 
   return (
-    <Sheet
-      title={joinDetails([formatRelativeDate(day.date, today), habit.name])}
-      hasUnsavedChanges={isAmountEdited}
-      onClose={onClose}
-    >
+    <Sheet title={habit.name} hasUnsavedChanges={isAmountEdited} onClose={onClose}>
+      <SheetDescription>{formatRelativeDate(day.date, today)}</SheetDescription>
       {notice && <Banner tone="neutral" icon="information-circle-outline" message={notice} />}
       {!isFuture && habit.type === 'numeric' && (
         <HabitAmountForm day={day} onEdit={() => setIsAmountEdited(true)} onSaved={onClose} />

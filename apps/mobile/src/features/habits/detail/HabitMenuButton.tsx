@@ -19,7 +19,7 @@ export function HabitMenuButton({ habit }: { habit: Habit }) {
 
   const activeItems: MenuItem[] = [
     {
-      label: translate('common.actions.edit'),
+      label: translate('habits.form.editTitle'),
       icon: 'create-outline',
       onPress: () => router.navigate(`/habit/edit/${habit.id}`),
     },
@@ -42,7 +42,7 @@ export function HabitMenuButton({ habit }: { habit: Habit }) {
     onPress: () => unarchiveHabit(habit.id),
   };
   const deleteItem: MenuItem = {
-    label: translate('common.actions.delete'),
+    label: translate('habits.delete'),
     icon: 'trash-outline',
     isDestructive: true,
     onPress: () => deleteHabit(habit.id),

@@ -42,8 +42,8 @@ async function saveReflection(text, buttonName) {
 it('updates the weekly entry when the review is saved again', async () => {
   const app = await openRoute('/review?week=2027-01-06');
 
-  await saveReflection('A good week.', 'Save review');
-  await saveReflection('A very good week.', 'Update review');
+  await saveReflection('A good week.', 'Save reflection');
+  await saveReflection('A very good week.', 'Update reflection');
 
   expect(await app.listEntries()).toMatchObject([
     { type: 'weekly', date: '2027-01-04', text: 'A very good week.' },
@@ -59,7 +59,7 @@ it('keeps a review that arrives from another device while one is being written',
     buildJournalEntry({ type: 'weekly', date: '2027-01-11', text: 'From the tablet' }),
   );
 
-  await saveReflection('From the phone', 'Save review');
+  await saveReflection('From the phone', 'Save reflection');
 
   expect(await app.listEntries()).toMatchObject([
     { text: 'From the phone' },
@@ -70,7 +70,7 @@ it('keeps a review that arrives from another device while one is being written',
 it('shows what a goal needs next week after the review is saved', async () => {
   await openRoute('/review', { goal: [buildGoal({ targetMinutes: 600, dueDate: '2027-01-31' })] });
 
-  await saveReflection('A good week.', 'Save review');
+  await saveReflection('A good week.', 'Save reflection');
 
   expect(await screen.findByText('5 h keeps pace for Jan 31')).toBeOnTheScreen();
 });

@@ -97,7 +97,7 @@ describe('the offer to switch time zone', () => {
   }
 
   it.each([
-    { answer: 'Switch to Tokyo', expectedTimeZone: 'Asia/Tokyo' },
+    { answer: 'Use Tokyo', expectedTimeZone: 'Asia/Tokyo' },
     { answer: 'Keep UTC', expectedTimeZone: 'UTC' },
   ])('ends with "$answer"', async ({ answer, expectedTimeZone }) => {
     const app = await renderAfterTravel();

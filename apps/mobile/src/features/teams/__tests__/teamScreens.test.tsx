@@ -137,7 +137,7 @@ describe('the Inbox', () => {
 
     await userEvent.press(screen.getByRole('button', { name: 'Plan for today' }));
 
-    expect(await screen.findByText('Planned: Today')).toBeOnTheScreen();
+    expect(await screen.findByText('Planned for today')).toBeOnTheScreen();
   });
 
   it('clears the badge with Mark all read', async () => {
