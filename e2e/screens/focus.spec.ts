@@ -1,14 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { createUser, createUserWithHistory } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { pressButton, skipTime, test } from '../support/fixtures';
 import { createUserWithGoal, startTask } from '../support/sessions';
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 function dismissSheet(page) {
   return page.mouse.click(195, 20);

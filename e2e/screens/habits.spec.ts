@@ -1,17 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { createUser, createUserWithHistory } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { openTab, pressButton, test } from '../support/fixtures';
 import { addHabit, openHabit, setHealthAnswer } from '../support/habits';
 
 const LONG_NAME =
   'Practise the left-hand arpeggios from the second movement slowly, with the metronome, before dinner';
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 function closeSheet(page) {
   return page

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { createUser, createUserWithHistory } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { openTab, pressButton, test } from '../support/fixtures';
-import { getTaskButton } from '../support/tasks';
+import { closeSheet, getTaskButton } from '../support/tasks';
 import { addSeedTeams, pressRow } from '../support/teams';
 
 test('task list and filters', async ({ openDevice }) => {
@@ -50,6 +50,12 @@ test('task editor', async ({ openDevice }) => {
   await getTaskButton(page, 'Review the launch checklist').click();
   await expect(page.getByText('Only you see this')).toBeVisible();
   await captureScreen(page, 'task-shared');
+  await pressRow(page, 'Project');
+  await captureWithText(page, 'No project', 'task-project-picker');
+  await closeSheet(page);
+  await pressRow(page, 'Assignee');
+  await captureWithText(page, 'Nobody', 'task-assignee-picker');
+  await closeSheet(page);
   await pressButton(page, 'Cancel');
   await getTaskButton(page, 'Write the methods section').click();
   await pressRow(page, 'Tags');
@@ -63,4 +69,20 @@ test('task editor', async ({ openDevice }) => {
   await pressButton(page, 'Done');
   await page.getByRole('button', { name: 'Delete task' }).hover();
   await captureScreen(page, 'task-personal-end');
+});
+
+test('task deleted on another device during an edit', async ({ openDevice }) => {
+  const user = await createUser((batch) => {
+    batch.addRow('task', { title: 'Call the bank', plannedDate: batch.today });
+  });
+  const [page, otherPage] = await Promise.all([openDevice(user), openDevice(user)]);
+
+  await getTaskButton(page, 'Call the bank').click();
+  await page.getByRole('textbox', { name: 'Notes' }).fill('Ask about the standing order.');
+  await pressButton(page, 'Cancel');
+  await captureWithText(page, 'Discard your changes?', 'task-discard');
+  await pressButton(page, 'Keep editing');
+  await getTaskButton(otherPage, 'Call the bank').click();
+  await pressButton(otherPage, 'Delete task');
+  await captureWithText(page, 'Save as new', 'task-deleted-while-editing');
 });

@@ -7,18 +7,14 @@ import {
 import { expect } from '@playwright/test';
 
 import { createUser, createUserWithHistory } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { openTab, pressButton, skipTime, test } from '../support/fixtures';
+import { closeSheet } from '../support/tasks';
 import { addSeedTeams, createAdvancedUser, openProjects, pressRow } from '../support/teams';
 
 const LONG_NAME =
   'The interdepartmental working group on long-term archives, catalogues and reading rooms';
 const DAY_SEC = 24 * 60 * 60;
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('projects', async ({ openDevice }) => {
   const { owner } = await addSeedTeams(await createUserWithHistory());
@@ -78,6 +74,26 @@ test('team of an owner', async ({ openDevice }) => {
   await page.getByRole('textbox', { name: 'E-mail' }).fill('ada@example.com');
   await pressButton(page, 'Send invitation');
   await captureWithText(page, 'can’t connect', 'team-invite-offline');
+});
+
+test('team menus', async ({ openDevice }) => {
+  const { owner } = await addSeedTeams(await createUser());
+  const page = await openDevice(owner);
+  await openProjects(page, 'Teams');
+  await pressRow(page, 'Studio North');
+
+  await pressRow(page, 'kai@example.com');
+  await captureWithText(page, 'Withdraw invitation', 'team-invitation-menu');
+  await closeSheet(page);
+  await pressButton(page, 'Options for Noor');
+  await captureWithText(page, 'Remove from team', 'team-member-menu');
+  await pressButton(page, 'Remove from team');
+  await captureWithText(page, 'Remove Noor?', 'team-remove-member');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Team options');
+  await captureWithText(page, 'Rename team', 'team-menu');
+  await pressButton(page, 'Delete team');
+  await captureWithText(page, 'This can’t be undone.', 'team-delete');
 });
 
 test('team of a member', async ({ openDevice }) => {

@@ -25,16 +25,33 @@ export async function captureScreen(page, name) {
   }
 }
 
-/** Resolves once the document has not changed for ten animation frames. */
+/** Captures the state in which `text` is visible. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** Resolves after ten idle frames with no change to the document and no pending SQLite request. */
 function waitUntilSettled(page) {
   return page.evaluate(async () => {
-    let unchangedFrameCount = 0;
-    const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+    let idleFrameCount = 0;
+    let pendingRequestCount = 0;
+    const observer = new MutationObserver(() => (idleFrameCount = 0));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    for (let frameCount = 0; unchangedFrameCount < 10 && frameCount < 120; frameCount += 1) {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (request) {
+      pendingRequestCount += 1;
+      this.addEventListener('message', () => (pendingRequestCount -= 1), { once: true });
+      postMessage.call(this, request);
+    };
+
+    for (let frameCount = 0; idleFrameCount < 10 && frameCount < 120; frameCount += 1) {
       await new Promise(requestAnimationFrame);
-      unchangedFrameCount += 1;
+      // React renders a theme change over several frames, during which the document is unchanged.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+      idleFrameCount = pendingRequestCount > 0 ? 0 : idleFrameCount + 1;
     }
+    Worker.prototype.postMessage = postMessage;
     observer.disconnect();
   });
 }

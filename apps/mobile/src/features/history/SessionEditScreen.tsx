@@ -2,6 +2,7 @@ import { isSessionActive } from '@longarc/core/sessions/timing';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
+import { MissingState } from '@/components/screen/MissingState';
 import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useSessionSummary } from '@/queries/sessions';
