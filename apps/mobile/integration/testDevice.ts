@@ -4,6 +4,7 @@ import { createTestDependencies } from '@test/testDependencies';
 import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
+import { rejectedChanges } from '@/data/db/localTables';
 import { findRow, insertRow, updateRow } from '@/data/repositories/rows';
 import { createAuthService } from '@/services/auth/authService';
 
@@ -50,6 +51,7 @@ export async function signInDevice(
       dependencies.network.setConnected(true);
       return sync.syncNow();
     },
+    listRejectedChanges: () => store.read(({ db }) => db.select().from(rejectedChanges)),
     findRow: (table, id) => store.read((context) => findRow(context, table, id)),
     insertRow: (table, values) =>
       store.write((transaction) => insertRow(transaction, table, values)),

@@ -127,7 +127,7 @@ export function createInMemoryServer(profile = buildProfile()) {
       return {
         status: reply.status,
         ok: reply.status < 400,
-        headers: new Map(),
+        headers: new Map(Object.entries(reply.headers ?? {})),
         text: async () => JSON.stringify(reply.body),
       };
     },

@@ -42,7 +42,7 @@ export async function startTestServer() {
     mailer.sentMessages.length = 0;
   });
   afterAll(async () => {
-    // A request still in flight would keep its connection open for the 72 s of keepAliveTimeout.
+    // Unlike a production shutdown, this one does not wait for the connections of devices.
     server.server.closeAllConnections();
     await server.close();
     await database.drop();

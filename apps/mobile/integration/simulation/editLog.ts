@@ -39,11 +39,20 @@ async function readEditedTables(context) {
   return rowsById;
 }
 
+/** Leaving a team erases the member's plans for its tasks, so such edits may be gone by design. */
+export function markPlansAsErasable(edits, userId) {
+  for (const edit of edits) {
+    if (edit.device.userId === userId && PERSONAL_TASK_FIELDS.includes(edit.field)) {
+      edit.isErasable = true;
+    }
+  }
+}
+
 /** Lists the edits that are not present, superseded by a later edit of their field, or listed as rejected. */
 export function listLostEdits(edits, snapshots) {
   return edits
     .filter(({ field }) => !SERVER_FIELDS.includes(field) && !isTimingField(field))
-    .filter((edit) => !isPresentOrSuperseded(edit, edits, snapshots))
+    .filter((edit) => !edit.isErasable && !isPresentOrSuperseded(edit, edits, snapshots))
     .filter((edit) => !isListedAsRejected(edit, snapshots))
     .map(({ table, field, value }) => ({ table, field, value }));
 }

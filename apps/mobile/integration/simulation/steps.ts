@@ -8,7 +8,7 @@ import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import { UserError } from '@/data/userError';
 import { startSession } from '@/services/sessions/startSession';
 
-import { recordEdits } from './editLog';
+import { markPlansAsErasable, recordEdits } from './editLog';
 import { chooseRow, LOCAL_EDITS } from './localEdits';
 
 const WATCH_ACTIONS = ['pause', 'resume', 'finish'];
@@ -114,11 +114,12 @@ export async function addMember({ teamId, member, devices: [ownerDevice, , membe
 }
 
 /** On a device of the owner this removes the member, and on the member's own it leaves the team. */
-async function removeMember({ teamId, member }, device) {
+async function removeMember({ teamId, member, edits }, device) {
   await device.account.api.send({
     method: 'DELETE',
     path: `/teams/${teamId}/members/${member.id}`,
     replySchema: emptyReplySchema,
   });
   member.isInTeam = false;
+  markPlansAsErasable(edits, member.id);
 }

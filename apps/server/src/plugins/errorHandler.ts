@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import createPlugin from 'fastify-plugin';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
+import { describeErrorForLog } from '../errorLog';
 import { HttpError } from '../httpError';
 import { describeInvalidField } from '../validationMessage';
 
@@ -14,7 +15,7 @@ export const errorHandlerPlugin = createPlugin(async (server) => {
 
 export function sendErrorReply(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { statusCode, code, message, options } = toHttpError(error, request);
-  if (statusCode === 500) request.log.error(describeForLog(error), 'Request failed');
+  if (statusCode === 500) request.log.error(describeErrorForLog(error), 'Request failed');
   reply
     .code(statusCode)
     .headers(options.headers ?? {})
@@ -48,10 +49,4 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
     'server_error',
     'Longarc’s server is having trouble. Try again in a moment.',
   );
-}
-
-/** Omits the message, because a database error can quote the values of a row. */
-function describeForLog(error: FastifyError) {
-  const stackFrames = error.stack?.replace(error.message, '').split('\n').slice(1);
-  return { errorName: error.name, errorCode: error.code, stackFrames };
 }

@@ -112,6 +112,27 @@ describe('a fast device clock', () => {
     expect((await user.pullRow('task', task.id)).updatedAt).toBe(EARLIER);
   });
 
+  it.each([
+    { lead: 'under a minute', firstSentAt: '20:00:40', secondSentAt: '20:00:42' },
+    {
+      lead: 'measured on both sides of a minute',
+      firstSentAt: '20:00:59',
+      secondSentAt: '20:01:01',
+    },
+  ])('keeps the order of two batches with a lead $lead', async ({ firstSentAt, secondSentAt }) => {
+    const { user, task } = await createUserWithTask();
+    const pushTitle = (title, editedAt, sentAt) =>
+      user.push(
+        [{ table: 'task', row: { ...task, title, updatedAt: `2027-01-14T${editedAt}Z` } }],
+        `2027-01-14T${sentAt}Z`,
+      );
+
+    await pushTitle('Z first', '20:00:20', firstSentAt);
+    await pushTitle('A second', '20:00:21', secondSentAt);
+
+    expect((await user.pullRow('task', task.id)).title).toBe('A second');
+  });
+
   it('has future timestamps lowered without reordering its own edits', async () => {
     const { user, task } = await createUserWithTask();
 
