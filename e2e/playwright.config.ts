@@ -31,5 +31,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'flows', use: { screenshot: 'only-on-failure' } },
     { name: 'screenshots', testDir: 'screens', timeout: 300_000, use: { deviceScaleFactor: 1.5 } },
+    { name: 'widget-images', testDir: 'widgetImages', use: { deviceScaleFactor: 3 } },
   ],
 });

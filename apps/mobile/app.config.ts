@@ -95,6 +95,8 @@ const config: ExpoConfig = {
     'expo-localization',
     '@bacons/apple-targets',
     './plugins/withCompanionBridge',
+    './plugins/withHomeScreenWidgets',
+    './plugins/withIconShortcuts',
     'expo-background-task',
     './plugins/withHealthConnect',
     [

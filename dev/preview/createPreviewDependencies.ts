@@ -11,12 +11,13 @@ import { previewAppLifecycle, previewClock } from './standIns/previewClock';
 import { previewCompanionBridge } from './standIns/previewCompanionBridge';
 import { previewHealthSource } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
+import { previewWidgets } from './standIns/previewWidgets';
 
 export function createPreviewDependencies(): Dependencies {
   return {
     appLifecycle: previewAppLifecycle,
     clock: previewClock,
-    companion: { bridge: previewCompanionBridge, surfaces: [] },
+    companion: { bridge: previewCompanionBridge, surfaces: [previewWidgets] },
     createId: () => crypto.randomUUID(),
     fileSharing: browserFileSharing,
     createPushService: previewNotifications.createPushService,

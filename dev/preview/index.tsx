@@ -10,13 +10,20 @@ import { cancelPressAfterDrag } from './standIns/cancelPressAfterDrag';
 import { skipTime } from './standIns/previewClock';
 import { setHealthAnswer } from './standIns/previewHealthSource';
 import { previewNotifications } from './standIns/previewNotifications';
+import { previewWidgetState } from './standIns/previewWidgets';
 
 const { App, auth } = createApp(createPreviewDependencies);
 cancelPressAfterDrag();
 
 // The controls of the side panel, for end-to-end tests.
 Object.assign(window, {
-  preview: { skipTime, setHealthAnswer, signIn: auth.signIn, notifications: previewNotifications },
+  preview: {
+    skipTime,
+    setHealthAnswer,
+    signIn: auth.signIn,
+    notifications: previewNotifications,
+    widgets: previewWidgetState,
+  },
 });
 
 registerRootComponent(function Preview() {

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
 /** The last variant is the default one, in which the test continues. */
 const VARIANTS = [

@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppProviders } from '@/features/navigation/AppProviders';
 import type { Dependencies } from '@/platform/dependencies';
 import { createAuthService } from '@/services/auth/authService';
+import { loadSnapshot } from '@/services/companion/loadSnapshot';
 import { runSurfaceAction } from '@/services/companion/runSurfaceAction';
 
 const routeModules = require.context('./app', true, /\.tsx$/);
@@ -14,7 +15,10 @@ export function createApp(createDependencies: () => Dependencies) {
   const runtime = { dependencies, auth: createAuthService(dependencies) };
   preventAutoHideAsync().catch(dependencies.reportError);
   for (const surface of dependencies.companion.surfaces) {
-    surface.registerActionHandler((action) => runSurfaceAction(runtime.auth, action));
+    surface.registerActionHandler(
+      (action) => runSurfaceAction(runtime.auth, action),
+      () => loadSnapshot(runtime.auth),
+    );
   }
 
   function App() {

@@ -10,6 +10,7 @@ import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { WatchSection } from './WatchSection';
+import { WidgetSection } from './WidgetSection';
 
 /** In a wide window, shows the app at the size of a phone beside the development panel. */
 export function PreviewFrame({ auth, children }: { auth: AuthService; children: ReactNode }) {
@@ -20,6 +21,7 @@ export function PreviewFrame({ auth, children }: { auth: AuthService; children: 
         <LoginSection auth={auth} />
         <DeviceSection />
         <WatchSection />
+        <WidgetSection />
         <HealthSection />
         <NotificationSection />
         <MailSection />

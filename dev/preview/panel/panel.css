@@ -10,7 +10,7 @@
   display: none;
 }
 
-@media (min-width: 760px) {
+@media (min-width: 780px) {
   .preview {
     align-items: center;
     justify-content: center;
@@ -26,7 +26,7 @@
   }
   .panel {
     display: block;
-    width: 300px;
+    width: 340px;
     height: min(844px, 100vh - 32px);
     overflow-y: auto;
     font:
@@ -56,4 +56,30 @@
 .phone [role='dialog'],
 .phone [role='dialog'] > div {
   overflow: clip !important;
+}
+
+.widgets {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 8px;
+  font-family: Roboto, system-ui, sans-serif;
+  line-height: 1.17;
+  cursor: pointer;
+}
+.widget-line,
+.widget-paragraph {
+  flex: none;
+  max-width: 100%;
+  /* The font padding of Android's TextView. */
+  margin: 0.12em 0 0.04em;
+  overflow: hidden;
+}
+.widget-line {
+  white-space: nowrap;
+  text-overflow: ellipsis;
+}
+.widget-paragraph {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
 }

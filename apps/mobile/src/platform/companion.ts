@@ -33,10 +33,19 @@ export interface CompanionSurface {
   /** `snapshot` is null after a sign-out. */
   renderSnapshot(snapshot: CompanionSnapshot | null): Promise<void>;
   /** Called as the bundle loads, because a tap can start JavaScript without rendering the app. */
-  registerActionHandler(handleAction: (action: SurfaceAction) => Promise<void>): void;
+  registerActionHandler(
+    handleAction: (action: SurfaceAction) => Promise<void>,
+    loadSnapshot: () => Promise<CompanionSnapshot | null>,
+  ): void;
 }
+
+export const WIDGET_KINDS = ['Focus', 'Today', 'Habits', 'SavedStarts'] as const;
+
+export type WidgetKind = (typeof WIDGET_KINDS)[number];
 
 export interface Companion {
   bridge: CompanionBridge | null;
   surfaces: CompanionSurface[];
+  /** Asks the Android launcher to add a widget. Resolves to false when it does not support that. */
+  pinWidget?: (kind: WidgetKind) => Promise<boolean>;
 }

@@ -1,3 +1,4 @@
+import type { ReadContext } from '@/data/db/localStore';
 import { findRow } from '@/data/repositories/rows';
 import { listSavedStarts, SAVED_START_TABLES } from '@/data/repositories/savedStarts';
 import {
@@ -21,16 +22,18 @@ export interface SetupSource extends SetupSelection {
   repeatsLastSession?: boolean;
 }
 
+export async function resolveSourceSetup(context: ReadContext, source: SetupSource) {
+  if (source.repeatsLastSession) return resolveRepeatSetup(context);
+  const savedStarts = source.savedStartId ? await listSavedStarts(context) : [];
+  const savedStart = savedStarts.find(({ id }) => id === source.savedStartId);
+  return savedStart?.setup ?? resolveSetup(context, source);
+}
+
 export function useSessionSetup(source: SetupSource) {
   return useLocalQuery({
     queryKey: ['sessionSetup', source],
     tables: [...SAVED_START_TABLES, 'focusSession'],
-    async read(context) {
-      if (source.repeatsLastSession) return resolveRepeatSetup(context);
-      const savedStarts = source.savedStartId ? await listSavedStarts(context) : [];
-      const savedStart = savedStarts.find(({ id }) => id === source.savedStartId);
-      return savedStart?.setup ?? resolveSetup(context, source);
-    },
+    read: (context) => resolveSourceSetup(context, source),
     keepsPreviousData: true,
   });
 }

@@ -15,6 +15,7 @@ import { FocusHeader } from './FocusHeader';
 import { FocusSkeleton } from './FocusSkeleton';
 import { ReadyView } from './ready/ReadyView';
 import { SessionView } from './session/SessionView';
+import { useLinkedStartPrompt } from './useLinkedStartPrompt';
 
 /** Opened later than this after a break ended, Focus shows the set-up instead of the break. */
 const BREAK_EXPIRY_MS = 15 * 60_000;
@@ -25,6 +26,7 @@ type FocusParams = Partial<Record<'taskId' | 'goalId' | 'presetId' | 'savedStart
 export function FocusScreen() {
   const { taskId, goalId, presetId, savedStartId } = useLocalSearchParams<FocusParams>();
   const linkedSource = { taskId, goalId, presetId, savedStartId };
+  useLinkedStartPrompt();
   return (
     <Screen appearance="gradient">
       <FocusContent key={JSON.stringify(linkedSource)} linkedSource={linkedSource} />

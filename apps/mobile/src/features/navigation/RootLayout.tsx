@@ -4,10 +4,15 @@ import { useEffect, useState } from 'react';
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import { useAuthService, useAuthState } from '@/state/AppContext';
 
+import { useSignedOutLinkCapture } from './pendingLink';
+import { useIconShortcuts } from './useIconShortcuts';
+
 export function RootLayout() {
   const areFontsReady = useAppFonts();
   const isRestored = useAccountRestore();
   const { account } = useAuthState();
+  useSignedOutLinkCapture();
+  useIconShortcuts();
   if (!areFontsReady || !isRestored) return null;
 
   return (

@@ -4,6 +4,7 @@ import { useAuthState } from '@/state/AppContext';
 
 import { SetupGate } from '../onboarding/SetupGate';
 import { AccountProviders } from './AccountProviders';
+import { usePendingLinkNavigation } from './pendingLink';
 import { useSplashDismissal } from './useSplashDismissal';
 
 /** Slides up as an ordinary stack screen, so that sheets and toasts stay above it. */
@@ -29,6 +30,7 @@ export function SignedInLayout() {
 
 function MainStack() {
   useSplashDismissal();
+  usePendingLinkNavigation();
   return (
     <Stack
       screenOptions={({ route }) => ({

@@ -45,6 +45,12 @@ export function SettingsScreen() {
         <ListGroup>
           <LifeAreasRow />
           <DailyTargetRow />
+          <ListRow
+            icon="apps-outline"
+            iconColor="primary"
+            title={translate('widgets.help.title')}
+            onPress={() => router.navigate('/settings/widgets')}
+          />
           <HealthSettingsRow />
           <AppearanceRow />
         </ListGroup>

@@ -1,7 +1,9 @@
 import { companionCommandSchema } from '@longarc/core/companion/command';
+import { getZonedDate } from '@longarc/core/dates/timeZone';
 import { getCommandTime } from '@longarc/core/sessions/transitions';
 import { Mutex } from 'async-mutex';
 
+import { getProfile } from '@/data/repositories/profile';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import type { SurfaceAction } from '@/platform/companion';
 
@@ -29,9 +31,16 @@ async function applyAction(account: Account, action: SurfaceAction): Promise<voi
   const activeSession = await account.store.read(findActiveSession);
   // A start during a session comes from an outdated surface, which only needs the new snapshot.
   if (activeSession && action.type === 'startSession') return;
+  // So does a check-in on a widget that was drawn before midnight.
+  if (action.type === 'setHabitValue' && action.date !== (await getToday(account))) return;
 
   const isTransition = activeSession && 'sessionId' in action;
   const occurredAt = isTransition ? getCommandTime(activeSession, clock.now()) : clock.now();
   const command = { ...action, commandId: createId(), occurredAtMs: occurredAt.getTime() };
   await applyCompanionCommand(account, companionCommandSchema.parse(command));
+}
+
+async function getToday({ store, dependencies }: Account): Promise<string> {
+  const { timezone } = await store.read(getProfile);
+  return getZonedDate(dependencies.clock.now(), timezone);
 }

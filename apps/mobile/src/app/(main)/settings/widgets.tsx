@@ -1,0 +1,3 @@
+import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
+
+export default WidgetHelpScreen;
