@@ -64,6 +64,9 @@ function isPresentOrSuperseded(edit, edits, snapshots) {
     .filter(sharesField)
     .map(({ rows }) => rows[edit.id])
     .find(Boolean);
+  // A user's plan for a task goes with their access to it.
+  if (!finalRow) return PERSONAL_TASK_FIELDS.includes(edit.field);
+
   // The edits of one device are ordered by when they happened, whatever their timestamps say.
   const isSameOrLater = (other) =>
     other.device === edit.device
