@@ -6,7 +6,7 @@ const MOBILE = './apps/mobile/src';
 const TEST_FILES = [
   '**/__tests__/**',
   '**/test/**',
-  'apps/mobile/{integration,prebuild-tests}/**',
+  'apps/mobile/{bundle-tests,integration,prebuild-tests}/**',
   'e2e/**',
 ];
 
