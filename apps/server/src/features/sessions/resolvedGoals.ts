@@ -2,6 +2,7 @@ import type { FocusSession } from '@longarc/core/rows/focusSession';
 import type { Task } from '@longarc/core/rows/task';
 
 import type { SyncTransaction } from '../sync/syncTransaction';
+import { selectVisibleRows } from '../sync/visibility';
 
 /** Loads the goals of the sessions' tasks, and returns a function that gives a session's `resolvedGoalId`. */
 export async function createGoalResolver(
@@ -9,10 +10,12 @@ export async function createGoalResolver(
   sessions: FocusSession[],
 ) {
   const taskIds = sessions.flatMap(({ taskId }) => taskId ?? []);
-  const plans = await db.taskPlan.findMany({
-    where: { userId, taskId: { in: taskIds } },
-    select: { taskId: true, goalId: true },
-  });
+  // A plan outlives the user's access to a task that has left the team, and takes no more edits.
+  const plans = await db.$queryRaw<{ taskId: string; goalId: string | null }[]>`
+    SELECT plan."taskId", plan."goalId"
+    FROM (${selectVisibleRows('task', userId)}) AS task
+    JOIN "TaskPlan" AS plan ON plan."taskId" = task.id AND plan."userId" = ${userId}::uuid
+    WHERE task.id = ANY(${taskIds}::uuid[])`;
   const plansByTaskId = new Map(plans.map((plan) => [plan.taskId, plan]));
 
   return function resolveGoalId(session: FocusSession): string | null {

@@ -1,4 +1,4 @@
-import { buildLifeArea } from '@longarc/core/test/builders';
+import { buildFinishedSession, buildGoal, buildLifeArea } from '@longarc/core/test/builders';
 import { expect, it } from 'vitest';
 
 import { createSharedProject } from '../../../../test/sharedProject';
@@ -67,6 +67,21 @@ it('removes a task that left the team from other members’ devices', async () =
   await owner.pushEdit('task', task, { projectId: null });
 
   expect((await member.pull()).removed).toEqual([{ table: 'task', id: task.id }]);
+});
+
+it('counts an offline session toward the goal of a task that has since left the team', async () => {
+  const { owner, member, task } = await createSharedProject(api);
+  const lifeArea = buildLifeArea();
+  const goal = buildGoal({ lifeAreaId: lifeArea.id });
+  await member.pushRow('lifeArea', lifeArea);
+  await member.pushRow('goal', goal);
+  await member.pushEdit('task', task, { plannedDate: '2027-01-15' });
+  await owner.pushEdit('task', task, { projectId: null });
+  const session = buildFinishedSession({ taskId: task.id, resolvedGoalId: goal.id });
+
+  await member.pushRow('focusSession', session);
+
+  expect((await member.pullRow('focusSession', session.id)).resolvedGoalId).toBe(goal.id);
 });
 
 it('refuses the deletion of a shared project by another member', async () => {
