@@ -97,6 +97,16 @@ describe('deleting the account', () => {
 
     await expect
       .poll(() => tablet.auth.state.getState().signOutReason, POLL_OPTIONS)
-      .toBe('expired');
+      .toBe('accountDeleted');
+  });
+
+  it('erases the local store of another device', async () => {
+    const { phone, tablet } = await signInTwoDevices(api, { hasEventSocket: true });
+
+    await phone.auth.deleteAccount({ password: TEST_PASSWORD });
+
+    await expect
+      .poll(() => tablet.dependencies.sqliteStorage.listFileNames(), POLL_OPTIONS)
+      .toEqual([]);
   });
 });

@@ -67,6 +67,12 @@ model RefreshToken {
   @@index([signInId])
 }
 
+/// A refresh token of a deleted account. It refers to no user, and tells its device to erase its data.
+model DeletedAccountToken {
+  hash      String   @id
+  expiresAt DateTime @db.Timestamptz(3)
+}
+
 /// The latest code mailed to a user for one purpose.
 model MailedCode {
   userId       String   @db.Uuid

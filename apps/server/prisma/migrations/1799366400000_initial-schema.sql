@@ -27,6 +27,12 @@ CREATE TABLE "RefreshToken" (
 );
 CREATE INDEX ON "RefreshToken" ("signInId");
 
+CREATE TABLE "DeletedAccountToken" (
+  "hash" text NOT NULL,
+  "expiresAt" timestamptz(3) NOT NULL,
+  PRIMARY KEY ("hash")
+);
+
 CREATE TABLE "MailedCode" (
   "userId" uuid NOT NULL REFERENCES "User" ON DELETE CASCADE,
   "purpose" text NOT NULL,

@@ -29,6 +29,7 @@ export const credentialCleanupPlugin = createPlugin(async (server) => {
 
 async function deleteExpiredCredentials(db: Db, now: Date): Promise<void> {
   await db.refreshToken.deleteMany({ where: { expiresAt: { lte: now } } });
+  await db.deletedAccountToken.deleteMany({ where: { expiresAt: { lte: now } } });
   await db.$executeRaw`
     DELETE FROM "SignIn" WHERE NOT EXISTS (SELECT FROM "RefreshToken" WHERE "signInId" = "SignIn".id)`;
   await db.mailedCode.deleteMany({

@@ -3,7 +3,7 @@ import { tokenPairSchema } from '@longarc/core/api/auth';
 import type { Dependencies } from '@/platform/dependencies';
 import type { Credentials } from '@/platform/tokenStore';
 
-import { isApiError } from './errors';
+import { isApiError, isRefreshRefusal, type ApiError } from './errors';
 import { sendRequest, type ApiRequest } from './sendRequest';
 
 /** Sends the requests of one signed-in account. */
@@ -18,7 +18,7 @@ export interface ApiClient {
 export function createApiClient(
   { network, tokenStore }: Pick<Dependencies, 'network' | 'tokenStore'>,
   initialCredentials: Credentials,
-  onRefreshRefused: () => void,
+  onRefreshRefused: (error: ApiError) => void,
 ): ApiClient {
   let credentials = initialCredentials;
   let pendingRefresh: Promise<void> | null = null;
@@ -37,7 +37,7 @@ export function createApiClient(
       if (!isClosed) await tokenStore.saveCredentials({ ...credentials, ...tokens });
       credentials = { ...credentials, ...tokens };
     } catch (error) {
-      if (isApiError(error, 'unauthorized') && !isClosed) onRefreshRefused();
+      if (isRefreshRefusal(error) && !isClosed) onRefreshRefused(error);
       throw error;
     } finally {
       pendingRefresh = null;

@@ -34,6 +34,11 @@ export function isRequestError(error: unknown): error is ApiError | NetworkError
   return error instanceof ApiError || error instanceof NetworkError;
 }
 
+/** Whether the server refused a refresh token for good. */
+export function isRefreshRefusal(error: unknown): error is ApiError {
+  return isApiError(error, 'unauthorized') || isApiError(error, 'account_deleted');
+}
+
 export function isApiError(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

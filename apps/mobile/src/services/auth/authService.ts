@@ -48,8 +48,9 @@ export function createAuthService(dependencies: Dependencies): AuthService {
   let services: AccountService[] = [];
 
   function openAccount(credentials: Credentials, store: LocalStore): Account {
-    const api = createApiClient(dependencies, credentials, () => {
-      mutex.runExclusive(() => closeAccount('expired')).catch(reportError);
+    const api = createApiClient(dependencies, credentials, ({ code }) => {
+      const signOutReason = code === 'account_deleted' ? 'accountDeleted' : 'expired';
+      mutex.runExclusive(() => closeAccount(signOutReason)).catch(reportError);
     });
     const sync = createSyncClient(dependencies, store, api);
     const account = { userId: credentials.userId, store, api, sync, dependencies };

@@ -1,7 +1,7 @@
 import { tokenPairSchema } from '@longarc/core/api/auth';
 import { Mutex } from 'async-mutex';
 
-import { isApiError } from '@/data/api/errors';
+import { isRefreshRefusal } from '@/data/api/errors';
 import { emptyReplySchema, sendRequest } from '@/data/api/sendRequest';
 import type { Dependencies } from '@/platform/dependencies';
 import type { Network } from '@/platform/network';
@@ -65,6 +65,6 @@ async function revokeSignIn(network: Network, refreshToken: string): Promise<boo
     );
     return true;
   } catch (error) {
-    return isApiError(error, 'unauthorized');
+    return isRefreshRefusal(error);
   }
 }

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { createUnauthorizedError } from '../../plugins/authentication';
+import { saveDeletedAccountTokens } from '../auth/tokens';
 import { runSyncTransaction } from '../sync/syncTransaction';
 import { releaseTeamData } from '../teams/departures';
 import { verifyCurrentPassword } from './currentPassword';
@@ -18,6 +19,7 @@ export async function deleteAccount(
     if ((await db.user.count({ where: { id: userId } })) === 0) throw createUnauthorizedError();
 
     await releaseTeamData(transaction);
+    await saveDeletedAccountTokens(db, userId);
     // Every remaining row of the user has a foreign key that cascades from this one.
     await db.user.delete({ where: { id: userId } });
     await notifyDevices(db, userId);

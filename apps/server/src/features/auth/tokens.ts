@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Db } from '../../database/client';
 import { calculateSha256 } from '../../hashing';
+import { HttpError } from '../../httpError';
 import {
   createUnauthorizedError,
   signAccessToken,
@@ -42,7 +43,7 @@ export function rotateTokens(server: FastifyInstance, refreshToken: string): Pro
       where: { hash, expiresAt: { gt: server.clock.now() } },
       include: { signIn: true },
     });
-    if (!storedToken) throw createUnauthorizedError();
+    if (!storedToken) throw await createRefreshError(db, hash);
 
     const { id: signInId, userId } = storedToken.signIn;
     await db.$executeRaw`
@@ -50,6 +51,22 @@ export function rotateTokens(server: FastifyInstance, refreshToken: string): Pro
       WHERE "signInId" = ${signInId}::uuid AND hash <> ${hash} AND "parentHash" IS DISTINCT FROM ${hash}`;
     return issueTokens(server, db, { userId, signInId }, hash);
   });
+}
+
+/** Keeps the hashes of the refresh tokens of `userId`, so that each device learns of the deletion. */
+export async function saveDeletedAccountTokens(db: Db, userId: string): Promise<void> {
+  const tokens = await db.refreshToken.findMany({
+    where: { signIn: { userId } },
+    select: { hash: true, expiresAt: true },
+  });
+  await db.deletedAccountToken.createMany({ data: tokens });
+}
+
+async function createRefreshError(db: Db, hash: string): Promise<HttpError> {
+  const deletedAccountToken = await db.deletedAccountToken.findUnique({ where: { hash } });
+  return deletedAccountToken
+    ? new HttpError(401, 'account_deleted', 'This account has been deleted.')
+    : createUnauthorizedError();
 }
 
 async function issueTokens(
