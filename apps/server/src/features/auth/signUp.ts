@@ -51,10 +51,14 @@ function buildProfile(request: SignUpRequest, now: Date): Profile {
   });
 }
 
-/** Returns the local part of `email` with a capital first letter. */
+/** Capitalizes the words of the local part: maya.okafor+uni@example.com gives "Maya Okafor". */
 function deriveDisplayName(email: string): string {
   const localPart = email.slice(0, email.indexOf('@'));
-  return localPart.charAt(0).toUpperCase() + localPart.slice(1, LIMITS.nameLength);
+  const words = localPart.replace(/\+.*/, '').match(/[^._]+/g) ?? [localPart];
+  return words
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ')
+    .slice(0, LIMITS.nameLength);
 }
 
 async function createBuiltInPresets({ db, userId, now, logChange }: SyncTransaction) {

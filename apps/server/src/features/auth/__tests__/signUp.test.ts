@@ -73,3 +73,9 @@ it('admits 30 people from one network at once', async () => {
 
   expect(replies.filter(({ status }) => status === 201)).toHaveLength(30);
 });
+
+it('derives the display name from the words of the address', async () => {
+  const user = await api.signUp({ email: 'maya.okafor+uni@example.com', displayName: undefined });
+
+  expect(user.profile.displayName).toBe('Maya Okafor');
+});
