@@ -9,13 +9,8 @@ import { useHasOpenSheet } from './sheetStack';
 import { hideToast } from './toasts';
 import { ToastView } from './ToastView';
 
-interface OverlayProviderProps {
-  floatingBarHeight?: number;
-  children: ReactNode;
-}
-
 /** Hosts sheets and toasts above its children. No route is a native modal, which would cover them. */
-export function OverlayProvider({ floatingBarHeight = 0, children }: OverlayProviderProps) {
+export function OverlayProvider({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const hasOpenSheet = useHasOpenSheet();
   useEffect(() => dismissOverlays, []);
@@ -32,7 +27,7 @@ export function OverlayProvider({ floatingBarHeight = 0, children }: OverlayProv
         </View>
         <ConfirmationSheet />
       </PortalProvider>
-      <ToastView floatingBarHeight={floatingBarHeight} />
+      <ToastView />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +49,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useSheetRegistration();
+  const [hasOpened, setHasOpened] = useState(false);
   const topInset = insets.top + SPACE.xl;
   const scrollRef = useScrollToFocusedInput(topInset, !isCovered);
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose, theme) : onClose());
@@ -71,6 +72,8 @@ export function Sheet({
           <Pressable
             role="button"
             aria-label={translate('common.actions.close')}
+            // The second tap of a double tap lands here while the sheet slides in.
+            disabled={!hasOpened}
             onPress={requestClose}
             style={StyleSheet.absoluteFill}
           />
@@ -87,6 +90,7 @@ export function Sheet({
             activeOffsetY={PAN_ACTIVATION_OFFSETS}
             enablePanDownToClose={!hasUnsavedChanges}
             keyboardBlurBehavior="restore"
+            onChange={() => setHasOpened(true)}
             onClose={onClose}
             style={styles.sheet}
           >

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Pressable } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,19 +10,22 @@ import { createStyleHook, ThemeProvider } from '../theme/ThemeProvider';
 import { DARK_THEME } from '../theme/themes';
 import { CORNER_RADIUS, MIN_TARGET_SIZE, SPACE } from '../theme/tokens';
 import { Touchable } from '../Touchable';
+import { useBottomBarHeight } from './bottomBars';
 import { useHasOpenSheet } from './sheetStack';
 import { hideToast, useCurrentToast } from './toasts';
 
 const VISIBLE_DURATION_MS = 6_000;
-/** Clears the button at the foot of a screen. */
-const FOOTER_HEIGHT = 66;
 
-/** Shows the current toast above the bottom bars, or at the top while a sheet or keyboard is open. */
-export function ToastView({ floatingBarHeight }: { floatingBarHeight: number }) {
+/**
+ * Shows the current toast above the bottom bars, or at the top while a sheet or keyboard is open.
+ * A press on its message dismisses it.
+ */
+export function ToastView() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toast } = useCurrentToast();
   const hasOpenSheet = useHasOpenSheet();
+  const bottomBarHeight = useBottomBarHeight();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
@@ -35,7 +39,7 @@ export function ToastView({ floatingBarHeight }: { floatingBarHeight: number }) 
   const position =
     hasOpenSheet || isKeyboardVisible
       ? { top: insets.top + SPACE.sm }
-      : { bottom: Math.max(floatingBarHeight, insets.bottom + FOOTER_HEIGHT) + SPACE.sm };
+      : { bottom: Math.max(bottomBarHeight, insets.bottom + SPACE.sm) + SPACE.sm };
 
   return (
     <ThemeProvider theme={DARK_THEME}>
@@ -45,9 +49,11 @@ export function ToastView({ floatingBarHeight }: { floatingBarHeight: number }) 
         exiting={FadeOut.duration(150)}
         style={[styles.toast, position]}
       >
-        <Text variant="subhead" numberOfLines={4} style={styles.message}>
-          {message}
-        </Text>
+        <Pressable accessible={false} focusable={false} onPress={hideToast} style={styles.message}>
+          <Text variant="subhead" numberOfLines={4}>
+            {message}
+          </Text>
+        </Pressable>
         {action && (
           <Touchable
             style={styles.action}
@@ -78,6 +84,6 @@ const useStyles = createStyleHook(({ isDark, shadows }) => ({
     backgroundColor: isDark ? DARK_COLORS.separator : DARK_COLORS.surface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, marginHorizontal: SPACE.lg, marginVertical: SPACE.md },
+  message: { flex: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACE.lg },
 }));

@@ -10,6 +10,7 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 
 import { useHasOpenSheet } from '../overlays/sheetStack';
+import { useBottomBarRegistration } from '../overlays/bottomBars';
 import { useTheme } from '../theme/ThemeProvider';
 import { SPACE } from '../theme/tokens';
 import { useBottomInset } from './bottomInset';
@@ -42,6 +43,7 @@ export function ScrollContent({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasOpenSheet = useHasOpenSheet();
   const [footerHeight, setFooterHeight] = useState(0);
+  useBottomBarRegistration(footer ? footerHeight : 0);
 
   return (
     <ScrollRefContext value={scrollRef}>

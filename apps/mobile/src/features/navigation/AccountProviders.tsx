@@ -8,7 +8,6 @@ import { createQueryClient, invalidateOnChange } from '@/queries/queryClient';
 import { useSetting } from '@/queries/settings';
 import type { Account } from '@/services/auth/account';
 import { AccountContext } from '@/state/AccountContext';
-import { useTabBarLayout } from '@/state/tabBarLayout';
 import { TodayProvider } from '@/state/TodayContext';
 
 import { ReminderNavigation } from '../notifications/ReminderNavigation';
@@ -33,7 +32,6 @@ export function AccountProviders({ account, children }: { account: Account; chil
 function ProfileProviders({ children }: { children: ReactNode }) {
   const { data: profile, error: profileError } = useProfileQuery();
   const { data: appearance, error: appearanceError } = useSetting(APPEARANCE_SETTING);
-  const tabBarHeight = useTabBarLayout(({ height }) => height);
 
   const error = profileError ?? appearanceError;
   if (error) throw error;
@@ -42,7 +40,7 @@ function ProfileProviders({ children }: { children: ReactNode }) {
     <ProfileContext value={profile}>
       <TodayProvider timeZone={profile.timezone}>
         <AppearanceProvider appearance={appearance}>
-          <OverlayProvider floatingBarHeight={tabBarHeight}>{children}</OverlayProvider>
+          <OverlayProvider>{children}</OverlayProvider>
           <ReminderNavigation />
         </AppearanceProvider>
       </TodayProvider>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/lists/Section';
 import { SectionedList } from '@/components/lists/SectionedList';
+import { useBottomBarRegistration } from '@/components/overlays/bottomBars';
 import { QueryView } from '@/components/QueryView';
 import { useBottomInset } from '@/components/screen/bottomInset';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -24,6 +25,8 @@ export function ProjectTaskList({ project }: { project: ProjectDetail }) {
   const refreshControl = useSyncRefreshControl();
   const bottomInset = useBottomInset();
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useBottomBarRegistration(footerHeight);
   const overview = <ProjectOverview project={project} />;
 
   return (
@@ -57,7 +60,10 @@ export function ProjectTaskList({ project }: { project: ProjectDetail }) {
           />
         )}
       </QueryView>
-      <View style={[styles.footer, { paddingBottom: bottomInset - SPACE.xs }]}>
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottomInset - SPACE.xs }]}
+      >
         <Button
           icon="add"
           label={translate('projects.detail.addTask')}
