@@ -8,12 +8,14 @@ export interface LargeHeaderProps {
   title: string;
   /** A small line above the title. */
   overline?: string;
+  /** Stands beside the title, and so takes no width from `overline`. */
+  badge?: ReactNode;
   /** Icon buttons. */
   children?: ReactNode;
 }
 
 /** The header of a top-level screen. */
-export function LargeHeader({ title, overline, children }: LargeHeaderProps) {
+export function LargeHeader({ title, overline, badge, children }: LargeHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -22,9 +24,12 @@ export function LargeHeader({ title, overline, children }: LargeHeaderProps) {
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="largeTitle" numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="largeTitle" numberOfLines={1}>
+            {title}
+          </Text>
+          {badge}
+        </View>
       </View>
       {children}
     </View>
@@ -43,4 +48,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
 });

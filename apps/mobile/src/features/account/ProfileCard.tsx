@@ -7,23 +7,18 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
-import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useProfile } from '@/queries/profile';
 
 import { useLastSyncText } from '../sync/useSyncState';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 export function ProfileCard() {
   const { displayName, email } = useProfile();
   const timeAgo = useLastSyncText();
-  const syncText = timeAgo && translate('sync.syncedAgo', { timeAgo });
-  // After a long address, the sync text wraps as a whole.
-  const details = joinDetails([email, syncText?.replaceAll(' ', NO_BREAK_SPACE)]);
+  const detailLines = timeAgo ? [email, translate('sync.syncedAgo', { timeAgo })] : [email];
   return (
     <Touchable
-      aria-label={[translate('settings.profile.title'), displayName, details].join(', ')}
+      aria-label={[translate('settings.profile.title'), displayName, ...detailLines].join(', ')}
       onPress={() => router.navigate('/settings/profile')}
     >
       <Card style={styles.card}>
@@ -32,9 +27,11 @@ export function ProfileCard() {
           <Text variant="headline" numberOfLines={1}>
             {displayName}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {details}
-          </Text>
+          {detailLines.map((line) => (
+            <Text key={line} variant="caption" color="textSecondary" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
         </View>
         <Icon name="chevron-forward" size={16} color="outline" />
       </Card>

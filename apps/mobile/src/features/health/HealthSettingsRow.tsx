@@ -12,6 +12,7 @@ export function HealthSettingsRow() {
   return (
     <ListRow
       icon="heart-outline"
+      iconColor="primary"
       title={translate('health.title')}
       value={links && formatConsentSummary(links)}
       onPress={() => router.navigate('/settings/health')}

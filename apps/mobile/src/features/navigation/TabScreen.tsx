@@ -31,8 +31,7 @@ export function TabScreen({ actions, children, ...headerProps }: TabScreenProps)
 export function TabHeader({ children, ...props }: LargeHeaderProps) {
   return (
     <>
-      <LargeHeader {...props}>
-        <OfflineBadge />
+      <LargeHeader {...props} badge={<OfflineBadge />}>
         {children}
       </LargeHeader>
       <RejectedChangesNotice />

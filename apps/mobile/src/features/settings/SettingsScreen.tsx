@@ -28,8 +28,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen
       header={
-        <LargeHeader title={translate('settings.title')}>
-          <OfflineBadge />
+        <LargeHeader title={translate('settings.title')} badge={<OfflineBadge />}>
           <IconButton
             icon="close"
             label={translate('common.actions.close')}

@@ -4,7 +4,7 @@ export const sync = {
   changeTooLarge: 'This is too long for the server to accept.',
   changeUnreadable: 'The server couldn’t read this change.',
   lastSynced: 'Last synced: %{timeAgo}',
-  syncedAgo: 'synced %{timeAgo}',
+  syncedAgo: 'Synced %{timeAgo}',
   waiting: {
     one: '1 change is saved on this phone and waiting to sync.',
     other: '%{count} changes are saved on this phone and waiting to sync.',
