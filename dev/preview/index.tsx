@@ -6,6 +6,7 @@ import { createApp } from '@/createApp';
 
 import { createPreviewDependencies } from './createPreviewDependencies';
 import { PreviewFrame } from './panel/PreviewFrame';
+import { SingleTabGate } from './panel/SingleTabGate';
 import { cancelPressAfterDrag } from './standIns/cancelPressAfterDrag';
 import { skipTime } from './standIns/previewClock';
 import { setHealthAnswer } from './standIns/previewHealthSource';
@@ -28,8 +29,10 @@ Object.assign(window, {
 
 registerRootComponent(function Preview() {
   return (
-    <PreviewFrame auth={auth}>
-      <App />
-    </PreviewFrame>
+    <SingleTabGate>
+      <PreviewFrame auth={auth}>
+        <App />
+      </PreviewFrame>
+    </SingleTabGate>
   );
 });

@@ -10,7 +10,27 @@
   display: none;
 }
 
-@media (min-width: 780px) {
+.notice {
+  max-width: 420px;
+  margin: auto;
+  padding: 24px;
+  font:
+    16px/1.5 system-ui,
+    sans-serif;
+  color: #10211f;
+  /* Stays hidden for the moment that the first tab needs to get the lock. */
+  animation: reveal 0s 500ms backwards;
+}
+.notice h1 {
+  font-size: 22px;
+}
+@keyframes reveal {
+  from {
+    visibility: hidden;
+  }
+}
+
+@media (min-width: 800px) {
   .preview {
     align-items: center;
     justify-content: center;
@@ -20,9 +40,15 @@
   .phone {
     flex: none;
     width: 390px;
-    height: min(844px, 100vh - 32px);
+    height: min(844px, 100vh - 76px);
+    padding: 22px 8px;
     border-radius: 32px;
+    background: #040a09;
     box-shadow: 0 12px 40px #10211f29;
+  }
+  .phone > div {
+    border-radius: 14px;
+    overflow: clip;
   }
   .panel {
     display: block;
