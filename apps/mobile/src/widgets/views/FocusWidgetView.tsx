@@ -1,6 +1,5 @@
 import { FlexWidget, type FlexWidgetStyle } from 'react-native-android-widget';
 
-import { DARK_COLORS } from '@/components/theme/colors';
 import { GRADIENT_THEME } from '@/components/theme/themes';
 import { MIN_TARGET_SIZE } from '@/components/theme/tokens';
 import { joinDetails } from '@/i18n/text';
@@ -32,31 +31,24 @@ const BRAND_MARK_LAYERS = [
 /** Dark in either appearance, like the Focus screen. */
 export function FocusWidgetView({ snapshot, clock, width }: WidgetViewProps) {
   const viewModel = buildFocusViewModel(snapshot, clock);
-  // At this ratio "Ends 10:45 AM" fits on one line.
-  const headlineSize = Math.min(30, (width - 28) / 7);
+  const contentWidth = width - 2 * styles.card.paddingHorizontal;
   switch (viewModel.type) {
     case 'notice':
       return <NoticeView {...CARD_PROPS} notice={viewModel} />;
     case 'idle':
-      return <IdleView idle={viewModel} headlineSize={headlineSize} />;
+      return <IdleView idle={viewModel} width={contentWidth} />;
     case 'session':
-      return <SessionView session={viewModel} headlineSize={headlineSize} />;
+      return <SessionView session={viewModel} width={contentWidth} />;
   }
 }
 
-function IdleView({ idle, headlineSize }: { idle: IdleViewModel; headlineSize: number }) {
+function IdleView({ idle, width }: { idle: IdleViewModel; width: number }) {
   const { caption, headline, setupText, startTap } = idle;
   const startText = translate('widgets.focus.start');
   return (
     <WidgetCard {...CARD_PROPS} label={joinDetails([caption, headline])} style={styles.card}>
       <WidgetText text={caption} color={colors.textSecondary} size={12} />
-      <WidgetText
-        text={headline}
-        color={colors.text}
-        size={headlineSize}
-        weight="700"
-        isFixedSize
-      />
+      <Headline text={headline} color={colors.text} width={width} />
       <FlexWidget style={styles.spacer} />
       <WidgetText text={setupText} color={colors.textSecondary} size={12} />
       <WidgetButton tap={startTap} label={joinDetails([startText, setupText])} style={styles.start}>
@@ -67,39 +59,38 @@ function IdleView({ idle, headlineSize }: { idle: IdleViewModel; headlineSize: n
   );
 }
 
-function SessionView({
-  session,
-  headlineSize,
-}: {
-  session: SessionViewModel;
-  headlineSize: number;
+function SessionView({  session,
+  width,
+}: { session: SessionViewModel;
+  width: number;
 }) {
   const { phase, headline, detail } = session;
   const toggleIcon = drawIcon(phase === 'paused' ? 'play' : 'pause', colors.onPrimary, 0.45);
+  const markSize = Math.min(40, width - 2 * MIN_TARGET_SIZE - 2);
   const finishIcon = drawIcon('check', colors.text, 0.5);
   return (
     <WidgetCard {...CARD_PROPS} label={joinDetails([detail, headline])} style={styles.card}>
       <FlexWidget style={styles.controls}>
-        <WidgetGraphic size={headlineSize + 10} layers={BRAND_MARK_LAYERS} />
+        <WidgetGraphic size={markSize} layers={BRAND_MARK_LAYERS} />
         <FlexWidget style={styles.spacer} />
         <WidgetButton tap={session.toggleTap} label={session.toggleLabel}>
           <WidgetGraphic size={38} layers={[drawDisc(colors.primary), toggleIcon]} />
         </WidgetButton>
         <WidgetButton tap={session.finishTap} label={translate('companion.actions.finishSession')}>
-          <WidgetGraphic size={38} layers={[drawDisc(DARK_COLORS.background), finishIcon]} />
+          <WidgetGraphic size={38} layers={[drawArc(colors.outline, 0.8), finishIcon]} />
         </WidgetButton>
       </FlexWidget>
       <FlexWidget style={styles.spacer} />
-      <WidgetText
-        text={headline}
-        color={PHASE_COLORS[phase]}
-        size={headlineSize}
-        weight="700"
-        isFixedSize
-      />
+      <Headline text={headline} color={PHASE_COLORS[phase]} width={width} />
       <WidgetText text={detail} color={colors.textSecondary} size={13} maxLines={2} />
     </WidgetCard>
   );
+}
+
+function Headline({ text, color, width }: { text: string; color: string; width: number }) {
+  // At this ratio "Ends 10:45 AM" fits on one line.
+  const size = Math.min(30, width / 7);
+  return <WidgetText text={text} color={color} size={size} weight="700" isFixedSize />;
 }
 
 const styles = {

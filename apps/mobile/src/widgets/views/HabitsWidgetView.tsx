@@ -47,7 +47,7 @@ function HabitView({ habit, theme: { colors } }: { habit: HabitViewModel; theme:
   return (
     <WidgetButton tap={habit.tap} label={joinDetails([name, detail])} style={styles.habit}>
       <FlexWidget style={styles.ring}>
-        <WidgetGraphic size={52} layers={ringLayers} />
+        <WidgetGraphic size={48} layers={ringLayers} />
       </FlexWidget>
       <WidgetText text={name} color={colors.text} size={13} weight="500" />
       <WidgetText text={detail} color={colors.textSecondary} size={12} />
@@ -57,6 +57,6 @@ function HabitView({ habit, theme: { colors } }: { habit: HabitViewModel; theme:
 
 const styles = {
   card: { paddingBottom: 6 },
-  habit: { width: 'match_parent', height: 'match_parent', paddingHorizontal: 4 },
+  habit: { width: 'match_parent', height: 'match_parent', paddingHorizontal: 6 },
   ring: { paddingBottom: 6 },
 } satisfies Record<string, FlexWidgetStyle>;

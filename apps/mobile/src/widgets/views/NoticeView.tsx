@@ -43,5 +43,5 @@ const cardStyle: FlexWidgetStyle = {
   alignItems: 'center',
   justifyContent: 'center',
   flexGap: 5,
-  paddingHorizontal: 8,
+  paddingHorizontal: 10,
 };

@@ -21,7 +21,7 @@ import {
 } from './widgetProps';
 import { WidgetText } from './WidgetText';
 
-const MIN_ROW_HEIGHT = 56;
+const MIN_ROW_HEIGHT = 64;
 const TILE_ALPHA_HEX = '1F';
 
 export function SavedStartsWidgetView({ snapshot, clock, theme, width, height }: WidgetViewProps) {
