@@ -58,7 +58,7 @@ export function WidgetExampleCard({ kind }: { kind: WidgetKind }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, isDark }) => ({
   card: { padding: 0 },
   backdrop: {
     aspectRatio: 1.9,
@@ -66,7 +66,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopLeftRadius: CORNER_RADIUS.card,
     borderTopRightRadius: CORNER_RADIUS.card,
     borderCurve: 'continuous',
-    backgroundColor: colors.primaryContainer,
+    // The dark `primaryContainer` matches the top of the Focus widget's gradient.
+    backgroundColor: isDark ? `${colors.primary}52` : colors.primaryContainer,
   },
   image: { width: '100%', height: '100%' },
   footer: {
