@@ -208,12 +208,12 @@ CREATE TABLE `task` (
 );
 
 CREATE INDEX `task_planned` ON `task` (`deleted`,`status`,`plannedDate`,`dueDate`,`assigneeId`,`order`,`id`);
-CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`);
 CREATE INDEX `task_completed` ON `task` (`deleted`,`status`,`completedAt`);
-CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`);
-CREATE INDEX `task_goal` ON `task` (`goalId`,`deleted`,`status`);
-CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`,`completedAt`);
-CREATE INDEX `task_series` ON `task` (`seriesId`,`deleted`,`status`);
+CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`) WHERE "task"."dueDate" is not null;
+CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`,`projectId`) WHERE "task"."assigneeId" is not null;
+CREATE INDEX `task_goal` ON `task` (`goalId`,`deleted`,`status`) WHERE "task"."goalId" is not null;
+CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`,`completedAt`) WHERE "task"."projectId" is not null;
+CREATE INDEX `task_series` ON `task` (`seriesId`,`deleted`,`status`) WHERE "task"."seriesId" is not null;
 CREATE TABLE `teamMember` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` text NOT NULL,
@@ -258,4 +258,11 @@ CREATE TABLE `rejectedChange` (
 CREATE TABLE `setting` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
+);
+
+CREATE TABLE `streakCheckpoint` (
+	`habitId` text NOT NULL,
+	`date` text NOT NULL,
+	`streak` integer NOT NULL,
+	PRIMARY KEY(`habitId`, `date`)
 );

@@ -11,9 +11,13 @@ export function isStreakBreak(day: HabitDay, today: CalendarDate): boolean {
   return day.status === 'missed' && day.date < today;
 }
 
-/** Counts met days in a row. `days` are consecutive, oldest first, and end with `today`. */
-export function calculateStreaks(days: HabitDay[], today: CalendarDate): Streaks {
-  let currentStreak = 0;
+/** Counts met days in a row, continuing `earlierStreak`. `days` are consecutive, oldest first. */
+export function calculateStreaks(
+  days: HabitDay[],
+  today: CalendarDate,
+  earlierStreak = 0,
+): Streaks {
+  let currentStreak = earlierStreak;
   let bestStreak = 0;
   for (const day of days) {
     if (day.status === 'met') currentStreak += 1;

@@ -1,5 +1,5 @@
 import type { Row, WritableTable } from '@longarc/core/sync/tables';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 const changeColumns = {
   sequence: integer().primaryKey({ autoIncrement: true }),
@@ -35,5 +35,12 @@ export const settings = sqliteTable('setting', {
   key: text().primaryKey(),
   json: text().notNull(),
 });
+
+/** A cache of each habit's streak at the start of `date`, so that a long streak is counted once. */
+export const streakCheckpoints = sqliteTable(
+  'streakCheckpoint',
+  { habitId: text().notNull(), date: text().notNull(), streak: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.habitId, table.date] })],
+);
 
 export type LocalTable = 'outbox' | 'rejectedChange' | 'setting';

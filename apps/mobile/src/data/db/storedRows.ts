@@ -4,6 +4,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from './conditions';
 import type { ReadContext, Transaction } from './localStore';
+import { invalidateStreakCheckpoints } from './streakCheckpoints';
 import { SYNCED_TABLES } from './syncedTables';
 
 /** Reads up to `limit` rows, deleted ones included, with their synced fields only, ordered by id. */
@@ -51,6 +52,11 @@ export async function replaceStoredRows<Table extends SyncedTable>(
     INSERT OR REPLACE INTO ${sqlTable} (${sql.raw(columnNames.map((name) => `"${name}"`).join())})
     SELECT ${sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join())}
     FROM json_each(${JSON.stringify(tuples)})`);
+  await invalidateStreakCheckpoints(
+    transaction,
+    table,
+    rows.map(({ id }) => id),
+  );
   transaction.changedTables.add(table);
 }
 
@@ -61,6 +67,7 @@ export async function removeStoredRows(
   ids: string[],
 ) {
   const sqlTable = SYNCED_TABLES[table];
+  await invalidateStreakCheckpoints(transaction, table, ids);
   await transaction.db.delete(sqlTable).where(isAnyOf(sqlTable.id, ids));
   transaction.changedTables.add(table);
 }

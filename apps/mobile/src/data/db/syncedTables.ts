@@ -1,4 +1,5 @@
 import type { Row } from '@longarc/core/sync/tables';
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // There are no foreign keys, because a pulled page may hold a child before its parent.
@@ -119,12 +120,21 @@ export const tasks = sqliteTable(
       table.order,
       table.id,
     ),
-    index('task_due').on(table.deleted, table.status, table.dueDate),
     index('task_completed').on(table.deleted, table.status, table.completedAt),
-    index('task_assignee').on(table.assigneeId, table.deleted, table.status),
-    index('task_goal').on(table.goalId, table.deleted, table.status),
-    index('task_project').on(table.projectId, table.deleted, table.status, table.completedAt),
-    index('task_series').on(table.seriesId, table.deleted, table.status),
+    // Partial indexes, because many tasks leave these columns null.
+    index('task_due')
+      .on(table.deleted, table.status, table.dueDate)
+      .where(isNotNull(table.dueDate)),
+    index('task_assignee')
+      .on(table.assigneeId, table.deleted, table.status, table.projectId)
+      .where(isNotNull(table.assigneeId)),
+    index('task_goal').on(table.goalId, table.deleted, table.status).where(isNotNull(table.goalId)),
+    index('task_project')
+      .on(table.projectId, table.deleted, table.status, table.completedAt)
+      .where(isNotNull(table.projectId)),
+    index('task_series')
+      .on(table.seriesId, table.deleted, table.status)
+      .where(isNotNull(table.seriesId)),
   ],
 );
 
