@@ -38,6 +38,8 @@ export interface LocalStore {
   ): Promise<Result>;
   /** Calls `listener` after each commit that changed a table. Returns a function that unsubscribes. */
   subscribe(listener: ChangeListener): () => void;
+  /** Announces the tables that several transactions have collected in a set of their own. */
+  notifySubscribers(changedTables: ReadonlySet<TableName>): void;
   close(): Promise<void>;
 }
 
@@ -71,6 +73,10 @@ export async function openLocalStore(
     }
   }
 
+  function notifySubscribers(changedTables: ReadonlySet<TableName>): void {
+    if (changedTables.size > 0) listeners.forEach((listener) => listener(changedTables));
+  }
+
   await connection.executeScript(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA busy_timeout = 5000',
   );
@@ -82,13 +88,14 @@ export async function openLocalStore(
       const changedTables = new Set<TableName>();
       const transaction = { db, userId, now, createId, changedTables };
       const result = await mutex.runExclusive(() => runTransaction(() => operation(transaction)));
-      if (changedTables.size > 0) listeners.forEach((listener) => listener(changedTables));
+      notifySubscribers(changedTables);
       return result;
     },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    notifySubscribers,
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }
