@@ -156,6 +156,8 @@ export default defineConfig([
       'no-restricted-globals': ['error', 'crypto', 'document', 'localStorage', 'window'],
     },
   },
+  // Its packages are installed only by `npm run bench`.
+  { files: ['bench/pouchdb/**'], rules: { 'import/no-unresolved': 'off' } },
   restrictImports(['apps/server/src/**'], [DEV_IMPORTS]),
   restrictImports(
     ['apps/mobile/index.ts', 'apps/mobile/src/**'],

@@ -12,7 +12,7 @@ export const HISTORY_DAY_COUNT = 70;
 export type SeedBatch = ReturnType<typeof createSeedBatch>;
 
 /** Collects new rows for one push. */
-export function createSeedBatch({ now, timeZone }: SeedOptions) {
+export function createSeedBatch({ now, timeZone }: Pick<SeedOptions, 'now' | 'timeZone'>) {
   const changes: PushChange[] = [];
   const today = getZonedDate(now, timeZone);
   return {

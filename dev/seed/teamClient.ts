@@ -9,12 +9,16 @@ export async function enableAdvancedMode({ profile, pushChanges }: SeedUser): Pr
   ]);
 }
 
-/** Confirms the address of `user` with the code that the dev server's mailer recorded. */
-export async function confirmAddress({ profile, request }: SeedUser): Promise<void> {
-  await request('POST', '/auth/email-verification');
+/** Returns the latest code that the dev server's mailer recorded for the user. */
+export async function readMailedCode({ profile, request }: SeedUser): Promise<string | undefined> {
   const messages = (await request('GET', '/dev/mail')) as MailMessage[];
-  const code = messages.findLast(({ to }) => to === profile.email)?.text.match(/^\d{6}$/m)?.[0];
-  await request('POST', '/auth/email-verification/confirm', { code });
+  return messages.findLast(({ to }) => to === profile.email)?.text.match(/^\d{6}$/m)?.[0];
+}
+
+export async function confirmAddress(user: SeedUser): Promise<void> {
+  await user.request('POST', '/auth/email-verification');
+  const code = await readMailedCode(user);
+  await user.request('POST', '/auth/email-verification/confirm', { code });
 }
 
 /** Returns the id of the new team. */
