@@ -1,5 +1,6 @@
 import { buildProfile } from '@longarc/core/test/builders';
 
+import { findRow } from '@/data/repositories/rows';
 import { createAuthService } from '@/services/auth/authService';
 
 import { addCleanup } from './cleanup';
@@ -27,5 +28,14 @@ export async function createSignedInApp({ rows = {}, ...options } = {}) {
   await app.auth.signIn(TEST_LOGIN);
   const { account } = app.auth.state.getState();
   await account.sync.syncNow();
-  return { ...app, account, store: account.store };
+  const { store } = account;
+  return {
+    ...app,
+    account,
+    store,
+    findRow: (table, id) => store.read((context) => findRow(context, table, id)),
+    runRead: (query, ...parameters) => store.read((context) => query(context, ...parameters)),
+    runWrite: (operation, ...parameters) =>
+      store.write((transaction) => operation(transaction, ...parameters)),
+  };
 }

@@ -17,6 +17,6 @@ export function useProfileQuery() {
   return useLocalQuery({ queryKey: ['profile'], tables: ['profile'], read: getProfile });
 }
 
-export function useUpdateProfile() {
-  return useLocalMutation(updateProfile);
+export function useUpdateProfile({ hasInlineError = false } = {}) {
+  return useLocalMutation(updateProfile, { hasInlineError });
 }

@@ -4,7 +4,7 @@ import { playHaptic } from '@/components/haptics';
 import { resolveSetup, type SetupSelection } from '@/data/repositories/sessionSetup';
 import { startSession } from '@/services/sessions/startSession';
 import { useAccount } from '@/state/AccountContext';
-import { askToFinishFirst } from '@/state/finishFirstPrompt';
+import { showFinishFirstPrompt } from '@/state/finishFirstPrompt';
 
 /** Returns a function that starts a session at once, asking first when another one is active. */
 export function useStartSession(onStarted?: () => void) {
@@ -20,7 +20,7 @@ export function useStartSession(onStarted?: () => void) {
       const setup = await account.store.read((context) => resolveSetup(context, selection));
       await startSession(account, setup, {
         onStarted: handleStarted,
-        confirmFinish: askToFinishFirst,
+        confirmFinish: showFinishFirstPrompt,
       });
     },
   }).mutate;

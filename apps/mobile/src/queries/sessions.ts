@@ -7,8 +7,8 @@ import { deleteRow } from '@/data/repositories/rows';
 import { addPastSession, restoreSession, updateSession } from '@/data/repositories/sessionEdits';
 import {
   countEarlierSessions,
-  getHistoryTotals,
   listSessionHistory,
+  readHistoryTotals,
 } from '@/data/repositories/sessionHistory';
 import { findSessionSummary, SESSION_SUMMARY_TABLES } from '@/data/repositories/sessionSummaries';
 import { useToday } from '@/state/TodayContext';
@@ -37,7 +37,7 @@ export function useHistoryTotals(goalId: string | null) {
   return useLocalQuery({
     queryKey: ['historyTotals', goalId, today, timeZone],
     tables: ['focusSession'],
-    read: (context) => getHistoryTotals(context, { goalId, timeZone }, today),
+    read: (context) => readHistoryTotals(context, { goalId, timeZone }, today),
     keepsPreviousData: true,
   });
 }

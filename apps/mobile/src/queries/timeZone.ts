@@ -1,7 +1,10 @@
 import { haveSameOffsets } from '@longarc/core/dates/timeZoneChoices';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { ANSWERED_DEVICE_ZONE_SETTING, chooseTimeZone } from '@/data/repositories/timeZoneChoice';
+import {
+  ACKNOWLEDGED_DEVICE_ZONE_SETTING,
+  chooseTimeZone,
+} from '@/data/repositories/timeZoneChoice';
 import { useDependencies } from '@/state/AppContext';
 
 import { useLocalMutation } from './localStore';
@@ -19,13 +22,14 @@ export function useOfferedTimeZone(): string | null {
   const { clock } = useDependencies();
   const { timezone } = useProfile();
   const deviceTimeZone = useDeviceTimeZone();
-  const answeredZoneQuery = useSetting(ANSWERED_DEVICE_ZONE_SETTING);
+  const acknowledgedZoneQuery = useSetting(ACKNOWLEDGED_DEVICE_ZONE_SETTING);
   const isEquivalent = useMemo(
     () => haveSameOffsets(timezone, deviceTimeZone, clock.now()),
     [timezone, deviceTimeZone, clock],
   );
-  const isUnanswered = answeredZoneQuery.isSuccess && answeredZoneQuery.data !== deviceTimeZone;
-  return isUnanswered && !isEquivalent ? deviceTimeZone : null;
+  const isUnacknowledged =
+    acknowledgedZoneQuery.isSuccess && acknowledgedZoneQuery.data !== deviceTimeZone;
+  return isUnacknowledged && !isEquivalent ? deviceTimeZone : null;
 }
 
 export function useChooseTimeZone() {

@@ -12,14 +12,14 @@ export const useFinishFirstPrompt = create<{ prompt: FinishFirstPrompt | null }>
 }));
 
 /** Asks whether to finish `activeSession` for a new one. A question that is still open is declined. */
-export function askToFinishFirst(activeSession: SessionSummary): Promise<boolean> {
-  answerFinishFirst(false);
+export function showFinishFirstPrompt(activeSession: SessionSummary): Promise<boolean> {
+  resolveFinishFirstPrompt(false);
   return new Promise((resolve) =>
     useFinishFirstPrompt.setState({ prompt: { activeSession, resolve } }),
   );
 }
 
-export function answerFinishFirst(finishesActiveSession: boolean): void {
+export function resolveFinishFirstPrompt(finishesActiveSession: boolean): void {
   useFinishFirstPrompt.getState().prompt?.resolve(finishesActiveSession);
   clearFinishFirstPrompt();
 }

@@ -7,7 +7,7 @@ import { getScheduleOnDate } from './schedule';
 /** `pending` is today while it is undecided. `unscheduled` includes the days before the start. */
 export type HabitDayStatus = 'met' | 'missed' | 'pending' | 'future' | 'skipped' | 'unscheduled';
 
-export type LoggedValue = Pick<HabitLog, 'date' | 'value' | 'source' | 'skipped'>;
+type LoggedValue = Pick<HabitLog, 'date' | 'value' | 'source' | 'skipped'>;
 
 /** One habit on one date. */
 export interface HabitDay {

@@ -5,7 +5,7 @@ const MIN_SESSION_COUNT = 5;
 
 export type DayPart = 'morning' | 'afternoon' | 'evening';
 
-export interface DayPartEnergy {
+interface DayPartEnergy {
   dayPart: DayPart;
   sessionCount: number;
   /** Rounded to one decimal. */

@@ -4,7 +4,7 @@ import type { LifeArea } from '../rows/lifeArea';
 import { sumFocusedSec } from '../sessions/totals';
 
 /** The focus time of one life area on one date. */
-export interface FocusTotal {
+interface FocusTotal {
   date: CalendarDate;
   /** Null stands for "No life area". */
   lifeArea: Pick<LifeArea, 'id' | 'name' | 'color'> | null;
@@ -16,7 +16,7 @@ export interface LifeAreaFocus extends Omit<FocusTotal, 'date'> {
   percent: number;
 }
 
-export interface FocusBreakdown {
+interface FocusBreakdown {
   minutes: number;
   /** Ordered by their time in the whole week, the most first, so that every bar stacks alike. */
   lifeAreas: LifeAreaFocus[];

@@ -1,6 +1,6 @@
 import type { Task } from '../rows/task';
 
-export type TaskOrder = Pick<Task, 'id' | 'order'>;
+type TaskOrder = Pick<Task, 'id' | 'order'>;
 
 /**
  * Returns the `order` values that store the sequence `reorderedTasks`, in which one task of

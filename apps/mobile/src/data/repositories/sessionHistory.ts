@@ -53,7 +53,7 @@ export async function listSessionHistory(
 }
 
 /** Returns the focused seconds of the day, week and month of `today`. */
-export async function getHistoryTotals(
+export async function readHistoryTotals(
   context: ReadContext,
   { goalId, timeZone }: HistoryFilter,
   today: CalendarDate,

@@ -26,11 +26,11 @@ export async function resolveSetup(
 ): Promise<SessionSetup> {
   const task = taskId ? await findRow(context, 'task', taskId) : null;
   const goal = goalId ? await findRow(context, 'goal', goalId) : null;
-  const isSameWork = task
+  const hasSameLink = task
     ? eq(focusSessions.taskId, task.id)
     : goal && eq(focusSessions.resolvedGoalId, goal.id);
   const preset = choosePreset(await listPresets(context), {
-    preferredPresetId: presetId ?? (isSameWork && (await findLastPresetId(context, isSameWork))),
+    preferredPresetId: presetId ?? (hasSameLink && (await findLastPresetId(context, hasSameLink))),
     estimateMin: task?.estimateMin,
     lastUsedPresetId: await findLastPresetId(context),
   });

@@ -5,8 +5,8 @@ import { updateProfile } from './profile';
 import { writeSetting } from './settings';
 
 /** The device's zone when the user last chose the profile's. No switch to that zone is offered again. */
-export const ANSWERED_DEVICE_ZONE_SETTING = {
-  key: 'timeZone.answeredDeviceZone',
+export const ACKNOWLEDGED_DEVICE_ZONE_SETTING = {
+  key: 'timeZone.acknowledgedDeviceZone',
   schema: z.string().nullable().default(null),
 };
 
@@ -16,5 +16,5 @@ export async function chooseTimeZone(
   deviceTimeZone: string,
 ): Promise<void> {
   await updateProfile(transaction, { timezone });
-  await writeSetting(transaction, ANSWERED_DEVICE_ZONE_SETTING, deviceTimeZone);
+  await writeSetting(transaction, ACKNOWLEDGED_DEVICE_ZONE_SETTING, deviceTimeZone);
 }

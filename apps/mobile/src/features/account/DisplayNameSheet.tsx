@@ -2,22 +2,23 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema } from '@longarc/core/rows/profile';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/Button';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { FormTextField } from '@/components/forms/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { translate } from '@/i18n/translate';
 import { useProfile, useUpdateProfile } from '@/queries/profile';
+import { useFormSubmit } from '@/state/useFormSubmit';
 
 const formSchema = profileSchema.pick({ displayName: true });
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   const { displayName } = useProfile();
-  const updateProfile = useUpdateProfile();
+  const updateProfile = useUpdateProfile({ hasInlineError: true });
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
   const { isDirty } = form.formState;
-  const submitForm = form.handleSubmit((values) => {
-    if (isDirty) updateProfile.mutate(values, { onSuccess: onClose });
-    else onClose();
+  const submitForm = useFormSubmit(form, async (values) => {
+    if (isDirty) await updateProfile.mutateAsync(values);
+    onClose();
   });
 
   return (
@@ -37,11 +38,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <Button
-        label={translate('common.actions.save')}
-        isBusy={updateProfile.isPending}
-        onPress={submitForm}
-      />
+      <SubmitButton control={form.control} onPress={submitForm} />
     </Sheet>
   );
 }

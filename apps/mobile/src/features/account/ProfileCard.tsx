@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { translate } from '@/i18n/translate';
 import { useProfile } from '@/queries/profile';
 
-import { useLastSyncText } from '../sync/useSyncState';
+import { useLastSyncText } from '../sync/useLastSyncText';
 
 export function ProfileCard() {
   const { displayName, email } = useProfile();

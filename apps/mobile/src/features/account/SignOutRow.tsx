@@ -10,7 +10,7 @@ export function SignOutRow() {
 
   function confirmSignOut() {
     requestConfirmation({
-      ...buildQuestion(unsyncedCount),
+      ...buildConfirmationText(unsyncedCount),
       cancelLabel: translate('settings.signOut.cancel'),
       onConfirm: () => signOut.mutate(),
     });
@@ -27,7 +27,7 @@ export function SignOutRow() {
   );
 }
 
-function buildQuestion(count: number) {
+function buildConfirmationText(count: number) {
   if (count === 0) {
     return {
       title: translate('settings.signOut.title'),

@@ -7,7 +7,7 @@ import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import { resolveSourceSetup, type SetupSource } from '@/queries/sessionSetup';
 import { startSession } from '@/services/sessions/startSession';
 import { useAccount } from '@/state/AccountContext';
-import { askToFinishFirst } from '@/state/finishFirstPrompt';
+import { showFinishFirstPrompt } from '@/state/finishFirstPrompt';
 
 type PromptParams = Partial<Record<'prompt' | 'taskId' | 'savedStartId', string>>;
 
@@ -24,13 +24,13 @@ export function useLinkedStartPrompt(): void {
       const activeSession = await account.store.read(findActiveSession);
       // Without the parameter, the same link prompts again.
       router.setParams({ prompt: undefined });
-      if (!activeSession || !(await askToFinishFirst(activeSession))) return;
+      if (!activeSession || !(await showFinishFirstPrompt(activeSession))) return;
 
       const setup = await account.store.read((context) => resolveSourceSetup(context, source));
       await startSession(account, setup, {
         onStarted: () => playHaptic('impact'),
         confirmFinish: async (session) =>
-          session.id === activeSession.id || askToFinishFirst(session),
+          session.id === activeSession.id || showFinishFirstPrompt(session),
       });
     },
   });

@@ -9,7 +9,7 @@ import { translate } from '@/i18n/translate';
 import { useGoalCounter } from '@/queries/goals';
 import { useLifeAreas } from '@/queries/lifeAreas';
 
-import { TabHeader } from '../navigation/TabScreen';
+import { TabHeader } from '../navigation/TabHeader';
 import { GoalList } from './list/GoalList';
 import { LifeAreaFilter } from './list/LifeAreaFilter';
 import { PastGoalLinks } from './list/PastGoalLinks';

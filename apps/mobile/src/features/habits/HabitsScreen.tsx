@@ -21,7 +21,7 @@ import { WeekStrip } from './list/WeekStrip';
 export function HabitsScreen() {
   const { today } = useToday();
   const [date, selectDate] = useSelectedDate();
-  const [isChoosingDate, setIsChoosingDate] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const overviewQuery = useHabitOverview(date);
   const hasHabits = Boolean(overviewQuery.data?.summaries.length);
 
@@ -35,7 +35,7 @@ export function HabitsScreen() {
             <IconButton
               icon="calendar-outline"
               label={translate('habits.list.chooseDay')}
-              onPress={() => setIsChoosingDate(true)}
+              onPress={() => setIsDateSheetOpen(true)}
             />
           )}
           <IconButton
@@ -79,13 +79,13 @@ export function HabitsScreen() {
           </>
         )}
       </QueryView>
-      {isChoosingDate && (
+      {isDateSheetOpen && (
         <PastDateSheet
           title={translate('habits.list.chooseDay')}
           value={date}
           today={today}
           onSelect={selectDate}
-          onClose={() => setIsChoosingDate(false)}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
     </TabScreen>

@@ -19,7 +19,7 @@ export function HealthBanner({ metric }: { metric: HealthMetric }) {
   const provider = useHealthProviderName();
   const { mutate: requestPermission } = useRequestHealthPermission();
   const { mutate: openSettings } = useOpenHealthSettings();
-  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
 
   const allowAction = { label: translate('health.banner.allow'), onPress: requestPermission };
   const settingsAction = { label: translate('common.actions.openSettings'), onPress: openSettings };
@@ -28,7 +28,7 @@ export function HealthBanner({ metric }: { metric: HealthMetric }) {
     noData: [settingsAction],
     undetermined: [allowAction],
     noConsent: [
-      { label: translate('health.banner.turnOn'), onPress: () => setIsAskingConsent(true) },
+      { label: translate('health.banner.turnOn'), onPress: () => setIsConsentSheetOpen(true) },
     ],
     unavailable: undefined,
   };
@@ -49,8 +49,11 @@ export function HealthBanner({ metric }: { metric: HealthMetric }) {
           actions={actionsByStatus[status]}
         />
       )}
-      {isAskingConsent && (
-        <HealthConsentSheet initialMetrics={[metric]} onClose={() => setIsAskingConsent(false)} />
+      {isConsentSheetOpen && (
+        <HealthConsentSheet
+          initialMetrics={[metric]}
+          onClose={() => setIsConsentSheetOpen(false)}
+        />
       )}
     </>
   );

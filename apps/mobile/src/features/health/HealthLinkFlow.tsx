@@ -19,7 +19,7 @@ interface HealthLinkFlowProps {
 /** Leads from consent, through the system's permission, to the choice of a habit's metric. */
 export function HealthLinkFlow({ links, selectedMetric, onSelect, onClose }: HealthLinkFlowProps) {
   const consentedMetrics = links.filter((link) => link.consentedAt).map(({ metric }) => metric);
-  const [isAskingConsent, setIsAskingConsent] = useState(
+  const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(
     consentedMetrics.length === 0 && selectedMetric === null,
   );
   const [requestedMetric, setRequestedMetric] = useState<HealthMetric | null>(null);
@@ -32,15 +32,15 @@ export function HealthLinkFlow({ links, selectedMetric, onSelect, onClose }: Hea
   function selectMetric(metric: HealthMetric | null) {
     if (metric === null || consentedMetrics.includes(metric)) return finishFlow(metric);
     setRequestedMetric(metric);
-    setIsAskingConsent(true);
+    setIsConsentSheetOpen(true);
   }
 
   function continueAfterConsent(metrics: HealthMetric[]) {
     if (requestedMetric && metrics.includes(requestedMetric)) finishFlow(requestedMetric);
-    else setIsAskingConsent(false);
+    else setIsConsentSheetOpen(false);
   }
 
-  if (isAskingConsent) {
+  if (isConsentSheetOpen) {
     return (
       <HealthConsentSheet
         initialMetrics={requestedMetric ? [requestedMetric] : []}

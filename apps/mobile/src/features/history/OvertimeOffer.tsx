@@ -23,7 +23,7 @@ interface OvertimeOfferProps {
 /** Offers to trim a session whose timer may have been forgotten. */
 export function OvertimeOffer({ period, plannedMin, onKeep, onChange }: OvertimeOfferProps) {
   const { timeZone } = useToday();
-  const [isPickingEnd, setIsPickingEnd] = useState(false);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const overtimeSec = calculateOvertimeSec({ ...createEndedTiming(period), plannedMin });
 
   return (
@@ -38,15 +38,15 @@ export function OvertimeOffer({ period, plannedMin, onKeep, onChange }: Overtime
             label: translate('history.overtime.trim', { length: formatMinutes(plannedMin) }),
             onPress: () => onChange(trimToPlannedLength(period, plannedMin)),
           },
-          { label: translate('history.overtime.setEnd'), onPress: () => setIsPickingEnd(true) },
+          { label: translate('history.overtime.setEnd'), onPress: () => setIsTimeSheetOpen(true) },
         ]}
       />
-      {isPickingEnd && (
+      {isTimeSheetOpen && (
         <TimeSheet
           title={translate('history.editor.ended')}
           value={getZonedTime(period.endedAt, timeZone)}
           onSelect={(time) => onChange(setPeriodEnd(period, time, timeZone))}
-          onClose={() => setIsPickingEnd(false)}
+          onClose={() => setIsTimeSheetOpen(false)}
         />
       )}
     </>

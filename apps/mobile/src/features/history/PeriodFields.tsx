@@ -1,11 +1,5 @@
-import { getZonedDate, getZonedTime } from '@longarc/core/dates/timeZone';
-import {
-  pausedMinSchema,
-  setPeriodDate,
-  setPeriodEnd,
-  setPeriodStart,
-  type SessionPeriod,
-} from '@longarc/core/sessions/pastSessions';
+import { getZonedDate } from '@longarc/core/dates/timeZone';
+import type { SessionPeriod } from '@longarc/core/sessions/pastSessions';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,16 +7,13 @@ import { FieldMessage } from '@/components/forms/FieldMessage';
 import type { IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { DurationSheet } from '@/components/overlays/DurationSheet';
-import { PastDateSheet } from '@/components/overlays/PastDateSheet';
-import { TimeSheet } from '@/components/overlays/TimeSheet';
 import { formatInstantTime, formatRelativeDate } from '@/i18n/dates';
 import { formatSessionLength } from '@/i18n/sessionText';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
-type FieldName = 'date' | 'started' | 'ended' | 'paused';
+import { PeriodFieldSheet, type PeriodFieldName } from './PeriodFieldSheet';
 
 interface PeriodFieldsProps {
   period: SessionPeriod;
@@ -33,7 +24,7 @@ interface PeriodFieldsProps {
 
 export function PeriodFields({ period, error, hasPauses, onChange }: PeriodFieldsProps) {
   const { today, timeZone } = useToday();
-  const [openField, setOpenField] = useState<FieldName | null>(null);
+  const [openField, setOpenField] = useState<PeriodFieldName | null>(null);
   const startDate = getZonedDate(period.startedAt, timeZone);
   const endDate = getZonedDate(period.endedAt, timeZone);
   const endText = joinDetails([
@@ -41,7 +32,7 @@ export function PeriodFields({ period, error, hasPauses, onChange }: PeriodField
     formatInstantTime(period.endedAt, timeZone),
   ]);
 
-  function renderRow(name: FieldName, icon: IconName, value: string) {
+  function renderRow(name: PeriodFieldName, icon: IconName, value: string) {
     const title = translate(`history.editor.${name}`);
     return <ListRow icon={icon} title={title} value={value} onPress={() => setOpenField(name)} />;
   }
@@ -66,52 +57,4 @@ export function PeriodFields({ period, error, hasPauses, onChange }: PeriodField
       )}
     </View>
   );
-}
-
-interface PeriodFieldSheetProps extends Pick<PeriodFieldsProps, 'period' | 'onChange'> {
-  name: FieldName;
-  onClose: () => void;
-}
-
-function PeriodFieldSheet({ name, period, onChange, onClose }: PeriodFieldSheetProps) {
-  const { today, timeZone } = useToday();
-  const sheetProps = { title: translate(`history.editor.${name}`), onClose };
-
-  switch (name) {
-    case 'date':
-      return (
-        <PastDateSheet
-          {...sheetProps}
-          value={getZonedDate(period.startedAt, timeZone)}
-          today={today}
-          onSelect={(date) => onChange(setPeriodDate(period, date, timeZone))}
-        />
-      );
-    case 'started':
-      return (
-        <TimeSheet
-          {...sheetProps}
-          value={getZonedTime(period.startedAt, timeZone)}
-          onSelect={(time) => onChange(setPeriodStart(period, time, timeZone))}
-        />
-      );
-    case 'ended':
-      return (
-        <TimeSheet
-          {...sheetProps}
-          value={getZonedTime(period.endedAt, timeZone)}
-          onSelect={(time) => onChange(setPeriodEnd(period, time, timeZone))}
-        />
-      );
-    case 'paused':
-      return (
-        <DurationSheet
-          {...sheetProps}
-          valueMin={Math.floor(period.pausedTotalSec / 60)}
-          suggestionsMin={[0, 5, 10, 15]}
-          minutesSchema={pausedMinSchema}
-          onSelect={(minutes) => onChange({ ...period, pausedTotalSec: minutes * 60 })}
-        />
-      );
-  }
 }

@@ -21,7 +21,7 @@ interface PeriodSummaryProps {
 export function PeriodSummary({ period, session, onChange }: PeriodSummaryProps) {
   const [isLengthConfirmed, setIsLengthConfirmed] = useState(false);
   const { focusedSec, state } = createEndedTiming(period);
-  const isLengthInQuestion =
+  const needsLengthConfirmation =
     session &&
     !isLengthConfirmed &&
     hasLongOvertime(session) &&
@@ -35,7 +35,7 @@ export function PeriodSummary({ period, session, onChange }: PeriodSummaryProps)
           {translate(state === 'finished' ? 'history.editor.focused' : 'history.notCounted')}
         </Text>
       </View>
-      {isLengthInQuestion && (
+      {needsLengthConfirmation && (
         <OvertimeOffer
           period={period}
           plannedMin={session.plannedMin}

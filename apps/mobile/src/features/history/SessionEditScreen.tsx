@@ -1,18 +1,13 @@
 import { isSessionActive } from '@longarc/core/sessions/timing';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { MissingState } from '@/components/screen/MissingState';
+import { UnloadedEditorScreen } from '@/components/screen/UnloadedEditorScreen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { translate } from '@/i18n/translate';
 import { useSessionSummary } from '@/queries/sessions';
 
 import { SessionEditor } from './SessionEditor';
-
-export function SessionCreateScreen() {
-  const { goalId } = useLocalSearchParams<{ goalId?: string }>();
-  return <SessionEditor session={null} initialGoalId={goalId} />;
-}
 
 export function SessionEditScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

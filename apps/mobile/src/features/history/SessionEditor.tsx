@@ -59,14 +59,14 @@ export function SessionEditor({ session, initialGoalId }: SessionEditorProps) {
 
 function SessionActions({ session, onDelete }: { session: SessionSummary; onDelete: () => void }) {
   const deleteSession = useDeleteSession(translate('history.deleted'));
-  const [isSavingStart, setIsSavingStart] = useState(false);
+  const [isSavedStartFormOpen, setIsSavedStartFormOpen] = useState(false);
   return (
     <>
       <ListGroup>
         <ListRow
           icon="bookmark-outline"
           title={translate('history.editor.saveAsStart')}
-          onPress={() => setIsSavingStart(true)}
+          onPress={() => setIsSavedStartFormOpen(true)}
         />
         <ActionRow
           icon="trash-outline"
@@ -78,8 +78,8 @@ function SessionActions({ session, onDelete }: { session: SessionSummary; onDele
           }}
         />
       </ListGroup>
-      {isSavingStart && (
-        <NewSavedStartSheet selection={session} onClose={() => setIsSavingStart(false)} />
+      {isSavedStartFormOpen && (
+        <NewSavedStartSheet selection={session} onClose={() => setIsSavedStartFormOpen(false)} />
       )}
     </>
   );

@@ -42,7 +42,7 @@ export function ReceivedInvitation({
         <Button
           size="small"
           variant="secondary"
-          label={translate(isExpired ? 'inbox.invitations.dismiss' : 'inbox.invitations.decline')}
+          label={translate(isExpired ? 'common.actions.dismiss' : 'inbox.invitations.decline')}
           isBusy={declineInvitation.isPending}
           disabled={acceptInvitation.isPending}
           onPress={() => declineInvitation.mutate(invitation.refId)}

@@ -28,7 +28,7 @@ export function EntryEditor({ title, ...options }: EntryFormOptions & { title: s
   const { date } = form.values;
   const isDaily = type === 'daily';
   return (
-    <EditorScreen title={title} onSave={form.save} isSaving={form.isSaving}>
+    <EditorScreen title={title} onSave={form.submitForm} isSaving={form.isSaving}>
       {deleted && deleteEntry.isIdle && (
         <Banner message={translate('journal.editor.deletedElsewhere')} />
       )}
@@ -54,7 +54,7 @@ export function EntryEditor({ title, ...options }: EntryFormOptions & { title: s
           title={translate('journal.editor.day')}
           value={date}
           today={today}
-          onSelect={(selectedDate) => form.changeValues({ date: selectedDate })}
+          onSelect={(selectedDate) => form.updateValues({ date: selectedDate })}
           onClose={() => setIsDateSheetOpen(false)}
         />
       )}

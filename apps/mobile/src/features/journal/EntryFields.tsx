@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ENERGY_LEVEL_LABELS, RatingPicker } from '@/components/forms/RatingPicker';
 import { TextField } from '@/components/forms/TextField';
 import { confirmDiscard } from '@/components/overlays/dialogs';
-import { CardSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { MIN_TARGET_SIZE, SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
@@ -32,7 +31,7 @@ export function EntryFields({ form }: { form: EntryForm }) {
             label={translate(`journal.ratings.${field}`)}
             levelLabels={LEVEL_LABELS[field]}
             value={form.values[field]}
-            onChange={(rating) => form.changeValues({ [field]: rating })}
+            onChange={(rating) => form.updateValues({ [field]: rating })}
           />
         </View>
       ))}
@@ -44,7 +43,7 @@ export function EntryFields({ form }: { form: EntryForm }) {
           placeholder={translate(`journal.editor.placeholder.${form.type}`)}
           value={form.values.text}
           error={form.errorMessage}
-          onChangeText={(text) => form.changeValues({ text })}
+          onChangeText={(text) => form.updateValues({ text })}
           style={styles.input}
         />
         {form.hasDraft && (
@@ -65,10 +64,6 @@ export function EntryFields({ form }: { form: EntryForm }) {
       </View>
     </>
   );
-}
-
-export function EntrySkeleton() {
-  return <CardSkeleton height={330} />;
 }
 
 const styles = StyleSheet.create({

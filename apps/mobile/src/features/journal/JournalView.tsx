@@ -17,7 +17,7 @@ import { translate } from '@/i18n/translate';
 import { useDeleteJournalEntry, useJournalEntries } from '@/queries/journal';
 import { useToday } from '@/state/TodayContext';
 
-import { TabHeader } from '../navigation/TabScreen';
+import { TabHeader } from '../navigation/TabHeader';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { JournalEntryCard } from './JournalEntryCard';
 import { RatingTrendCard } from './RatingTrendCard';
@@ -40,7 +40,7 @@ export function JournalView({ viewSwitcher }: { viewSwitcher: ReactNode }) {
       <TabHeader title={translate('common.tabs.review')} overline={formatDate(today, 'monthYear')}>
         <IconButton
           icon={isSearching ? 'close' : 'search'}
-          label={translate(isSearching ? 'journal.closeSearch' : 'journal.search')}
+          label={translate(isSearching ? 'common.actions.closeSearch' : 'journal.search')}
           onPress={() => setSearchText(isSearching ? null : '')}
         />
         <IconButton

@@ -1,26 +1,11 @@
-import { countDaysBetween, getWeekEnd, type CalendarDate } from '@longarc/core/dates/calendarDate';
+import { countDaysBetween, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { RATING_FIELDS, type RatingField } from '@longarc/core/review/journal';
 import type { JournalEntry } from '@longarc/core/rows/journalEntry';
 
-import { formatDate, formatDayAndMonth, formatRelativeDate, isSameYear } from '@/i18n/dates';
+import { formatWeekRange } from '@/i18n/dateRanges';
+import { formatDate, formatRelativeDate, isSameYear } from '@/i18n/dates';
 import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
-
-/** Formats as "4 – 10 January", "29 Mar – 4 Apr" or, outside the year of `today`, "7 Dec – 13 Dec 2026". */
-export function formatWeekRange(weekStart: CalendarDate, today: CalendarDate): string {
-  const weekEnd = getWeekEnd(weekStart);
-  const isInOneMonth = formatDate(weekStart, 'monthYear') === formatDate(weekEnd, 'monthYear');
-  if (isInOneMonth && isSameYear(weekEnd, today)) {
-    const endDay = formatDate(weekEnd, 'day');
-    const days = translate('review.range', { start: formatDate(weekStart, 'day'), end: endDay });
-    // Hermes has no `formatRange`. Replacing the day keeps the locale's order of day and month.
-    return formatDate(weekEnd, 'dayLongMonth').replace(endDay, days);
-  }
-  return translate('review.range', {
-    start: formatDate(weekStart, 'dayMonth'),
-    end: formatDayAndMonth(weekEnd, today),
-  });
-}
 
 /** Formats as "Yesterday", "Monday 11 January" or the range of a week. */
 export function formatEntryDate(

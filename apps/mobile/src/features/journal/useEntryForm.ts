@@ -60,9 +60,9 @@ export function useEntryForm(
     errorMessage: saveEntry.error ? getErrorMessage(saveEntry.error) : undefined,
     isSaving: saveEntry.isPending,
     // The draft of a new entry keeps its date, so that it does not move to the next day.
-    changeValues: (changes: EntryDraft) =>
+    updateValues: (changes: EntryDraft) =>
       replaceDraft({ ...(!entry.id && { date }), ...draft, ...changes }),
     discardDraft: () => replaceDraft({}),
-    save: () => saveEntry.mutate({ target: { id, type, date }, draft, draftKey }),
+    submitForm: () => saveEntry.mutate({ target: { id, type, date }, draft, draftKey }),
   };
 }

@@ -96,7 +96,7 @@ export function LifeAreaFormSheet({
         <>
           <Button
             variant="secondary"
-            label={translate('lifeAreas.archive')}
+            label={translate('common.actions.archive')}
             disabled={!canArchive}
             onPress={() => requestArchive(lifeArea.id)}
           />

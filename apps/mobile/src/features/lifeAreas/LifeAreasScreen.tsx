@@ -115,7 +115,7 @@ function ArchivedLifeAreas({ lifeAreas }: { lifeAreas: LifeArea[] }) {
               <Button
                 size="small"
                 variant="tonal"
-                label={translate('lifeAreas.restore')}
+                label={translate('common.actions.restore')}
                 aria-label={translate('lifeAreas.restoreNamed', { name })}
                 onPress={() => setArchived.mutate({ id, archived: false })}
               />

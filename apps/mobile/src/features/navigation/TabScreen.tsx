@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { LargeHeader, type LargeHeaderProps } from '@/components/screen/LargeHeader';
+import type { LargeHeaderProps } from '@/components/screen/LargeHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 
 import { TimeZoneOffer } from '../settings/TimeZoneOffer';
-import { OfflineBadge } from '../sync/OfflineBadge';
-import { RejectedChangesNotice } from '../sync/RejectedChangesNotice';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { TabHeader } from './TabHeader';
 
 interface TabScreenProps extends Omit<LargeHeaderProps, 'children'> {
   /** Icon buttons in the header. */
@@ -25,16 +24,5 @@ export function TabScreen({ actions, children, ...headerProps }: TabScreenProps)
       <TimeZoneOffer />
       {children}
     </ScrollScreen>
-  );
-}
-
-export function TabHeader({ children, ...props }: LargeHeaderProps) {
-  return (
-    <>
-      <LargeHeader {...props} badge={<OfflineBadge />}>
-        {children}
-      </LargeHeader>
-      <RejectedChangesNotice />
-    </>
   );
 }

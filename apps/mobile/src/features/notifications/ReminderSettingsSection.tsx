@@ -20,7 +20,7 @@ export function ReminderSettingsSection() {
   const toggleWeeklyReminder = useToggleReminder('weeklyReminderEnabled');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const refusalNote =
+  const deniedHint =
     access?.permission === 'denied'
       ? translate('notifications.settings.enableInSystem')
       : undefined;
@@ -32,7 +32,7 @@ export function ReminderSettingsSection() {
           icon="leaf-outline"
           iconColor="primary"
           title={translate('notifications.settings.habits')}
-          subtitle={refusalNote}
+          subtitle={deniedHint}
           isOn={profile.habitRemindersEnabled}
           onChange={toggleHabitReminders}
         />
@@ -40,7 +40,7 @@ export function ReminderSettingsSection() {
           icon="book-outline"
           iconColor="primary"
           title={translate('notifications.settings.weeklyReflection')}
-          subtitle={refusalNote}
+          subtitle={deniedHint}
           isOn={profile.weeklyReminderEnabled}
           onChange={toggleWeeklyReminder}
         />

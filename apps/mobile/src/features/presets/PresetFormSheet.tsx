@@ -42,7 +42,8 @@ export function PresetFormSheet({
   const { control } = form;
   const { dirtyFields, isDirty } = form.formState;
   const typedMin = parseDurationMin(useWatch({ control, name: 'durationMin' }));
-  const original = preset?.builtIn && BUILT_IN_PRESETS.find(({ kind }) => kind === preset.kind);
+  const builtInValues =
+    preset?.builtIn && BUILT_IN_PRESETS.find(({ kind }) => kind === preset.kind);
 
   const submitForm = useFormSubmit(form, async (values) => {
     if (preset)
@@ -54,7 +55,7 @@ export function PresetFormSheet({
     onClose();
   });
 
-  function fillField(name: 'name' | 'durationMin', value: string | number) {
+  function setFieldValue(name: 'name' | 'durationMin', value: string | number) {
     form.setValue(name, String(value), { shouldDirty: true, shouldValidate: true });
   }
 
@@ -87,23 +88,23 @@ export function PresetFormSheet({
             key={minutes}
             label={formatMinutes(minutes)}
             isSelected={minutes === typedMin}
-            onPress={() => fillField('durationMin', minutes)}
+            onPress={() => setFieldValue('durationMin', minutes)}
           />
         ))}
       </ChipRow>
       <SubmitButton control={control} onPress={submitForm} />
-      {original && (
+      {builtInValues && (
         <Button
           variant="plain"
           size="small"
           icon="refresh"
           label={translate('presets.reset', {
-            name: original.name,
-            length: formatMinutes(original.durationMin),
+            name: builtInValues.name,
+            length: formatMinutes(builtInValues.durationMin),
           })}
           onPress={() => {
-            fillField('name', original.name);
-            fillField('durationMin', original.durationMin);
+            setFieldValue('name', builtInValues.name);
+            setFieldValue('durationMin', builtInValues.durationMin);
           }}
         />
       )}

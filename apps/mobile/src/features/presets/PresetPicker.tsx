@@ -12,7 +12,7 @@ import { translate } from '@/i18n/translate';
 import { PRESET_ICONS } from './presetOptions';
 
 /** How far from the left edge a preselected tile is shown, which leaves room for the one before it. */
-const REVEAL_OFFSET = 150;
+const SELECTED_TILE_OFFSET = 150;
 
 export interface PresetPickerProps {
   presets: Preset[];
@@ -24,8 +24,11 @@ export interface PresetPickerProps {
 export function PresetPicker({ presets, selectedId, onSelect }: PresetPickerProps) {
   const scrollView = useRef<ScrollView>(null);
 
-  function revealTile({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    scrollView.current?.scrollTo({ x: Math.max(0, layout.x - REVEAL_OFFSET), animated: false });
+  function scrollToTile({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollView.current?.scrollTo({
+      x: Math.max(0, layout.x - SELECTED_TILE_OFFSET),
+      animated: false,
+    });
   }
 
   return (
@@ -45,7 +48,7 @@ export function PresetPicker({ presets, selectedId, onSelect }: PresetPickerProp
           aria-label={`${name}, ${formatMinutes(durationMin)}`}
           isSelected={id === selectedId}
           onPress={() => onSelect(id)}
-          onLayout={(event) => id === selectedId && revealTile(event)}
+          onLayout={(event) => id === selectedId && scrollToTile(event)}
           style={styles.tile}
         >
           <Icon name={PRESET_ICONS[kind]} color={id === selectedId ? 'primary' : 'textSecondary'} />

@@ -9,7 +9,8 @@ import { formatNumber } from '@/i18n/numbers';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 
-import { calculateDonePercent, formatDoneCount, useProjectColor } from './projectProgress';
+import { calculateDonePercent, formatDoneCount } from './projectProgress';
+import { useProjectColor } from './useProjectColor';
 
 const RING_SIZE = 32;
 

@@ -46,7 +46,7 @@ export function ProjectMenuButton({ project }: { project: ProjectDetail }) {
                 onPress: () => router.navigate(`/team/${teamId}`),
               },
             {
-              label: translate(archived ? 'projects.menu.restore' : 'projects.menu.archive'),
+              label: translate(archived ? 'common.actions.restore' : 'common.actions.archive'),
               description: archived ? undefined : translate('projects.menu.archiveDescription'),
               icon: 'archive-outline',
               onPress: () => updateProject.mutate({ id, archived: !archived }),

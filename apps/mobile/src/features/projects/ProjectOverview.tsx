@@ -13,7 +13,8 @@ import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useUpdateProject } from '@/queries/projects';
 
-import { calculateDonePercent, formatDoneCount, useProjectColor } from './projectProgress';
+import { calculateDonePercent, formatDoneCount } from './projectProgress';
+import { useProjectColor } from './useProjectColor';
 
 export function ProjectOverview({ project }: { project: ProjectDetail }) {
   const updateProject = useUpdateProject();
@@ -36,7 +37,7 @@ export function ProjectOverview({ project }: { project: ProjectDetail }) {
           message={translate('projects.detail.archivedMessage')}
           actions={[
             {
-              label: translate('projects.menu.restore'),
+              label: translate('common.actions.restore'),
               onPress: () => updateProject.mutate({ id, archived: false }),
             },
           ]}

@@ -1,14 +1,6 @@
-import { useLifeAreaColor, useTheme } from '@/components/theme/ThemeProvider';
 import type { ProjectProgress } from '@/data/repositories/projectSummaries';
 import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
-
-/** Returns the colour of the project's life area, or the primary colour when it has none. */
-export function useProjectColor({ color }: ProjectProgress): string {
-  const { colors } = useTheme();
-  const lifeAreaColor = useLifeAreaColor(color);
-  return color ? lifeAreaColor : colors.primary;
-}
 
 /** Rounds down, so that only a finished project shows 100. */
 export function calculateDonePercent({ openTaskCount, doneTaskCount }: ProjectProgress): number {

@@ -13,7 +13,8 @@ import { translate } from '@/i18n/translate';
 import { useStoredDraft, useWeeklyEntry } from '@/queries/journal';
 import { useToday } from '@/state/TodayContext';
 
-import { EntryFields, EntrySkeleton } from '../journal/EntryFields';
+import { EntryFields } from '../journal/EntryFields';
+import { EntrySkeleton } from '../journal/EntrySkeleton';
 import { useEntryForm, type EntryFormOptions } from '../journal/useEntryForm';
 import { OutlookSection } from './OutlookSection';
 
@@ -24,12 +25,12 @@ export function ReflectionSection({ weekStart }: { weekStart: CalendarDate }) {
   const draftKey = `week.${weekStart}`;
   const entryQuery = useWeeklyEntry(weekStart);
   const draftQuery = useStoredDraft(draftKey);
-  const [shouldRevealOutlook, setShouldRevealOutlook] = useState(false);
+  const [shouldScrollToOutlook, setShouldScrollToOutlook] = useState(false);
 
-  function revealOutlook(height: number) {
-    if (!shouldRevealOutlook || height === 0) return;
+  function scrollToOutlook(height: number) {
+    if (!shouldScrollToOutlook || height === 0) return;
     scrollRef?.current?.scrollToEnd();
-    setShouldRevealOutlook(false);
+    setShouldScrollToOutlook(false);
   }
 
   return (
@@ -43,7 +44,7 @@ export function ReflectionSection({ weekStart }: { weekStart: CalendarDate }) {
                   entry={entry ?? { type: 'weekly', date: weekStart }}
                   draftKey={draftKey}
                   storedDraft={storedDraft}
-                  onSaved={() => setShouldRevealOutlook(entry === null)}
+                  onSaved={() => setShouldScrollToOutlook(entry === null)}
                 />
               )}
             </QueryView>
@@ -51,7 +52,7 @@ export function ReflectionSection({ weekStart }: { weekStart: CalendarDate }) {
         </QueryView>
       </Section>
       {entryQuery.data && (
-        <View onLayout={({ nativeEvent }) => revealOutlook(nativeEvent.layout.height)}>
+        <View onLayout={({ nativeEvent }) => scrollToOutlook(nativeEvent.layout.height)}>
           <OutlookSection
             weekStart={
               weekStart < currentWeekStart ? currentWeekStart : addCalendarDays(weekStart, 7)
@@ -84,7 +85,7 @@ function ReflectionForm({ onSaved, ...options }: EntryFormOptions & { onSaved: (
         <Button
           label={translate(form.isStored ? 'review.reflection.update' : 'review.reflection.save')}
           isBusy={form.isSaving}
-          onPress={form.save}
+          onPress={form.submitForm}
         />
       )}
     </View>

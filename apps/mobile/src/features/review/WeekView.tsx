@@ -5,12 +5,12 @@ import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
+import { formatWeekRange } from '@/i18n/dateRanges';
 import { translate } from '@/i18n/translate';
 import { useWeeklyReview } from '@/queries/review';
 import { useToday } from '@/state/TodayContext';
 
-import { formatWeekRange } from '../journal/journalText';
-import { TabHeader } from '../navigation/TabScreen';
+import { TabHeader } from '../navigation/TabHeader';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 import { EnergyPatternSection } from './EnergyPatternSection';
 import { GoalDeltaSection } from './GoalDeltaSection';

@@ -64,7 +64,7 @@ export function RejectedChangeCard({ change }: { change: RejectedChange }) {
         <Button
           variant="secondary"
           size="small"
-          label={translate('sync.rejected.dismiss')}
+          label={translate('common.actions.dismiss')}
           aria-label={translate('sync.rejected.dismissLabel', { title })}
           onPress={() => dismissChange.mutate(change)}
         />

@@ -12,7 +12,8 @@ import { useSyncNow } from '@/queries/sync';
 import { usePendingRowCount } from '@/queries/unsyncedChanges';
 import { useSyncStatus } from '@/state/AccountContext';
 
-import { useLastSyncText, useSyncState, type SyncState } from './useSyncState';
+import { useLastSyncText } from './useLastSyncText';
+import { useSyncState, type SyncState } from './useSyncState';
 
 const STATE_MARKS: Record<SyncState, { icon: IconName; tone: Tone }> = {
   synced: { icon: 'cloud-done-outline', tone: 'primary' },

@@ -11,7 +11,7 @@ import { DEFAULT_TASK_FILTER, type TaskFilter } from '@/data/repositories/taskFi
 import { useBackButton } from '@/hooks/useBackButton';
 import { translate } from '@/i18n/translate';
 
-import { TabHeader } from '../navigation/TabScreen';
+import { TabHeader } from '../navigation/TabHeader';
 import { ProjectsAddButton } from '../projects/ProjectsAddButton';
 import { ProjectsView } from '../projects/ProjectsView';
 import { useProjectScope } from '../projects/useProjectScope';
@@ -46,7 +46,9 @@ export function TasksScreen() {
           <>
             <IconButton
               icon={showsSearch ? 'close' : 'search'}
-              label={translate(showsSearch ? 'tasks.list.closeSearch' : 'common.actions.search')}
+              label={translate(
+                showsSearch ? 'common.actions.closeSearch' : 'common.actions.search',
+              )}
               onPress={toggleSearch}
             />
             <IconButton

@@ -40,7 +40,7 @@ export function DayTaskList({ tasks, taskCount, rowLimit, onShowMore, footer }: 
     <>
       <ActionRow
         icon="chevron-down"
-        title={translate('today.showMore')}
+        title={translate('common.actions.showMore')}
         value={formatNumber(taskCount - rowLimit)}
         onPress={onShowMore}
       />

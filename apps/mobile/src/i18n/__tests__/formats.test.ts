@@ -1,3 +1,4 @@
+import { formatDateRange } from '../dateRanges';
 import { formatRelativeDate, formatWeekdays } from '../dates';
 import { formatSeconds } from '../numbers';
 
@@ -23,4 +24,14 @@ it.each([
   [[1, 2, 3, 4, 5], 'Weekdays'],
 ])('formats the weekdays %j as %s', (weekdays, expectedText) => {
   expect(formatWeekdays(weekdays)).toBe(expectedText);
+});
+
+it.each([
+  [null, null, null],
+  ['2027-01-14', null, 'From Jan 14'],
+  [null, '2027-01-20', 'Up to Jan 20'],
+  ['2027-01-14', '2027-01-14', 'Jan 14'],
+  ['2027-01-14', '2027-01-20', 'Jan 14 – Jan 20'],
+])('formats the range from %s to %s as %s', (startDate, endDate, expectedText) => {
+  expect(formatDateRange({ startDate, endDate }, '2027-01-14')).toBe(expectedText);
 });

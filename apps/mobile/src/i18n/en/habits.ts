@@ -83,12 +83,10 @@ export const habits = {
     cancelled: 'Skipping stopped',
   },
   archive: {
-    action: 'Archive',
     menuHint: 'Put it aside and keep its history',
     listTitle: 'Archived habits',
     archived: 'Habit archived',
     banner: 'This habit is archived. Restore it to carry on where you left off.',
-    restore: 'Restore',
     restored: 'Habit restored',
   },
   detail: {

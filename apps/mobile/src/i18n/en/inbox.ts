@@ -20,7 +20,6 @@ export const inbox = {
     expired: 'Expired · ask %{senderName} for a new invitation',
     accept: 'Accept',
     decline: 'Decline',
-    dismiss: 'Dismiss',
     joined: 'You joined “%{teamName}”',
     declined: 'Invitation declined',
   },

@@ -1,7 +1,6 @@
 export const journal = {
   newEntry: 'New entry',
   search: 'Search the journal',
-  closeSearch: 'Close search',
   weeklyBadge: 'Reflection',
   deleted: 'Entry deleted',
   ratings: { energy: 'Energy', progress: 'Progress' },

@@ -44,9 +44,7 @@ export const projects = {
   menu: {
     label: 'Project options',
     openTeam: 'Open team',
-    archive: 'Archive',
     archiveDescription: 'Put it aside and keep its tasks',
-    restore: 'Restore',
     delete: 'Delete project',
     deleteDescription: 'Its tasks go too. Focus time is kept.',
     deleteSharedDescription: 'Its tasks go too, for the whole team. Focus time is kept.',

@@ -1,6 +1,5 @@
 export const review = {
   views: { week: 'Week', journal: 'Journal' },
-  range: '%{start} – %{end}',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   thisWeek: 'This week',

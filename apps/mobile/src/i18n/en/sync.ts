@@ -24,7 +24,6 @@ export const sync = {
     copy: 'Copy text',
     copyLabel: 'Copy text of %{title}',
     copied: 'Text copied',
-    dismiss: 'Dismiss',
     dismissLabel: 'Dismiss %{title}',
     dismissed: 'Change dismissed',
     dismissAll: 'Dismiss all',

@@ -54,7 +54,6 @@ export const tasks = {
   views: { label: 'View', tasks: 'Tasks', projects: 'Projects' },
   list: {
     search: 'Search tasks',
-    closeSearch: 'Close search',
     overdue: 'Overdue',
     completed: 'Completed',
     emptyTitle: 'No open tasks',
@@ -82,9 +81,6 @@ export const tasks = {
     startDate: 'From',
     endDate: 'Up to',
     anyDate: 'Any date',
-    from: 'From %{date}',
-    upTo: 'Up to %{date}',
-    range: '%{startDate} – %{endDate}',
     datesHint: 'Finds tasks that are planned or due on these days.',
     apply: 'Show tasks',
   },

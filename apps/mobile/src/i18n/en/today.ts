@@ -9,7 +9,6 @@ export const today = {
   remaining: '%{duration} left',
   doneCount: '%{doneCount} of %{taskCount} done',
   allDone: 'All done',
-  showMore: 'Show more',
   summary: {
     title: 'Focused today',
     ofTarget: 'of %{target}',

@@ -12,7 +12,7 @@ export function startHealthTriggers(account: Account): AccountService {
   let latestRun = Promise.resolve();
   let isStopped = false;
 
-  const refresh = coalesceRuns(async () => {
+  const refreshLogs = coalesceRuns(async () => {
     if (isStopped || (await store.read(listHealthConsents)).length === 0) return;
     // The sync delivers a revocation from another device. Offline, the stored consent applies.
     await attemptSync(account);
@@ -20,7 +20,7 @@ export function startHealthTriggers(account: Account): AccountService {
   });
 
   function requestRefresh() {
-    if (appLifecycle.isForeground()) latestRun = refresh().catch(reportError);
+    if (appLifecycle.isForeground()) latestRun = refreshLogs().catch(reportError);
   }
 
   const unsubscribeFromLifecycle = appLifecycle.subscribe(requestRefresh);

@@ -17,8 +17,8 @@ export async function getNotificationAccess({
 }: Account): Promise<NotificationAccess> {
   const wasPrompted = await store.read((context) => readSetting(context, WAS_PROMPTED_SETTING));
   const access = await dependencies.notificationPermissions.getAccess();
-  const wasRefused = wasPrompted && access.permission === 'undetermined';
-  return wasRefused ? { ...access, permission: 'denied' } : access;
+  const wasDenied = wasPrompted && access.permission === 'undetermined';
+  return wasDenied ? { ...access, permission: 'denied' } : access;
 }
 
 /** Shows the system's prompt unless it has been answered. The write makes screens and the scheduler read the answer. */

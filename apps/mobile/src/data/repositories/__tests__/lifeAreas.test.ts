@@ -9,9 +9,11 @@ const health = buildLifeArea({ name: 'Health', order: 0 });
 const archivedWork = buildLifeArea({ name: 'Work', order: 1, archived: true });
 
 /** Runs `write`, and returns the life areas that it leaves. */
-async function applyEdit(write, variables) {
-  const { store } = await createSignedInApp({ rows: { lifeArea: [health, archivedWork] } });
-  await store.write((transaction) => write(transaction, variables));
+async function applyEdit(write, ...parameters) {
+  const { store, runWrite } = await createSignedInApp({
+    rows: { lifeArea: [health, archivedWork] },
+  });
+  await runWrite(write, ...parameters);
   return store.read(listLifeAreas);
 }
 
@@ -52,10 +54,7 @@ it('restores an archived life area', async () => {
 });
 
 it('reorders life areas', async () => {
-  const lifeAreas = await applyEdit(
-    (transaction, ids) => reorderRows(transaction, 'lifeArea', ids),
-    [archivedWork.id, health.id],
-  );
+  const lifeAreas = await applyEdit(reorderRows, 'lifeArea', [archivedWork.id, health.id]);
 
   expect(lifeAreas.map(({ name }) => name)).toEqual(['Work', 'Health']);
 });

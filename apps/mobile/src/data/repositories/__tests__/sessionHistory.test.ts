@@ -1,7 +1,7 @@
 import { buildFinishedSession, buildGoal } from '@longarc/core/test/builders';
 import { createSignedInApp } from '@test/testApp';
 
-import { getHistoryTotals, listSessionHistory } from '../sessionHistory';
+import { listSessionHistory, readHistoryTotals } from '../sessionHistory';
 
 const goal = buildGoal();
 const buildSessionAt = (time, values = {}) =>
@@ -56,7 +56,7 @@ it('totals the counted sessions of the day, week and month', async () => {
   const { store } = await createSignedInApp({ rows: { focusSession: sessions } });
 
   const totals = await store.read((context) =>
-    getHistoryTotals(context, { goalId: null, timeZone: 'UTC' }, '2027-01-14'),
+    readHistoryTotals(context, { goalId: null, timeZone: 'UTC' }, '2027-01-14'),
   );
 
   expect(totals).toEqual({ daySec: 1_800, weekSec: 3_600, monthSec: 5_400 });

@@ -16,25 +16,16 @@ import { listDayTasks } from '../today';
 const TODAY = '2027-01-14';
 const repeat = { type: 'monthly', dayOfMonth: 1 };
 
-async function createApp(rows) {
-  const { store } = await createSignedInApp({ rows });
-  return {
-    runWrite: (operation, variables) =>
-      store.write((transaction) => operation(transaction, variables)),
-    runRead: (query, ...parameters) => store.read((context) => query(context, ...parameters)),
-  };
-}
-
 describe('createTask', () => {
   it('sorts the task after all others', async () => {
-    const { runWrite } = await createApp({ task: [buildTask({ order: 7 })] });
+    const { runWrite } = await createSignedInApp({ rows: { task: [buildTask({ order: 7 })] } });
 
     expect((await runWrite(createTask, { title: 'Call the bank' })).order).toBe(8);
   });
 
   it('takes the life area of the goal', async () => {
     const goal = buildGoal();
-    const { runWrite } = await createApp({ goal: [goal] });
+    const { runWrite } = await createSignedInApp({ rows: { goal: [goal] } });
 
     const task = await runWrite(createTask, { title: 'Outline', goalId: goal.id });
 
@@ -53,7 +44,9 @@ describe('updateTask', () => {
     '$subject its own goalId when the goal of the task changes',
     async ({ goalId, expectedGoalId }) => {
       const session = buildFinishedSession({ taskId: task.id, goalId, resolvedGoalId: oldGoal.id });
-      const { runWrite, runRead } = await createApp({ task: [task], focusSession: [session] });
+      const { runWrite, runRead } = await createSignedInApp({
+        rows: { task: [task], focusSession: [session] },
+      });
 
       await runWrite(updateTask, { id: task.id, patch: { goalId: newGoal.id } });
 
@@ -64,7 +57,7 @@ describe('updateTask', () => {
   );
 
   it('copies an edit to the next occurrence when the same patch completes the task', async () => {
-    const { runWrite, runRead } = await createApp({ task: [task] });
+    const { runWrite, runRead } = await createSignedInApp({ rows: { task: [task] } });
 
     await runWrite(updateTask, { id: task.id, patch: { title: 'Renamed', status: 'done' } });
 
@@ -72,7 +65,7 @@ describe('updateTask', () => {
   });
 
   it('refuses a deleted task', async () => {
-    const { runWrite } = await createApp({ task: [{ ...task, deleted: true }] });
+    const { runWrite } = await createSignedInApp({ rows: { task: [{ ...task, deleted: true }] } });
 
     await expect(
       runWrite(updateTask, { id: task.id, patch: { title: 'Renamed' } }),
@@ -91,13 +84,13 @@ describe('a shared task', () => {
     ['createTask', createTask, { title: 'Report', projectId: project.id, repeat }],
     ['updateTask', updateTask, { id: ownTask.id, patch: { repeat } }],
   ])('is refused a repeat rule by %s', async (_, operation, variables) => {
-    const { runWrite } = await createApp(rows);
+    const { runWrite } = await createSignedInApp({ rows });
 
     await expect(runWrite(operation, variables)).rejects.toThrow('can’t repeat');
   });
 
   it('cannot be moved out of its team by another member', async () => {
-    const { runWrite, runRead } = await createApp(rows);
+    const { runWrite, runRead } = await createSignedInApp({ rows });
 
     const move = runWrite(updateTask, { id: teammateTask.id, patch: { projectId: null } });
 
@@ -109,7 +102,7 @@ describe('a shared task', () => {
     ['out of its team by its creator', ownTask.id, null],
     ['within its team by another member', teammateTask.id, siblingProject.id],
   ])('can be moved %s', async (_, id, projectId) => {
-    const { runWrite, runRead } = await createApp(rows);
+    const { runWrite, runRead } = await createSignedInApp({ rows });
 
     await runWrite(updateTask, { id, patch: { projectId } });
 
@@ -125,7 +118,7 @@ describe('planTasks', () => {
   const plan = { ids: [dueTask.id, earlierTask.id], plannedDate: TODAY };
 
   it('appends the tasks to the plan in the order of ids', async () => {
-    const { runWrite, runRead } = await createApp(rows);
+    const { runWrite, runRead } = await createSignedInApp({ rows });
 
     await runWrite(planTasks, plan);
 
@@ -134,7 +127,7 @@ describe('planTasks', () => {
   });
 
   it('returns the positions that undo it', async () => {
-    const { runWrite, runRead } = await createApp(rows);
+    const { runWrite, runRead } = await createSignedInApp({ rows });
 
     await runWrite(setTaskPositions, await runWrite(planTasks, plan));
 

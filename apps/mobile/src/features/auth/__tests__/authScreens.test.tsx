@@ -1,6 +1,7 @@
 import { createErrorReply, TEST_LOGIN } from '@test/inMemoryServer';
 import { renderScreen } from '@test/renderScreen';
 import { createSignedOutApp } from '@test/testApp';
+import { pressButton, pressControl } from '@test/userActions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { SignInScreen } from '../SignInScreen';
@@ -18,7 +19,7 @@ describe('Sign up', () => {
   it('sends nothing while the age box is unticked', async () => {
     const { server } = await renderFilledForm(SignUpScreen);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+    await pressButton('Create account');
 
     expect(await screen.findByText('Confirm your age to create an account.')).toBeOnTheScreen();
     expect(server.requests).toEqual([]);
@@ -27,9 +28,9 @@ describe('Sign up', () => {
   it('adds a second age box for a country with a higher minimum', async () => {
     await renderFilledForm(SignUpScreen);
 
-    await userEvent.press(screen.getByRole('button', { name: /^Country/ }));
+    await pressButton(/^Country/);
     await userEvent.paste(await screen.findByLabelText('Search'), 'germ');
-    await userEvent.press(screen.getByRole('radio', { name: 'Germany' }));
+    await pressControl('radio', 'Germany');
 
     expect(await screen.findByRole('checkbox', { name: 'I am at least 16' })).not.toBeChecked();
   });
@@ -53,7 +54,7 @@ describe('Sign in', () => {
   ])('explains $cause and keeps what was typed', async ({ arrange, expectedMessage }) => {
     arrange(await renderFilledForm(SignInScreen, 'wrong password'));
 
-    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await pressButton('Sign in');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong password');

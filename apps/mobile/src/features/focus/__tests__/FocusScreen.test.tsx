@@ -8,10 +8,10 @@ import {
 } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { Text } from '@/components/Text';
-import { findRow } from '@/data/repositories/rows';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 
 import { SessionEditScreen } from '../../history/SessionEditScreen';
@@ -38,10 +38,7 @@ async function renderAt(url, rows = {}) {
     'session/[id]': SessionEditScreen,
   };
   await renderRoutes(app, screens, url);
-  return {
-    ...app,
-    findRow: (table, id) => app.store.read((context) => findRow(context, table, id)),
-  };
+  return app;
 }
 
 /** Opens Focus at 09:00 on a 25-minute session that started at `startTime`. */
@@ -52,10 +49,6 @@ async function renderSession(startTime, rows = {}) {
     resolvedGoalId: goal.id,
   });
   return { ...(await renderAt('/focus', { focusSession: [session], ...rows })), session };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('ready', () => {
@@ -111,7 +104,7 @@ describe('the finish sheet', () => {
     const app = await renderSession('08:30:00');
     await pressButton('Finish');
 
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Found the thread');
+    await fillField('Note', 'Found the thread');
     await pressButton('5 min break');
 
     await screen.findByText('Take a break');
@@ -144,7 +137,7 @@ describe('the finish sheet', () => {
     const app = await renderSession('08:30:00');
     await pressButton('Finish');
 
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Mark the task as done' }));
+    await pressControl('checkbox', 'Mark the task as done');
 
     await screen.findByRole('checkbox', { checked: true });
     expect((await app.findRow('task', task.id)).status).toBe('done');

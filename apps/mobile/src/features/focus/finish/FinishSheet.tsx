@@ -48,7 +48,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
   const startBreak = useStartBreak(onDismiss);
   const [isLengthConfirmed, setIsLengthConfirmed] = useState(false);
   const confirmLength = () => setIsLengthConfirmed(true);
-  const isLengthInQuestion = hasLongOvertime(session) && !isLengthConfirmed;
+  const needsLengthConfirmation = hasLongOvertime(session) && !isLengthConfirmed;
   const breakMin = calculateBreakMin(session.plannedMin);
   const title = translate('focus.result.saved');
 
@@ -60,7 +60,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
         detail={session.name}
         maxDetailLineCount={1}
       />
-      {isLengthInQuestion && (
+      {needsLengthConfirmation && (
         <OvertimeOffer
           period={getSessionPeriod(session)}
           plannedMin={session.plannedMin}
@@ -68,7 +68,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
           onChange={(period) => updateSession.mutate({ id, period })}
         />
       )}
-      <GoalResultCard session={session} offersAchievement={!isLengthInQuestion} />
+      <GoalResultCard session={session} offersAchievement={!needsLengthConfirmation} />
       <EnergySection
         title={translate('focus.result.energy')}
         value={session.energy}

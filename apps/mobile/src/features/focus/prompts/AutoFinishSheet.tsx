@@ -15,10 +15,10 @@ import { useToday } from '@/state/TodayContext';
 export function AutoFinishSheet() {
   const { timeZone } = useToday();
   const { data: session } = useUnacknowledgedAutoFinish();
-  const acknowledge = useAcknowledgeAutoFinish();
+  const acknowledgeAutoFinish = useAcknowledgeAutoFinish();
   if (!session) return null;
 
-  const closeSheet = () => acknowledge.mutate(session.id);
+  const closeSheet = () => acknowledgeAutoFinish.mutate(session.id);
   return (
     <Sheet key={session.id} title={translate('focus.autoFinish.title')} onClose={closeSheet}>
       <SheetDescription>{translate('focus.autoFinish.message')}</SheetDescription>

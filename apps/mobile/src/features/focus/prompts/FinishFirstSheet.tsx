@@ -10,8 +10,8 @@ import { formatInstantTime } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import {
-  answerFinishFirst,
   clearFinishFirstPrompt,
+  resolveFinishFirstPrompt,
   useFinishFirstPrompt,
 } from '@/state/finishFirstPrompt';
 import { useToday } from '@/state/TodayContext';
@@ -25,7 +25,10 @@ export function FinishFirstSheet() {
 
   const { name, color, state, startedAt } = prompt.activeSession;
   return (
-    <Sheet title={translate('focus.finishFirst.title')} onClose={() => answerFinishFirst(false)}>
+    <Sheet
+      title={translate('focus.finishFirst.title')}
+      onClose={() => resolveFinishFirstPrompt(false)}
+    >
       <SheetDescription>{translate('focus.finishFirst.message')}</SheetDescription>
       <ListGroup>
         <ListRow
@@ -39,12 +42,12 @@ export function FinishFirstSheet() {
       </ListGroup>
       <Button
         label={translate('focus.finishFirst.confirm')}
-        onPress={() => answerFinishFirst(true)}
+        onPress={() => resolveFinishFirstPrompt(true)}
       />
       <Button
         variant="secondary"
         label={translate('focus.finishFirst.cancel')}
-        onPress={() => answerFinishFirst(false)}
+        onPress={() => resolveFinishFirstPrompt(false)}
       />
     </Sheet>
   );

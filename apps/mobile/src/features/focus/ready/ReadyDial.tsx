@@ -24,7 +24,7 @@ interface ReadyDialProps {
 /** Shows the planned length and the goal so far. A tap sets a one-off length. */
 export function ReadyDial({ setup, onChangeLength }: ReadyDialProps) {
   const { timeZone } = useToday();
-  const [isEditing, setIsEditing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: details } = useSessionLinkDetails(setup);
   const { data: goal } = useGoalProgress(details?.resolvedGoalId ?? null);
   const endTime = new Date(useCurrentMinuteMs() + setup.plannedMin * 60_000);
@@ -39,17 +39,17 @@ export function ReadyDial({ setup, onChangeLength }: ReadyDialProps) {
         goal={goal && { earlierFraction: fraction, fraction, color: goal.color }}
         editAction={{
           label: translate('focus.changeLength', { length: formatMinutes(setup.plannedMin) }),
-          onPress: () => setIsEditing(true),
+          onPress: () => setIsSheetOpen(true),
         }}
       />
-      {isEditing && (
+      {isSheetOpen && (
         <DurationSheet
           title={translate('focus.lengthTitle')}
           valueMin={setup.plannedMin}
           suggestionsMin={SUGGESTED_LENGTHS_MIN}
           minutesSchema={presetSchema.shape.durationMin}
           onSelect={onChangeLength}
-          onClose={() => setIsEditing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

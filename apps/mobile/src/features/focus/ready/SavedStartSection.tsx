@@ -25,7 +25,7 @@ interface SavedStartSectionProps {
 
 export function SavedStartSection({ setup, onStart }: SavedStartSectionProps) {
   const { data: savedStarts = [] } = useSavedStarts();
-  const [isSaving, setIsSaving] = useState(false);
+  const [isFormOpen, setIsFormOpen] = useState(false);
   return (
     <Section
       title={translate('presets.savedStarts.title')}
@@ -53,10 +53,10 @@ export function SavedStartSection({ setup, onStart }: SavedStartSectionProps) {
           color={null}
           title={translate('presets.savedStarts.saveSetup')}
           subtitle={translate('presets.savedStarts.saveSetupHint')}
-          onPress={() => setIsSaving(true)}
+          onPress={() => setIsFormOpen(true)}
         />
       </ChipRow>
-      {isSaving && <NewSavedStartSheet selection={setup} onClose={() => setIsSaving(false)} />}
+      {isFormOpen && <NewSavedStartSheet selection={setup} onClose={() => setIsFormOpen(false)} />}
     </Section>
   );
 }

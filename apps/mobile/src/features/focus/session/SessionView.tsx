@@ -33,7 +33,7 @@ export function SessionView({ session }: { session: SessionSummary }) {
   const { data: goal } = useGoalProgress(session.resolvedGoalId);
   const subtitle = useSessionSubtitle(session.startedAt);
   const extendSession = useExtendSession();
-  const [hasOptionsOpen, setHasOptionsOpen] = useState(false);
+  const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const isActive = isSessionActive(session);
 
   return (
@@ -42,7 +42,7 @@ export function SessionView({ session }: { session: SessionSummary }) {
         <IconButton
           icon="ellipsis-horizontal"
           label={translate('focus.options.title')}
-          onPress={() => setHasOptionsOpen(true)}
+          onPress={() => setIsOptionsSheetOpen(true)}
         />
       </NavigationBar>
       <ScrollContent footer={<SessionControls session={session} />}>
@@ -65,15 +65,15 @@ export function SessionView({ session }: { session: SessionSummary }) {
               <Chip
                 icon="flag-outline"
                 label={translate('focus.links.addGoal')}
-                onPress={() => setHasOptionsOpen(true)}
+                onPress={() => setIsOptionsSheetOpen(true)}
               />
             )}
           </View>
         </View>
       </ScrollContent>
       {session.state === 'running' && <KeepScreenOn />}
-      {isActive && hasOptionsOpen && (
-        <SessionOptionsSheet session={session} onClose={() => setHasOptionsOpen(false)} />
+      {isActive && isOptionsSheetOpen && (
+        <SessionOptionsSheet session={session} onClose={() => setIsOptionsSheetOpen(false)} />
       )}
     </>
   );

@@ -6,7 +6,8 @@ import {
 } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '@test/userActions';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { findRow } from '@/data/repositories/rows';
 import { listDayTasks } from '@/data/repositories/today';
@@ -32,15 +33,11 @@ async function openRoute(url, rows = {}) {
   return app;
 }
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-const fillField = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
-
 it('shows an error for a zero target and keeps what was typed', async () => {
   await openRoute(`/goal/edit/${goal.id}`);
   await fillField('Focus time to reach it', '0 h');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/Choose a target between/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('0 h')).toBeOnTheScreen();
@@ -51,7 +48,7 @@ it('keeps a title that another device changed while the target was edited', asyn
   await fillField('Focus time to reach it', '90 min');
   await receiveRow(app, 'goal', { ...goal, title: 'Dissertation' });
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   await waitFor(async () => {
     const savedGoal = await app.store.read((context) => findRow(context, 'goal', goal.id));
@@ -65,7 +62,7 @@ it('offers to mark a goal achieved once its target is reached', async () => {
     focusSession: [buildFinishedSession({ goalId: goal.id })],
   });
 
-  await pressControl('button', 'Mark as achieved');
+  await pressButton('Mark as achieved');
 
   expect(await screen.findByText('You achieved this goal with 30 min of focus.')).toBeOnTheScreen();
 });
@@ -81,7 +78,7 @@ it('says so when the open goal is deleted on another device', async () => {
 
 it('resizes the daily action when a weekday is removed', async () => {
   await openRoute(`/goal/${goal.id}`);
-  await pressControl('button', 'Break it down');
+  await pressButton('Break it down');
 
   await pressControl('checkbox', 'Sunday');
 
@@ -94,7 +91,7 @@ it('plans only the ticked actions', async () => {
   const app = await openRoute('/plan', { goal: [goal, otherGoal], task: [task] });
   await pressControl('checkbox', /Work on Spanish B1/);
 
-  await pressControl('button', 'Plan 1 action');
+  await pressButton('Plan 1 action');
 
   await waitFor(async () => {
     const { planned } = await app.store.read((context) =>
@@ -108,7 +105,7 @@ it('shows an error for a duplicate life area and keeps what was typed', async ()
   await openRoute('/new-life-area');
   await fillField('Name', 'health');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(
     await screen.findByText('You already have a life area called “Health”.'),

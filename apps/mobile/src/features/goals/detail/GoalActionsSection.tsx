@@ -63,7 +63,7 @@ function ActionList({ goalId }: { goalId: string }) {
           {tasks.length > rowCount && (
             <ActionRow
               icon="chevron-down"
-              title={translate('goals.detail.moreActions')}
+              title={translate('common.actions.showMore')}
               onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
             />
           )}

@@ -1,22 +1,17 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { IconButton } from '@/components/IconButton';
-import { ListGroup } from '@/components/lists/ListGroup';
-import { Section } from '@/components/lists/Section';
 import { QueryView } from '@/components/QueryView';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { PageTitle } from '@/components/screen/PageTitle';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { CardSkeleton, ListSkeleton } from '@/components/Skeleton';
-import type { GoalDetail } from '@/data/repositories/goalDetail';
-import { formatNumber } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useGoalDetail } from '@/queries/goals';
 import { useToday } from '@/state/TodayContext';
 
 import { GoalFocusButton } from '../../focus/buttons/GoalFocusButton';
-import { SessionListItem } from '../../history/SessionListItem';
 import { OfflineBadge } from '../../sync/OfflineBadge';
 import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';
 import { formatGoalOverline } from '../goalText';
@@ -27,6 +22,7 @@ import { GoalMenuSheet } from './GoalMenuSheet';
 import { GoalNotice } from './GoalNotice';
 import { GoalTotalCard } from './GoalTotalCard';
 import { PaceTiles } from './PaceTiles';
+import { RecentSessions } from './RecentSessions';
 
 export function GoalDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -87,27 +83,5 @@ export function GoalDetailScreen() {
       )}
       {goal && openSheet === 'breakDown' && <BreakDownSheet goal={goal} onClose={closeSheet} />}
     </ScrollScreen>
-  );
-}
-
-function RecentSessions({ goal, recentSessions }: GoalDetail) {
-  if (recentSessions.length === 0) return null;
-  return (
-    <Section
-      title={translate('goals.detail.sessions')}
-      action={{
-        label: translate('goals.detail.seeAllSessions', {
-          count: goal.sessionCount,
-          sessionCount: formatNumber(goal.sessionCount),
-        }),
-        onPress: () => router.navigate({ pathname: '/history', params: { goalId: goal.id } }),
-      }}
-    >
-      <ListGroup>
-        {recentSessions.map((session) => (
-          <SessionListItem key={session.id} session={session} showsDate />
-        ))}
-      </ListGroup>
-    </Section>
   );
 }

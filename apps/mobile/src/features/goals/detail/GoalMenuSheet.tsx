@@ -45,7 +45,7 @@ export function GoalMenuSheet({ goal, onBreakDown, onClose }: GoalMenuSheetProps
           onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'active' }),
         },
         goal.status !== 'archived' && {
-          label: translate('goals.actions.archive'),
+          label: translate('common.actions.archive'),
           description: translate('goals.actions.archiveDescription'),
           icon: GOAL_STATUS_ICONS.archived,
           onPress: () => setGoalStatus.mutate({ id: goal.id, status: 'archived' }),

@@ -35,7 +35,7 @@ const formSchema = taskSchema.pick({ title: true }).extend({ weekdays: weekdaysS
 export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: () => void }) {
   const { today } = useToday();
   const createDailyAction = useCreateDailyAction();
-  const [chosenMin, setChosenMin] = useState<number | null>(null);
+  const [customMin, setCustomMin] = useState<number | null>(null);
   const [isDurationOpen, setIsDurationOpen] = useState(false);
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -53,7 +53,7 @@ export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: 
   const remaining = formatMinutes(pace.remainingMin);
   const schedule = { remainingMin: pace.remainingMin, weekdays: weekdays.field.value, today };
   const proposedMin = proposeDailyMin(schedule, dueDate);
-  const dailyMin = chosenMin ?? proposedMin;
+  const dailyMin = customMin ?? proposedMin;
 
   const submitForm = useFormSubmit(form, async (values) => {
     const task = await createDailyAction.mutateAsync({
@@ -117,7 +117,7 @@ export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: 
           valueMin={dailyMin}
           suggestionsMin={[...new Set([proposedMin, ...SUGGESTIONS_MIN])]}
           minutesSchema={focusSessionSchema.shape.plannedMin}
-          onSelect={(minutes) => setChosenMin(minutes === proposedMin ? null : minutes)}
+          onSelect={(minutes) => setCustomMin(minutes === proposedMin ? null : minutes)}
           onClose={() => setIsDurationOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { buildHabit } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
+import { pressButton, pressControl } from '@test/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listHabits } from '@/data/repositories/habits';
@@ -25,37 +26,33 @@ async function renderHabitRoute(url, habits = []) {
   return app;
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('Habits', () => {
   it('takes a check-in back with Undo', async () => {
     await renderHabitRoute('/habits', [buildHabit()]);
-    await pressControl('Stretch', 'checkbox');
+    await pressControl('checkbox', 'Stretch');
     await screen.findByText('1 of 1 met');
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('0 of 1 met')).toBeOnTheScreen();
   });
 
   it('checks in on the day that is chosen in the week strip', async () => {
     await renderHabitRoute('/habits', [buildHabit()]);
-    await pressControl(/January 12/, 'radio');
+    await pressControl('radio', /January 12/);
     await screen.findByText('Not done');
 
-    await pressControl('Stretch', 'checkbox');
+    await pressControl('checkbox', 'Stretch');
 
     expect(await screen.findByLabelText('Tuesday, January 12, 1 of 1 met')).toBeOnTheScreen();
   });
 
   it('explains an unreadable number and keeps it in the field', async () => {
     await renderHabitRoute('/habits', [reading]);
-    await pressControl('Log Read');
+    await pressButton('Log Read');
     await userEvent.paste(await screen.findByLabelText('Amount'), '4,5,6');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/Enter a positive number/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4,5,6');
@@ -67,7 +64,7 @@ describe('Habit detail', () => {
     await renderHabitRoute(`/habit/${reading.id}`, [reading]);
     await userEvent.press(await screen.findByLabelText('Tuesday, January 12, Not met'));
 
-    await pressControl(/^Skip this day/);
+    await pressButton(/^Skip this day/);
 
     expect(await screen.findByLabelText('Tuesday, January 12, Skipped')).toBeOnTheScreen();
   });
@@ -87,16 +84,16 @@ describe('Habit editor', () => {
     await renderHabitRoute('/habit/new?suggestion=read');
     await userEvent.paste(await screen.findByLabelText('Daily target'), '0');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Enter a target greater than 0.')).toBeOnTheScreen();
   });
 
   it('gives a reduce check habit a limit of 0', async () => {
     const { store } = await renderHabitRoute('/habit/new?suggestion=coffee');
-    await pressControl('Yes or no', 'radio');
+    await pressControl('radio', 'Yes or no');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(async () =>
       expect(await store.read(listHabits)).toMatchObject([
@@ -110,7 +107,7 @@ describe('Habit editor', () => {
     await userEvent.paste(await screen.findByLabelText('Name'), 'Read fiction');
     await receiveRow(app, 'habit', { ...reading, target: 30 });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(async () =>
       expect(await app.store.read(listHabits)).toMatchObject([
@@ -121,11 +118,11 @@ describe('Habit editor', () => {
 
   it('saves a reminder time together with a changed weekday', async () => {
     const { store } = await renderHabitRoute(`/habit/edit/${reading.id}`, [reading]);
-    await pressControl('Sunday', 'checkbox');
-    await pressControl('Reminder, Off');
-    await pressControl('Done');
+    await pressControl('checkbox', 'Sunday');
+    await pressButton('Reminder, Off');
+    await pressButton('Done');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(async () =>
       expect(await store.read(listHabits)).toMatchObject([
@@ -136,9 +133,9 @@ describe('Habit editor', () => {
 
   it('asks the system nothing when health consent is declined', async () => {
     const { dependencies } = await renderHabitRoute('/habit/new?suggestion=walk');
-    await pressControl('Health link, Off');
+    await pressButton('Health link, Off');
 
-    await pressControl('Not now');
+    await pressButton('Not now');
 
     expect(await screen.findByRole('button', { name: 'Health link, Off' })).toBeOnTheScreen();
     expect(dependencies.healthSource.calls).toEqual([]);

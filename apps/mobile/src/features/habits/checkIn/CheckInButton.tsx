@@ -21,7 +21,7 @@ export function CheckInButton({ day }: { day: HabitDay }) {
   const { colors } = useTheme();
   const { today } = useToday();
   const { mutate: editDay } = useEditHabitDay(day);
-  const [isEditing, setIsEditing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isCheck = day.habit.type === 'check';
   const isSkipped = day.status === 'skipped';
   const isBuild = day.habit.kind === 'build';
@@ -40,7 +40,7 @@ export function CheckInButton({ day }: { day: HabitDay }) {
         aria-checked={isCheck ? day.value > 0 : undefined}
         aria-label={getLabel(day)}
         hitSlop={10}
-        onPress={() => (requiresNumberEntry(day) ? setIsEditing(true) : editDay({ type: 'tap' }))}
+        onPress={() => (requiresNumberEntry(day) ? setIsSheetOpen(true) : editDay({ type: 'tap' }))}
       >
         <CircularProgress
           size={MIN_TARGET_SIZE}
@@ -55,7 +55,7 @@ export function CheckInButton({ day }: { day: HabitDay }) {
           />
         </CircularProgress>
       </Touchable>
-      {isEditing && <HabitDaySheet day={day} onClose={() => setIsEditing(false)} />}
+      {isSheetOpen && <HabitDaySheet day={day} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -12,14 +12,14 @@ import { HabitDaySheet } from './HabitDaySheet';
 /** Returns a row's swipe actions, their accessibility equivalents, and the sheet that one opens. */
 export function useHabitDayActions(day: HabitDay, reorderActions?: ReorderActions) {
   const { mutate: editDay } = useEditHabitDay(day);
-  const [isEditing, setIsEditing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const skipEdit = day.status === 'skipped' ? 'unskip' : 'skip';
 
   const editAction: SwipeAction = {
     label: translate('habits.day.editShort'),
     icon: 'create-outline',
     tone: 'neutral',
-    onPress: () => setIsEditing(true),
+    onPress: () => setIsSheetOpen(true),
   };
   const skipAction: SwipeAction = {
     label: translate(`habits.day.${skipEdit}Short`),
@@ -32,6 +32,6 @@ export function useHabitDayActions(day: HabitDay, reorderActions?: ReorderAction
   return {
     swipeActions,
     accessibilityProps: getAccessibilityActionProps(swipeActions, reorderActions),
-    sheet: isEditing && <HabitDaySheet day={day} onClose={() => setIsEditing(false)} />,
+    sheet: isSheetOpen && <HabitDaySheet day={day} onClose={() => setIsSheetOpen(false)} />,
   };
 }

@@ -20,7 +20,7 @@ export function HabitBanners({ history: { habit, skippedUntilDate } }: { history
         icon="archive-outline"
         message={translate('habits.archive.banner')}
         actions={[
-          { label: translate('habits.archive.restore'), onPress: () => unarchiveHabit(habit.id) },
+          { label: translate('common.actions.restore'), onPress: () => unarchiveHabit(habit.id) },
         ]}
       />
     );

@@ -30,14 +30,14 @@ export function HabitMenuButton({ habit }: { habit: Habit }) {
       onPress: () => setOpenSheet('skip'),
     },
     {
-      label: translate('habits.archive.action'),
+      label: translate('common.actions.archive'),
       description: translate('habits.archive.menuHint'),
       icon: 'archive-outline',
       onPress: () => archiveHabit(habit.id),
     },
   ];
   const restoreItem: MenuItem = {
-    label: translate('habits.archive.restore'),
+    label: translate('common.actions.restore'),
     icon: 'arrow-undo-outline',
     onPress: () => unarchiveHabit(habit.id),
   };

@@ -15,12 +15,12 @@ import { HealthBanner } from '../../health/HealthBanner';
 import { HealthLinkFlow } from '../../health/HealthLinkFlow';
 import { getMetricName } from '../../health/healthMetrics';
 import { useEnableHabitReminders } from '../../notifications/useEnableHabitReminders';
-import type { HabitFormHandle } from './habitFormSchema';
+import type { HabitForm } from './habitFormSchema';
 
 const DEFAULT_REMINDER_TIME = '09:00';
 const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-export function HabitOptionFields({ form }: { form: HabitFormHandle }) {
+export function HabitOptionFields({ form }: { form: HabitForm }) {
   const [type, reminderTime, healthMetric] = useWatch({
     control: form.control,
     name: ['type', 'reminderTime', 'healthMetric'],

@@ -8,7 +8,7 @@ import { Section } from '@/components/lists/Section';
 import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 
-import type { HabitFormHandle } from './habitFormSchema';
+import type { HabitForm } from './habitFormSchema';
 import { HabitKindPicker } from './HabitKindPicker';
 
 const TYPE_OPTIONS = (['check', 'numeric'] as const).map((value) => ({
@@ -17,7 +17,7 @@ const TYPE_OPTIONS = (['check', 'numeric'] as const).map((value) => ({
 }));
 
 /** Kind and type can be chosen only while `isNew`, because a change would reinterpret every log. */
-export function HabitTrackingFields({ form, isNew }: { form: HabitFormHandle; isNew: boolean }) {
+export function HabitTrackingFields({ form, isNew }: { form: HabitForm; isNew: boolean }) {
   const { control } = form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: type } = useController({ control, name: 'type' });

@@ -40,7 +40,7 @@ export const habitFormSchema = z
 
 export type HabitFormValues = z.input<typeof habitFormSchema>;
 
-export type HabitFormHandle = UseFormReturn<HabitFormValues, unknown, HabitDefinition>;
+export type HabitForm = UseFormReturn<HabitFormValues, unknown, HabitDefinition>;
 
 export function toHabitFormValues(habit: HabitDefinition): HabitFormValues {
   return {

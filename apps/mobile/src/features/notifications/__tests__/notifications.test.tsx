@@ -1,7 +1,8 @@
 import { buildHabit, buildLifeArea, buildRunningSession } from '@longarc/core/test/builders';
 import { renderRoutes, renderScreen } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '@test/userActions';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useUnstableGlobalHref } from 'expo-router';
 import { Button, Text } from 'react-native';
 
@@ -18,10 +19,6 @@ async function renderWithSystemState(Screen, state, options?) {
   app.dependencies.notifications.setState(state);
   await renderScreen(app, Screen);
   return app.dependencies;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('says what is lost when the session prompt is refused', async () => {
@@ -80,7 +77,7 @@ it('schedules the weekly reflection for the chosen day and time', async () => {
   );
 
   await pressButton(/^When, Sunday/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Friday' }));
+  await pressControl('radio', 'Friday');
   fireEvent.changeText(screen.getByLabelText('Time'), '16:30');
   await pressButton('Done');
 

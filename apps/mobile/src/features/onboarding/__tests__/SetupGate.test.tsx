@@ -2,7 +2,8 @@ import { buildLifeArea } from '@longarc/core/test/builders';
 import { createErrorReply, TEST_LOGIN } from '@test/inMemoryServer';
 import { renderScreen } from '@test/renderScreen';
 import { createSignedInApp, createSignedOutApp } from '@test/testApp';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '@test/userActions';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { listGoalProgress } from '@/data/repositories/goalProgress';
@@ -25,15 +26,11 @@ async function openOnboarding() {
   return app;
 }
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-const fillField = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
-
 it('requires a life area', async () => {
   await openOnboarding();
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
   expect(await screen.findByText('Pick a life area, or name your own.')).toBeOnTheScreen();
 });
@@ -41,13 +38,13 @@ it('requires a life area', async () => {
 it('saves the answers of all three pages', async () => {
   const { store } = await openOnboarding();
   await pressControl('radio', /Advanced/);
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await pressControl('checkbox', 'Health');
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await fillField('Goal name', 'Spring 10K');
   await fillField('Focus time to reach it', '20');
 
-  await pressControl('button', 'Create goal');
+  await pressButton('Create goal');
 
   await screen.findByText('Main screen');
   expect(await store.read(getProfile)).toMatchObject({ mode: 'advanced' });
@@ -58,11 +55,11 @@ it('saves the answers of all three pages', async () => {
 
 it('saves a life area that was typed but not added', async () => {
   const { store } = await openOnboarding();
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
   await fillField('Life area name', 'Languages');
-  await pressControl('button', 'Continue');
+  await pressButton('Continue');
 
-  await pressControl('button', 'Skip for now');
+  await pressButton('Skip for now');
 
   await screen.findByText('Main screen');
   expect(await store.read(listLifeAreas)).toMatchObject([{ name: 'Languages', color: 'coral' }]);

@@ -7,11 +7,13 @@ import {
 } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '@test/userActions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listJournalEntries } from '@/data/repositories/journal';
 
-import { EntryCreateScreen, EntryEditScreen } from '../../journal/EntryEditScreen';
+import { EntryCreateScreen } from '../../journal/EntryCreateScreen';
+import { EntryEditScreen } from '../../journal/EntryEditScreen';
 import { ReviewTabScreen } from '../ReviewTabScreen';
 
 const SCREENS = {
@@ -29,12 +31,8 @@ async function openRoute(url, rows = {}) {
   };
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function saveReflection(text, buttonName) {
-  fireEvent.changeText(await screen.findByLabelText('Your week'), text);
+  await fillField('Your week', text);
   await pressButton(buttonName);
   await screen.findByText('Saved in your journal');
 }
@@ -52,7 +50,7 @@ it('updates the weekly entry when the review is saved again', async () => {
 
 it('keeps a review that arrives from another device while one is being written', async () => {
   const app = await openRoute('/review');
-  fireEvent.changeText(await screen.findByLabelText('Your week'), 'From');
+  await fillField('Your week', 'From');
   await receiveRow(
     app,
     'journalEntry',
@@ -106,7 +104,7 @@ it('shows the session notes of the day in the editor', async () => {
 
 it('saves one entry for a double tap', async () => {
   const app = await openRoute('/journal/new');
-  fireEvent.changeText(await screen.findByLabelText('Your day'), 'A good day.');
+  await fillField('Your day', 'A good day.');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
   fireEvent.press(saveButton);
@@ -119,7 +117,7 @@ it('saves one entry for a double tap', async () => {
 it('keeps and saves the text of an entry that another device deletes meanwhile', async () => {
   const entry = buildJournalEntry();
   const app = await openRoute(`/journal/${entry.id}`, { journalEntry: [entry] });
-  fireEvent.changeText(await screen.findByLabelText('Your day'), 'Still typing.');
+  await fillField('Your day', 'Still typing.');
 
   await receiveRow(app, 'journalEntry', { ...entry, deleted: true });
   const banner = await screen.findByText(/deleted on another device/);

@@ -1,6 +1,7 @@
 import { TEST_CODE } from '@test/inMemoryServer';
 import { renderRoutes, renderScreen } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
+import { pressButton, pressControl } from '@test/userActions';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
@@ -17,10 +18,6 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const Tab = () => <TabScreen title="Today" />;
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 function insertTask({ store }, values) {
   return store.write((transaction) => insertRow(transaction, 'task', values));
 }
@@ -30,7 +27,7 @@ describe('Settings', () => {
     const app = await createSignedInApp();
     await renderScreen(app, SettingsScreen);
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Advanced' }));
+    await pressControl('radio', 'Advanced');
     await act(app.account.sync.syncNow);
 
     expect(app.server.pushedChanges).toMatchObject([

@@ -9,6 +9,7 @@ import {
 } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
+import { pressButton, pressControl } from '@test/userActions';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { selectTaskSummaries } from '@/data/repositories/taskSummaries';
@@ -37,12 +38,8 @@ async function renderEditor(overrides = {}) {
   };
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function closeEditorWith(buttonName) {
-  await pressControl(buttonName);
+  await pressButton(buttonName);
   await waitFor(() => expect(screen.queryAllByLabelText('Title').length).toBe(0));
 }
 
@@ -57,7 +54,7 @@ it.each([
   await renderEditor();
   await userEvent.paste(screen.getByLabelText('Title'), title);
 
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveProp('value', title);
@@ -86,8 +83,8 @@ it('saves the edit as a new task after another device deleted the task', async (
 it('fills in the life area of a selected goal', async () => {
   const app = await renderEditor();
 
-  await pressControl('Goal, None');
-  await pressControl(/^Thesis draft/, 'radio');
+  await pressButton('Goal, None');
+  await pressControl('radio', /^Thesis draft/);
   await closeEditorWith('Save');
 
   expect(await app.listTasks()).toMatchObject([{ goalId: goal.id, lifeAreaId: lifeArea.id }]);
@@ -96,8 +93,8 @@ it('fills in the life area of a selected goal', async () => {
 it('clears the assignee when the task leaves its shared project', async () => {
   const app = await renderEditor({ projectId: sharedProject.id, assigneeId: TEST_USER_ID });
 
-  await pressControl(`Project, ${sharedProject.name}`);
-  await pressControl('No project', 'radio');
+  await pressButton(`Project, ${sharedProject.name}`);
+  await pressControl('radio', 'No project');
   await closeEditorWith('Save');
 
   expect(await app.listTasks()).toMatchObject([{ projectId: null, assigneeId: null }]);
@@ -108,7 +105,7 @@ it('restores a deleted task with Undo', async () => {
   await closeEditorWith('Delete task');
   expect(await app.listTasks()).toEqual([]);
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   await waitFor(async () => expect(await app.listTasks()).toMatchObject([{ id: task.id }]));
 });

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Chip, ChipGroup } from '@/components/Chip';
+import { FieldMessage } from '@/components/forms/FieldMessage';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { DateSheet } from '@/components/overlays/DateSheet';
 import { Sheet } from '@/components/overlays/Sheet';
-import { FieldMessage } from '@/components/forms/FieldMessage';
 import type { TaskFilter } from '@/data/repositories/taskFilter';
-import { formatDayAndMonth, formatRelativeDate } from '@/i18n/dates';
+import { formatRelativeDate } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
 
@@ -82,19 +82,6 @@ export function DateRangeSheet({ onSelect, onClose }: DateRangeSheetProps) {
       )}
     </>
   );
-}
-
-/** Formats as "Up to 20 Jan", "From 14 Jan" or "14 Jan – 20 Jan". Returns null without bounds. */
-export function formatDateRange(
-  { startDate, endDate }: DateRange,
-  today: CalendarDate,
-): string | null {
-  const startText = startDate && formatDayAndMonth(startDate, today);
-  const endText = endDate && formatDayAndMonth(endDate, today);
-  if (!startText) return endText && translate('tasks.filters.upTo', { date: endText });
-  if (!endText) return translate('tasks.filters.from', { date: startText });
-  if (startText === endText) return startText;
-  return translate('tasks.filters.range', { startDate: startText, endDate: endText });
 }
 
 function listRangeShortcuts(today: CalendarDate): (DateRange & { label: string })[] {

@@ -2,12 +2,8 @@ import { EmptyState } from '@/components/EmptyState';
 import type { Option } from '@/components/forms/OptionList';
 import { OptionSheet } from '@/components/overlays/OptionSheet';
 import { Sheet } from '@/components/overlays/Sheet';
-import { translate } from '@/i18n/translate';
-import { useRecentTags } from '@/queries/tasks';
 
-import { TASK_FIELD_ICONS } from '../taskFieldIcons';
-
-interface FilterSheetProps {
+export interface FilterSheetProps {
   onSelect: (value: string) => void;
   onClose: () => void;
 }
@@ -28,17 +24,4 @@ export function FilterOptionSheet({ emptyMessage, ...sheetProps }: FilterOptionS
     );
   }
   return <OptionSheet {...sheetProps} selectedValue="" />;
-}
-
-export function TagFilterSheet(props: FilterSheetProps) {
-  const { data: tags } = useRecentTags();
-  if (!tags) return null;
-  return (
-    <FilterOptionSheet
-      {...props}
-      title={translate('tasks.filters.tag')}
-      options={tags.map((tag) => ({ value: tag, label: tag, icon: TASK_FIELD_ICONS.tags }))}
-      emptyMessage={translate('tasks.filters.noOptions.tag')}
-    />
-  );
 }

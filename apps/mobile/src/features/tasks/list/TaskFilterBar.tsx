@@ -1,14 +1,16 @@
 import { Chip, ChipRow } from '@/components/Chip';
 import type { TaskFilter } from '@/data/repositories/taskFilter';
+import { formatDateRange } from '@/i18n/dateRanges';
 import { formatTag } from '@/i18n/taskText';
 import { translate } from '@/i18n/translate';
 import { useLifeAreas } from '@/queries/lifeAreas';
 import { useProjects } from '@/queries/projects';
 import { useToday } from '@/state/TodayContext';
 
-import { DateRangeSheet, formatDateRange } from './DateRangeSheet';
+import { DateRangeSheet } from './DateRangeSheet';
 import { FilterChip } from './FilterChip';
-import { FilterOptionSheet, TagFilterSheet } from './FilterOptionSheet';
+import { FilterOptionSheet } from './FilterOptionSheet';
+import { TagFilterSheet } from './TagFilterSheet';
 
 export interface TaskFilterProps {
   filter: TaskFilter;

@@ -5,7 +5,8 @@ import { TEST_NOW } from '@longarc/core/test/testClock';
 import { createErrorReply } from '@test/inMemoryServer';
 import { receiveRow, renderRoutes, renderScreen } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fillField, pressButton } from '@test/userActions';
+import { screen } from '@testing-library/react-native';
 
 import { InboxButton } from '../../inbox/InboxButton';
 import { InboxScreen } from '../../inbox/InboxScreen';
@@ -57,9 +58,9 @@ async function renderTeam(mode = 'advanced') {
 }
 
 async function submitInvitation() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Invite by e-mail' }));
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), invitation.email);
-  await userEvent.press(await screen.findByRole('button', { name: 'Send invitation' }));
+  await pressButton('Invite by e-mail');
+  await fillField('E-mail', invitation.email);
+  await pressButton('Send invitation');
 }
 
 describe('inviting', () => {
@@ -122,7 +123,7 @@ describe('in Basic mode', () => {
   it('shows no Shared or Teams tab', async () => {
     await renderScreen(await createSignedInApp({ rows }), ProjectsView);
 
-    await screen.findByText('New project');
+    await screen.findByText('Add a project');
 
     expect(screen.queryAllByRole('tab')).toEqual([]);
   });
@@ -135,7 +136,7 @@ describe('the Inbox', () => {
     await renderScreen(app, InboxScreen);
     await screen.findByText('Noor · Website relaunch · just now');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Plan for today' }));
+    await pressButton('Plan for today');
 
     expect(await screen.findByText('Planned for today')).toBeOnTheScreen();
   });
@@ -145,10 +146,10 @@ describe('the Inbox', () => {
       index: InboxButton,
       inbox: InboxScreen,
     });
-    await userEvent.press(await screen.findByRole('button', { name: 'Inbox, 1 unread' }));
+    await pressButton('Inbox, 1 unread');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Mark all read' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Mark all read');
+    await pressButton('Close');
 
     expect(await screen.findByRole('button', { name: 'Inbox' })).toBeOnTheScreen();
   });

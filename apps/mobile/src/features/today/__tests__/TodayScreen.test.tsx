@@ -1,6 +1,7 @@
 import { buildFinishedSession, buildGoal, buildTask } from '@longarc/core/test/builders';
 import { receiveRow, renderScreen } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
+import { pressButton } from '@test/userActions';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as taskDetailsModule from '../../tasks/TaskDetailsLine';
@@ -79,7 +80,7 @@ it('undoes moving a task to tomorrow', async () => {
   runAccessibilityAction(task.title, 'Tomorrow');
   await screen.findByText(EMPTY_MESSAGE);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(await screen.findByText(task.title)).toBeOnTheScreen();
 });
@@ -99,7 +100,7 @@ it('moves an open task to Unplanned at midnight', async () => {
 describe('quick add', () => {
   async function renderQuickAdd(text) {
     const app = await renderToday();
-    await userEvent.press(screen.getByRole('button', { name: 'Add a task' }));
+    await pressButton('Add a task');
     await userEvent.paste(await screen.findByLabelText('New task'), text);
     return app;
   }
@@ -107,8 +108,8 @@ describe('quick add', () => {
   it('saves the words of a pressed chip as part of the title', async () => {
     const app = await renderQuickAdd('Swim 400m tomorrow');
 
-    await userEvent.press(screen.getByRole('button', { name: '6 h 40 min, keep as text' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Add task' }));
+    await pressButton('6 h 40 min, keep as text');
+    await pressButton('Add task');
 
     await screen.findByText('Added “Swim 400m” · Tomorrow');
     expect(await listPushedChanges(app)).toMatchObject([
@@ -120,7 +121,7 @@ describe('quick add', () => {
     const title = 'a'.repeat(201);
     await renderQuickAdd(title);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Add task' }));
+    await pressButton('Add task');
 
     expect(await screen.findByText('Use at most 200 characters.')).toBeOnTheScreen();
     expect(screen.getByLabelText('New task')).toHaveDisplayValue(title);

@@ -11,7 +11,6 @@ import { createSignedInApp } from '@test/testApp';
 
 import { listHabitDays } from '@/data/repositories/habitDays';
 import { setHabitValue } from '@/data/repositories/habitLogs';
-import { findRow } from '@/data/repositories/rows';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import { setTaskStatus } from '@/data/repositories/taskStatus';
 
@@ -26,12 +25,12 @@ const completeAction = { type: 'setTaskStatus', taskId: task.id, status: 'done' 
 const habitAction = { type: 'setHabitValue', habitId: habit.id, date: TODAY, value: 12 };
 
 async function createApp(rows = {}) {
-  const { account, store } = await createSignedInApp({ rows });
+  const { account, store, findRow } = await createSignedInApp({ rows });
   return {
     store,
     applyCommand: (command) => applyCompanionCommand(account, command),
     applyAction: (time, action) => applyCompanionCommand(account, buildCommand(time, action)),
-    findRow: (table, id) => store.read((context) => findRow(context, table, id)),
+    findRow,
     listHabitDays: () => store.read((context) => listHabitDays(context, TODAY, TODAY)),
   };
 }

@@ -1,3 +1,3 @@
-import { EntryCreateScreen } from '@/features/journal/EntryEditScreen';
+import { EntryCreateScreen } from '@/features/journal/EntryCreateScreen';
 
 export default EntryCreateScreen;

@@ -1,3 +1,3 @@
-import { SessionCreateScreen } from '@/features/history/SessionEditScreen';
+import { SessionCreateScreen } from '@/features/history/SessionCreateScreen';
 
 export default SessionCreateScreen;
