@@ -56,7 +56,7 @@ test('focus paused, its options and the session bar', async ({ openDevice }) => 
   await pressButton(page, 'Start focus on Call the bank');
   await captureWithText(page, 'Keep going', 'focus-finish-first');
   await pressButton(page, 'Finish and start');
-  await captureWithText(page, 'Count towards a goal', 'focus-no-goal');
+  await captureWithText(page, 'Link a goal', 'focus-no-goal');
   await pressButton(page, 'Finish');
   await captureWithText(page, 'Under a minute', 'focus-under-a-minute');
 });

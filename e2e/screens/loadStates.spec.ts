@@ -18,6 +18,8 @@ const LOAD_STATES = [
   },
 ];
 
+test.use({ allowsConsoleErrors: true });
+
 async function openSyncedDevice(openDevice) {
   const page = await openDevice(await createUser());
   await expect(page.getByText('Nothing planned')).toBeVisible();

@@ -50,14 +50,14 @@ test('task editor', async ({ openDevice }) => {
   await getTaskButton(page, 'Review the launch checklist').click();
   await expect(page.getByText('Only you see this')).toBeVisible();
   await captureScreen(page, 'task-shared');
-  await pressRow(page, 'Project');
-  await captureWithText(page, 'No project', 'task-project-picker');
-  await closeSheet(page);
   await pressRow(page, 'Assignee');
   await captureWithText(page, 'Nobody', 'task-assignee-picker');
   await closeSheet(page);
   await pressButton(page, 'Cancel');
   await getTaskButton(page, 'Write the methods section').click();
+  await pressRow(page, 'Project');
+  await captureWithText(page, 'No project', 'task-project-picker');
+  await closeSheet(page);
   await pressRow(page, 'Tags');
   await captureScreen(page, 'task-tags');
   await pressButton(page, 'Done');

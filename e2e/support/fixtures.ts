@@ -3,16 +3,18 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { getClockOffsetMs, getSeedOptions } from './environment';
 
-/** Chromium logs failed requests, Reanimated reduced motion, and the app an injected failure. */
-const EXPECTED_CONSOLE_MESSAGE =
-  /Failed to load resource|WebSocket connection|Reduced motion|Injected SQLite failure/;
+/** Chromium logs every failed request, and Reanimated notes that motion is reduced. */
+const EXPECTED_CONSOLE_MESSAGE = /Failed to load resource|WebSocket connection|Reduced motion/;
 
 export const test = baseTest.extend({
+  /** An option for tests that inject a failure, which the app then logs. */
+  allowsConsoleErrors: [false, { option: true }],
+
   /**
    * `openDevice(user?, contextOptions?)` opens the app in a browser context of its own, signed in
    * as `user`. An error or warning in any device's console fails the test.
    */
-  async openDevice({ browser, contextOptions }, provide) {
+  async openDevice({ browser, contextOptions, allowsConsoleErrors }, provide) {
     const contexts = [];
     const consoleProblems = [];
 
@@ -46,7 +48,7 @@ export const test = baseTest.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(consoleProblems).toEqual([]);
+    if (!allowsConsoleErrors) expect(consoleProblems).toEqual([]);
   },
 });
 

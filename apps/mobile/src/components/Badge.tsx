@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeProvider';
@@ -16,11 +18,18 @@ export function Badge({
   icon?: IconName;
 }) {
   const { colors } = useTheme();
+  const lineCount = useScaledLineCount();
   const { background, foreground } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="small" weight="bold" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="small"
+        weight="bold"
+        color={foreground}
+        numberOfLines={lineCount}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -46,7 +46,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
           onPress={action.onPress}
           style={styles.action}
         >
-          <Text variant="caption" weight="bold" color="primary" style={styles.text}>
+          <Text variant="caption" weight="bold" color="primary" align="right" style={styles.text}>
             {action.label}
           </Text>
         </Touchable>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, marginTop: SPACE.lg, marginBottom: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 0, maxWidth: '70%', marginRight: 'auto' },
   action: {
+    flexShrink: 1,
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'flex-end',

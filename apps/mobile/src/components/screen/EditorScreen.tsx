@@ -10,7 +10,7 @@ import { SheetHandle } from '../overlays/SheetHandle';
 import { Text } from '../Text';
 import { GRADIENTS } from '../theme/colors';
 import { createStyleHook } from '../theme/ThemeProvider';
-import { CORNER_RADIUS, MIN_TARGET_SIZE, SPACE } from '../theme/tokens';
+import { CORNER_RADIUS, MAX_BAR_FONT_SCALE, MIN_TARGET_SIZE, SPACE } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { navigateBack } from './navigateBack';
 import { ScrollContent } from './ScrollContent';
@@ -41,13 +41,16 @@ export function EditorScreen({
         <SheetHandle />
         <View style={styles.bar}>
           <Touchable onPress={navigateBack} style={styles.cancelButton}>
-            <Text color="textSecondary">{translate('common.actions.cancel')}</Text>
+            <Text color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {translate('common.actions.cancel')}
+            </Text>
           </Touchable>
           <Text
             role="heading"
             variant="headline"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.title}
           >
             {title}

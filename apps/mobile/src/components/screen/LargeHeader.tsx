@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
-import { SPACE } from '../theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACE } from '../theme/tokens';
 
 export interface LargeHeaderProps {
   title: string;
@@ -20,7 +20,13 @@ export function LargeHeader({ title, overline, badge, children }: LargeHeaderPro
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline !== undefined && (
-          <Text variant="subhead" weight="semibold" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="subhead"
+            weight="semibold"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {overline}
           </Text>
         )}

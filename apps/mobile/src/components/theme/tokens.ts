@@ -9,6 +9,9 @@ export const MIN_TARGET_SIZE = 44;
 /** How far text follows the system's text size setting. */
 export const MAX_FONT_SCALE = 2;
 
+/** The same for a header bar, whose text has to stay on one line. */
+export const MAX_BAR_FONT_SCALE = 1.5;
+
 /** One family for each weight, because Android ignores `fontWeight` for a font loaded at run time. */
 export const FONT_FAMILIES = {
   light: 'Figtree_300Light',

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import type { SessionSummary } from '@/data/repositories/sessionSummaries';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 import { formatRelativeDate } from '@/i18n/dates';
 import { formatSeconds } from '@/i18n/numbers';
 import { formatSessionLength, formatSessionTimes } from '@/i18n/sessionText';
@@ -35,6 +36,7 @@ export const SessionListItem = memo(function SessionListItem({
   isOverlapping = false,
 }: SessionListItemProps) {
   const { today, timeZone } = useToday();
+  const lineCount = useScaledLineCount();
   const deleteSession = useDeleteSession(translate('history.deleted'));
   const isCounted = session.state !== 'abandoned';
   const details = joinDetails([
@@ -67,7 +69,7 @@ export const SessionListItem = memo(function SessionListItem({
           <Text weight="semibold" color={isCounted ? 'text' : 'textSecondary'} numberOfLines={2}>
             {session.name}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {details}
           </Text>
           {Boolean(session.note) && (

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 
 import { Text } from '@/components/Text';
 import type { TaskSummary } from '@/data/repositories/taskSummaries';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 import { formatRelativeDate } from '@/i18n/dates';
 import {
   formatDueDate,
@@ -25,6 +26,7 @@ export interface TaskDetailsProps {
 export function TaskDetailsLine({ task, listKind }: TaskDetailsProps) {
   const { today } = useToday();
   const { userId } = useAccount();
+  const lineCount = useScaledLineCount();
   const isOpen = task.status === 'open';
   const dueDate = isOpen ? task.dueDate : null;
   const isDue = dueDate !== null && dueDate <= today;
@@ -44,7 +46,7 @@ export function TaskDetailsLine({ task, listKind }: TaskDetailsProps) {
   if (!isDue && details === '') return null;
 
   return (
-    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+    <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
       {isDue && (
         <Text variant="caption" weight="semibold" color={dueDate < today ? 'error' : 'warning'}>
           {formatDueDate(dueDate, today)}

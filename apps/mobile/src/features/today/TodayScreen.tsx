@@ -59,6 +59,12 @@ function DayPlan() {
     onPlanMyDay: hasActiveGoal ? () => setOpenSheet('planMyDay') : undefined,
   };
   const closeSheet = () => setOpenSheet(null);
+  // When both queries fail, one error state stands for both.
+  const dayQuery = {
+    data: tasksQuery.data,
+    isError: tasksQuery.isError,
+    refetch: () => Promise.all([tasksQuery.refetch(), gainsQuery.refetch()]),
+  };
 
   return (
     <>
@@ -67,7 +73,7 @@ function DayPlan() {
           {(gains) => (!isEmpty || gains.length > 0) && <FocusSummaryCard gains={gains} />}
         </QueryView>
       )}
-      <QueryView query={tasksQuery} skeleton={<ListSkeleton />}>
+      <QueryView query={dayQuery} skeleton={<ListSkeleton />}>
         {(dayTasks) =>
           isEmpty ? (
             <EmptyDay {...planningActions} />

@@ -36,7 +36,7 @@ export const focus = {
     goal: 'Goal',
     noTask: 'No task',
     doneTask: 'Done',
-    addGoal: 'Count towards a goal',
+    addGoal: 'Link a goal',
     searchHint: 'Search to find any other task, including completed ones.',
     followsTask: 'Time on this task counts towards its goal, %{goal}.',
   },

@@ -15,7 +15,7 @@ export const today = {
     gain: '+%{duration}',
     otherGoals: { one: '1 more goal', other: '%{count} more goals' },
     noFocus: 'Press play on a task to start the ring.',
-    inSession: 'This session adds up here when you finish.',
+    inSession: 'Finish your session to see it here.',
     noGoal: 'Link a task to a goal to see it add up.',
     label: 'Focused today: %{duration}, %{percent} of %{target}',
     hint: 'Opens your focus history',

@@ -16,15 +16,15 @@ export function GoalTotalCard({ goal, history }: GoalDetail) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text variant="title">
-          {formatSeconds(goal.focusedSec)}{' '}
-          <Text variant="subhead" weight="semibold" color="textSecondary" style={styles.target}>
+        <View style={styles.total}>
+          <Text variant="title">{formatSeconds(goal.focusedSec)}</Text>
+          <Text variant="subhead" weight="semibold" color="textSecondary">
             {translate('goals.detail.ofTarget', {
               target: formatMinutes(goal.targetMinutes),
               percent: formatGoalPercent(goal),
             })}
           </Text>
-        </Text>
+        </View>
         <GoalBadge goal={goal} isCompact />
       </View>
       {history ? (
@@ -50,5 +50,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.xs,
   },
-  target: { letterSpacing: 0 },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import type { WeekComparison } from '@/data/repositories/weeklyReview';
@@ -26,6 +26,7 @@ export function WeekChangeBadge({
       accessible
       role="img"
       aria-label={translate(isIncrease ? 'review.change.more' : 'review.change.less', values)}
+      style={styles.container}
     >
       <Badge
         tone={isIncrease ? 'primary' : 'neutral'}
@@ -35,3 +36,5 @@ export function WeekChangeBadge({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexShrink: 1 } });
