@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { createUser } from '../support/accounts';
 import { pressButton, test } from '../support/fixtures';
 import { completeEmailConfirmation } from '../support/mail';
+import { closeSheet, submitQuickAdd } from '../support/tasks';
 import { addSeedTeams, createAdvancedUser, openProjects, pressRow } from '../support/teams';
 
 async function createProjectWithTask(page, projectName, taskTitle) {
@@ -68,6 +69,19 @@ test('acceptance 8: Basic mode hides the Teams tab and shared project creation',
   await pressButton(page, 'New project');
   await expect(page.getByRole('radio', { name: 'Work' })).toBeVisible();
   await expect(page.getByRole('dialog').getByText(/shared|Studio North/i)).toHaveCount(0);
+});
+
+test('quick add assigns a shared task to the member named after @', async ({ openDevice }) => {
+  const { owner } = await addSeedTeams(await createUser());
+  const page = await openDevice(owner);
+  await openProjects(page, 'Shared');
+  await pressRow(page, 'Spring catalogue');
+  await pressButton(page, 'Add a task');
+
+  await submitQuickAdd(page, 'Order proofs @noor');
+  await closeSheet(page);
+
+  await expect(page.getByRole('button', { name: 'Order proofs for Noor' })).toBeVisible();
 });
 
 test('a deleted project comes back with its task on Undo', async ({ openDevice }) => {

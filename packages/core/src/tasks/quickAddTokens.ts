@@ -5,9 +5,9 @@ import type { CalendarDate } from '../dates/calendarDate';
 import { parseDurationMin } from '../text/duration';
 import { normalizeSearchText } from '../text/names';
 
-/** A goal or project that `@name` can refer to. */
+/** A goal, project or team member that `@name` can refer to. */
 export interface MentionTarget {
-  field: 'goalId' | 'projectId';
+  field: 'goalId' | 'projectId' | 'assigneeId';
   id: string;
   name: string;
 }

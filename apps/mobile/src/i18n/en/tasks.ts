@@ -44,6 +44,7 @@ export const tasks = {
     fieldLabel: 'New task',
     placeholder: 'What needs doing?',
     hint: 'Try “tomorrow”, “by Friday”, “15m”, #tag or @goal.',
+    sharedHint: 'Try @name to assign it, “by Friday” or “15m”.',
     chipHint: 'Tap a chip to keep its words in the title.',
     keepAsText: '%{label}, keep as text',
     removeDefault: '%{label}, remove',

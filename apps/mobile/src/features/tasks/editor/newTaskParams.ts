@@ -8,6 +8,7 @@ export const newTaskParamsSchema = z.object({
   title: z.string().catch(''),
   goalId: shape.goalId.catch(null),
   projectId: shape.projectId.catch(null),
+  assigneeId: shape.assigneeId.catch(null),
   plannedDate: shape.plannedDate.catch(null),
   dueDate: shape.dueDate.catch(null),
   estimateMin: z.coerce.number().pipe(shape.estimateMin.unwrap().unwrap()).nullable().catch(null),

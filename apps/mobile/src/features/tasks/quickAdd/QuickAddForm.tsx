@@ -22,6 +22,7 @@ interface QuickAddFormProps {
 export function QuickAddForm({ defaults, onHasTextChange, onClose }: QuickAddFormProps) {
   const quickAdd = useQuickAddForm(defaults);
   const { form, text, tokens, confirmation, submitForm } = quickAdd;
+  const syntaxHint = quickAdd.isShared ? 'tasks.quickAdd.sharedHint' : 'tasks.quickAdd.hint';
   const hasText = text.trim() !== '';
   useEffect(() => onHasTextChange(hasText), [hasText, onHasTextChange]);
 
@@ -42,7 +43,7 @@ export function QuickAddForm({ defaults, onHasTextChange, onClose }: QuickAddFor
         name="text"
         label={translate('tasks.quickAdd.fieldLabel')}
         placeholder={translate('tasks.quickAdd.placeholder')}
-        hint={translate(tokens.length > 0 ? 'tasks.quickAdd.chipHint' : 'tasks.quickAdd.hint')}
+        hint={translate(tokens.length > 0 ? 'tasks.quickAdd.chipHint' : syntaxHint)}
         autoFocus
         enterKeyHint="next"
         submitBehavior="submit"

@@ -1,5 +1,4 @@
 import { taskSchema, type Task } from '@longarc/core/rows/task';
-import { parseQuickAdd } from '@longarc/core/tasks/quickAdd';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
@@ -8,10 +7,12 @@ import { playHaptic } from '@/components/haptics';
 import { formatRelativeDate } from '@/i18n/dates';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
-import { useCreateTask, useMentionTargets } from '@/queries/tasks';
+import { useCreateTask } from '@/queries/tasks';
 import { getErrorMessage } from '@/services/errorMessage';
 import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
+
+import { useParsedTask } from './useParsedTask';
 
 /** The values of a new task whose text does not set them. */
 export type TaskDefaults = Partial<Pick<Task, 'goalId' | 'projectId' | 'plannedDate'>>;
@@ -20,14 +21,17 @@ const typedFieldsSchema = taskSchema.pick({ title: true, tags: true, estimateMin
 
 export function useQuickAddForm(initialDefaults: TaskDefaults) {
   const { today } = useToday();
-  const { data: mentionTargets = [] } = useMentionTargets();
   const createTask = useCreateTask();
   const [defaults, setDefaults] = useState(initialDefaults);
   const [literalTexts, setLiteralTexts] = useState<string[]>([]);
   const [confirmation, setConfirmation] = useState<string | null>(null);
   const form = useForm({ defaultValues: { text: '' } });
   const text = useWatch({ control: form.control, name: 'text' });
-  const { values, tokens } = parseQuickAdd(text, { today, mentionTargets, literalTexts });
+  const { values, tokens, mentionTargets, isShared } = useParsedTask(
+    text,
+    literalTexts,
+    defaults.projectId,
+  );
   const taskValues = { ...defaults, ...values };
 
   async function addTask() {
@@ -54,6 +58,7 @@ export function useQuickAddForm(initialDefaults: TaskDefaults) {
     defaults,
     taskValues,
     mentionTargets,
+    isShared,
     confirmation,
     submitForm: useFormSubmit(form, addTask, { isRepeatable: true }),
     keepAsText: (tokenText: string) => setLiteralTexts([...literalTexts, tokenText]),
