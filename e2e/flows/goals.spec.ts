@@ -65,7 +65,7 @@ test('a 60-hour goal becomes a daily action that moves its pace and returns, all
 
   await pressButton(page, 'Break it down: Thesis draft');
   await expect(page.getByRole('dialog').getByText('51 min')).toBeVisible();
-  await pressButton(page, 'Add daily action');
+  await pressButton(page, 'Save daily action');
 
   await openTab(page, 'Today');
   await startTask(page, 'Work on Thesis draft');

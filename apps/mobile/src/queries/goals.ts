@@ -3,7 +3,7 @@ import { sumBy } from '@longarc/core/collections';
 import { showUndoToast } from '@/components/overlays/toasts';
 import { listGoalActions } from '@/data/repositories/goalActions';
 import { findGoalDetail } from '@/data/repositories/goalDetail';
-import { createDailyAction, planGoalActions } from '@/data/repositories/goalPlanning';
+import { planGoalActions, saveDailyAction } from '@/data/repositories/goalPlanning';
 import { createGoal, listGoalCounts, updateGoal } from '@/data/repositories/goals';
 import { revertGoalStatus, setGoalStatus } from '@/data/repositories/goalStatus';
 import {
@@ -96,8 +96,8 @@ export function useSetGoalStatus() {
   });
 }
 
-export function useCreateDailyAction() {
-  return useLocalMutation(createDailyAction, { hasInlineError: true });
+export function useSaveDailyAction() {
+  return useLocalMutation(saveDailyAction, { hasInlineError: true });
 }
 
 export function usePlanGoalActions() {

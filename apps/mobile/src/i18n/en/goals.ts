@@ -127,8 +127,8 @@ export const goals = {
     finish: 'Reaches your target on %{date}.',
     finishLate: 'Reaches your target on %{date}, after its due date.',
     finishDistant: 'At this rate your target is over ten years away.',
-    submit: 'Add daily action',
-    added: 'Daily action added. First up: %{date}',
+    submit: 'Save daily action',
+    added: 'Daily action saved. First up: %{date}',
   },
   planMyDay: {
     title: 'Plan my day',

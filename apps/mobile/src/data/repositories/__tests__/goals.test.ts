@@ -8,8 +8,9 @@ import {
 } from '@longarc/core/test/builders';
 import { createSignedInApp } from '@test/testApp';
 
+import { listGoalActions } from '../goalActions';
 import { findGoalDetail } from '../goalDetail';
-import { createDailyAction, planGoalActions } from '../goalPlanning';
+import { planGoalActions, saveDailyAction } from '../goalPlanning';
 import { updateGoal } from '../goals';
 import { findGoalSummary, listGoalSummaries } from '../goalSummaries';
 import { listDayTasks } from '../today';
@@ -174,12 +175,24 @@ describe('planning', () => {
     const store = await createStore();
     const values = { goalId, title: 'Write', estimateMin: 45, weekdays: [1, 3], today: TODAY };
 
-    const task = await store.write((transaction) => createDailyAction(transaction, values));
+    await store.write((transaction) => saveDailyAction(transaction, values));
 
-    expect(task).toMatchObject({
-      plannedDate: '2027-01-18',
-      repeat: { type: 'weekly', weekdays: [1, 3] },
-    });
+    expect(await store.read((context) => listGoalActions(context, goalId, 5))).toMatchObject([
+      { plannedDate: '2027-01-18', repeat: { type: 'weekly', weekdays: [1, 3] } },
+    ]);
+  });
+
+  it('reschedules the daily action of the same title without returning it to today', async () => {
+    const repeat = { type: 'weekly', weekdays: [1] };
+    const task = buildTask({ goalId, title: 'Write', plannedDate: '2027-01-18', repeat });
+    const store = await createStore({ task: [task] });
+    const values = { goalId, title: 'Write', estimateMin: 45, weekdays: [4, 5], today: TODAY };
+
+    await store.write((transaction) => saveDailyAction(transaction, values));
+
+    expect(await store.read((context) => listGoalActions(context, goalId, 5))).toMatchObject([
+      { id: task.id, estimateMin: 45, plannedDate: '2027-01-15' },
+    ]);
   });
 
   it('moves the next action of a goal to today', async () => {

@@ -21,7 +21,7 @@ import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { formatDayAndMonth, formatRelativeDate } from '@/i18n/dates';
 import { formatMinutes } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
-import { useCreateDailyAction } from '@/queries/goals';
+import { useSaveDailyAction } from '@/queries/goals';
 import { useToday } from '@/state/TodayContext';
 import { useFormSubmit } from '@/state/useFormSubmit';
 
@@ -34,16 +34,21 @@ const formSchema = taskSchema.pick({ title: true }).extend({ weekdays: weekdaysS
 /** Turns a goal into a repeating task that is sized to its due date. */
 export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: () => void }) {
   const { today } = useToday();
-  const createDailyAction = useCreateDailyAction();
+  const saveDailyAction = useSaveDailyAction();
   const [customMin, setCustomMin] = useState<number | null>(null);
   const [isDurationOpen, setIsDurationOpen] = useState(false);
+  const { nextAction } = goal;
+  const currentRule = nextAction?.repeat;
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: {
-      title: translate('goals.breakDown.defaultActionTitle', { title: goal.title }),
-      weekdays: WEEKDAYS,
-    },
+    defaultValues:
+      nextAction && currentRule?.type === 'weekly'
+        ? { title: nextAction.title, weekdays: currentRule.weekdays }
+        : {
+            title: translate('goals.breakDown.defaultActionTitle', { title: goal.title }),
+            weekdays: WEEKDAYS,
+          },
   });
   const { control, formState } = form;
   const weekdays = useController({ control, name: 'weekdays' });
@@ -56,7 +61,7 @@ export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: 
   const dailyMin = customMin ?? proposedMin;
 
   const submitForm = useFormSubmit(form, async (values) => {
-    const task = await createDailyAction.mutateAsync({
+    const firstDate = await saveDailyAction.mutateAsync({
       ...values,
       goalId: goal.id,
       estimateMin: dailyMin,
@@ -65,7 +70,7 @@ export function BreakDownSheet({ goal, onClose }: { goal: GoalSummary; onClose: 
     playHaptic('success');
     showToast(
       translate('goals.breakDown.added', {
-        date: formatRelativeDate(task.plannedDate ?? today, today),
+        date: formatRelativeDate(firstDate, today),
       }),
     );
     onClose();
