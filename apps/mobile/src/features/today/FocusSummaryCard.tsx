@@ -1,3 +1,4 @@
+import { getZonedDate } from '@longarc/core/dates/timeZone';
 import { calculateProgressFraction, calculateProgressPercent } from '@longarc/core/goals/progress';
 import { sumFocusedSec } from '@longarc/core/sessions/totals';
 import { router } from 'expo-router';
@@ -14,6 +15,7 @@ import { formatMinutes, formatPercent, formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useActiveSession } from '@/queries/activeSession';
 import { useProfile } from '@/queries/profile';
+import { useToday } from '@/state/TodayContext';
 
 export const SUMMARY_CARD_HEIGHT = 136;
 
@@ -74,10 +76,12 @@ export function FocusSummaryCard({ gains }: { gains: GoalGain[] }) {
 
 function NoGainHint({ hasFocusTime }: { hasFocusTime: boolean }) {
   const { data: activeSession } = useActiveSession();
+  const { today, timeZone } = useToday();
+  const addsToToday = activeSession && getZonedDate(activeSession.startedAt, timeZone) === today;
   const idleHint = hasFocusTime ? 'noGoal' : 'noFocus';
   return (
     <Text variant="caption" color="textSecondary">
-      {translate(`today.summary.${activeSession ? 'inSession' : idleHint}`)}
+      {translate(`today.summary.${addsToToday ? 'inSession' : idleHint}`)}
     </Text>
   );
 }

@@ -226,3 +226,12 @@ it('restores a deleted session with Undo after its editor has closed', async () 
 
   await waitFor(async () => expect(await app.findRow('focusSession', session.id)).not.toBeNull());
 });
+
+it('shows the time gained when a session leaves the goal’s percentage unchanged', async () => {
+  await renderSession('08:40:00', { goal: [{ ...goal, targetMinutes: 6_000 }] });
+
+  await pressButton('Finish');
+
+  await screen.findByText(/more like this/);
+  expect(screen.getByText('+20 min')).toBeOnTheScreen();
+});

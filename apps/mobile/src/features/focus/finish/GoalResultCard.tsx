@@ -4,7 +4,7 @@ import { calculateGoalGain } from '@longarc/core/sessions/goalGain';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { formatMinutes, formatPercent } from '@/i18n/numbers';
+import { formatMinutes, formatPercent, formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useGoalProgress } from '@/queries/goalProgress';
 
@@ -24,24 +24,12 @@ export function GoalResultCard({ session, offersAchievement }: GoalResultCardPro
 
   const gain = calculateGoalGain(goal, session, session.focusedSec);
   const { remainingSec } = gain;
-  const formatProgress = (focusedSec: number) =>
-    formatPercent(calculateProgressPercent(focusedSec, goal.targetMinutes));
 
   return (
     <GoalGainCard
       goal={goal}
       gain={gain}
-      figure={
-        <>
-          <Text variant="subhead" color="textSecondary">
-            {formatProgress(gain.earlierSec)}
-          </Text>
-          <Icon name="arrow-forward" size={14} color="textSecondary" />
-          <Text weight="bold" color="highlight">
-            {formatProgress(gain.totalSec)}
-          </Text>
-        </>
-      }
+      figure={<GainFigure gain={gain} targetMinutes={goal.targetMinutes} />}
     >
       <Text variant="caption" color="textSecondary">
         {remainingSec > 0
@@ -53,5 +41,34 @@ export function GoalResultCard({ session, offersAchievement }: GoalResultCardPro
       </Text>
       {remainingSec === 0 && offersAchievement && <GoalReachedOffer goal={goal} />}
     </GoalGainCard>
+  );
+}
+
+interface GainFigureProps {
+  gain: { earlierSec: number; totalSec: number };
+  targetMinutes: number;
+}
+
+/** The percentage before and after, or the time gained when the percentage has not moved. */
+function GainFigure({ gain: { earlierSec, totalSec }, targetMinutes }: GainFigureProps) {
+  const earlierPercent = calculateProgressPercent(earlierSec, targetMinutes);
+  const percent = calculateProgressPercent(totalSec, targetMinutes);
+  if (percent === earlierPercent) {
+    return (
+      <Text weight="bold" color="highlight">
+        {translate('focus.gain', { length: formatSeconds(totalSec - earlierSec) })}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Text variant="subhead" color="textSecondary">
+        {formatPercent(earlierPercent)}
+      </Text>
+      <Icon name="arrow-forward" size={14} color="textSecondary" />
+      <Text weight="bold" color="highlight">
+        {formatPercent(percent)}
+      </Text>
+    </>
   );
 }

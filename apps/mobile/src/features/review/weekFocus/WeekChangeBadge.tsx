@@ -13,7 +13,8 @@ export function WeekChangeBadge({
   comparison: WeekComparison;
 }) {
   const { dayCount, previousMinutes } = comparison;
-  if (minutes === 0 && previousMinutes === 0) return null;
+  // The difference would only repeat the total, as it does in a new account's first week.
+  if (previousMinutes === 0) return null;
 
   const period = translate(dayCount === 7 ? 'review.change.weekBefore' : 'review.change.sameDays');
   if (minutes === previousMinutes)
