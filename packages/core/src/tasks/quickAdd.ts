@@ -27,11 +27,17 @@ export function parseQuickAdd(
   input: string,
   { today, mentionTargets, literalTexts }: QuickAddOptions,
 ): QuickAddResult {
+  const mentionTokens = findMentionTokens(input, mentionTargets);
+  const hasAssignee = mentionTokens.some(
+    ({ field, text }) => field === 'assigneeId' && !literalTexts.includes(text),
+  );
+  // A `plannedDate` is private to its writer, so an assignee would never see it.
+  const bareDateField = hasAssignee ? 'dueDate' : 'plannedDate';
   const tokens = removeOverlappingTokens([
-    ...findMentionTokens(input, mentionTargets),
+    ...mentionTokens,
     ...findTagTokens(input),
     ...findEstimateTokens(input),
-    ...findDateTokens(input, today),
+    ...findDateTokens(input, today, bareDateField),
   ])
     .filter(({ text }) => !literalTexts.includes(text))
     .sort((a, b) => a.index - b.index);

@@ -70,8 +70,12 @@ export function findEstimateTokens(input: string): QuickAddToken[] {
   });
 }
 
-/** A date after "due" or "by" is the `dueDate`, and any other is the `plannedDate`. */
-export function findDateTokens(input: string, today: CalendarDate): QuickAddToken[] {
+/** A date after "due" or "by" is the `dueDate`, and any other sets `bareDateField`. */
+export function findDateTokens(
+  input: string,
+  today: CalendarDate,
+  bareDateField: 'plannedDate' | 'dueDate',
+): QuickAddToken[] {
   // Parsing and formatting both use the process time zone, so the result does not depend on it.
   const referenceTime = new Date(`${today}T12:00:00`);
   return [...input.matchAll(DATE_PATTERN)].flatMap((match) => {
@@ -81,7 +85,7 @@ export function findDateTokens(input: string, today: CalendarDate): QuickAddToke
     const date = englishDateParser.parseDate(exactPhrase, referenceTime, { forwardDate: true });
     if (!date) return [];
     const value = formatISO(date, { representation: 'date' });
-    return { field: duePrefix ? 'dueDate' : 'plannedDate', value, text, index: match.index };
+    return { field: duePrefix ? 'dueDate' : bareDateField, value, text, index: match.index };
   });
 }
 

@@ -2,8 +2,8 @@ import { addCalendarDays, type CalendarDate } from '@longarc/core/dates/calendar
 import type { DayPlanItem } from '@longarc/core/goals/dayPlan';
 import { LIMITS } from '@longarc/core/limits';
 import type { RepeatRule, Task } from '@longarc/core/rows/task';
-import { and, eq, isNotNull } from 'drizzle-orm';
 import { getFirstMatchingDate } from '@longarc/core/tasks/repeat';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { translate } from '@/i18n/translate';
 
@@ -36,7 +36,7 @@ export async function saveDailyAction(
     .get();
   // A series that has moved past `today` does not return to it.
   const isPastToday = (existingTask?.plannedDate ?? today) > today;
-  const repeat = { type: 'weekly' as const, weekdays };
+  const repeat: RepeatRule = { type: 'weekly', weekdays };
   const plannedDate = getFirstMatchingDate(repeat, addCalendarDays(today, isPastToday ? 1 : 0));
   const fields = { ...values, plannedDate, repeat };
 

@@ -31,7 +31,7 @@ export function TaskDetailsLine({ task, listKind }: TaskDetailsProps) {
   const dueDate = isOpen ? task.dueDate : null;
   const isDue = dueDate !== null && dueDate <= today;
   const isGroupedByDueDate = listKind === 'all' && !task.plannedDate && task.assigneeId !== userId;
-  const showsFutureDueDate = listKind !== 'today' && !isGroupedByDueDate;
+  const showsFutureDueDate = listKind === 'today' ? task.plannedDate === null : !isGroupedByDueDate;
   const goalTitle = listKind === 'goal' ? null : task.goalTitle;
   const projectName = listKind === 'project' ? null : task.projectName;
   const details = joinDetails([

@@ -10,6 +10,7 @@ const mentionTargets = [
   { field: 'goalId', id: 'run', name: 'Spring 10K' },
   { field: 'projectId', id: 'cafe', name: 'Café' },
   { field: 'projectId', id: 'friday', name: 'Black Friday' },
+  { field: 'assigneeId', id: 'ben', name: 'Ben Carter' },
 ];
 
 function parseValues(input, literalTexts = []) {
@@ -22,6 +23,15 @@ it('reads a date, an estimate and a tag', () => {
     plannedDate: '2027-01-15',
     estimateMin: 15,
     tags: ['admin'],
+  });
+});
+
+it('reads the date of an assigned task as its dueDate', () => {
+  expect(parseValues('Print the poster tomorrow @ben')).toEqual({
+    title: 'Print the poster',
+    assigneeId: 'ben',
+    dueDate: '2027-01-15',
+    tags: [],
   });
 });
 
