@@ -5,7 +5,7 @@ import { writableTableSchema } from '../sync/tables';
 import { errorReplySchema } from './errors';
 
 /** A row whose fields are validated afterwards, by the schema of its table. */
-const unparsedRowSchema = z.record(z.string(), z.unknown());
+const unparsedRowSchema = z.looseObject({});
 
 const cursorSchema = z.string().max(200);
 

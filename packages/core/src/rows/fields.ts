@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 
 /** NUL and lone surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
+const NORMALIZED_INSTANT = /\.\d{3}Z$/;
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 const YEAR_MESSAGE = 'Choose a year between 1900 and 2999.';
 
@@ -32,7 +33,9 @@ export const idSchema = z.uuid().toLowerCase();
 /** An ISO 8601 instant, normalized to UTC milliseconds so that string order is time order. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((instant) => new Date(instant).toISOString())
+  .overwrite((instant) =>
+    NORMALIZED_INSTANT.test(instant) ? instant : new Date(instant).toISOString(),
+  )
   .regex(SUPPORTED_YEAR, YEAR_MESSAGE);
 
 export const dateSchema = z.iso.date('Choose a valid date.').regex(SUPPORTED_YEAR, YEAR_MESSAGE);

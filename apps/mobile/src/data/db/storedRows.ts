@@ -48,10 +48,12 @@ export async function replaceStoredRows<Table extends SyncedTable>(
     columnNames.map((name) => (name === 'searchText' ? buildSearchText(row) : row[name])),
   );
   // One JSON parameter crosses to native code far faster than a parameter for each value.
+  // Without MATERIALIZED, SQLite would serialize each tuple again for every column.
   await transaction.db.run(sql`
+    WITH tuple AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(tuples)}))
     INSERT OR REPLACE INTO ${sqlTable} (${sql.raw(columnNames.map((name) => `"${name}"`).join())})
     SELECT ${sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join())}
-    FROM json_each(${JSON.stringify(tuples)})`);
+    FROM tuple`);
   await invalidateStreakCheckpoints(
     transaction,
     table,

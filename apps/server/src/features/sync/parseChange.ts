@@ -2,7 +2,6 @@ import { pushChangeSchema } from '@longarc/core/api/sync';
 import { idSchema } from '@longarc/core/rows/fields';
 import {
   getOwnerField,
-  parseRow,
   syncedTableSchema,
   type Row,
   type WritableTable,
@@ -10,6 +9,7 @@ import {
 import { z } from 'zod';
 
 import type { Edit } from './merge';
+import { parseRow } from './parseRow';
 
 export interface ParsedChange<Table extends WritableTable = WritableTable> extends Edit<
   Row<Table>

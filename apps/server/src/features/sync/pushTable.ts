@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { groupBy } from '@longarc/core/collections';
 import { listChangedFields } from '@longarc/core/sync/changedFields';
-import { getOwnerField, parseRow, type Row, type WritableTable } from '@longarc/core/sync/tables';
+import { getOwnerField, type Row, type WritableTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
 import { clampToNow, mergeEdit, type RowWrite, type StoredRow } from './merge';
@@ -15,6 +15,7 @@ import { quoteTableName } from './sqlNames';
 import type { SyncTransaction } from './syncTransaction';
 import { redactRow } from './visibility';
 import { saveWrites } from './writeRows';
+import { parseRow } from './parseRow';
 
 /** Folds the `changes` of one table per row, stores the results as a set and returns the rejections. */
 export async function pushTable<Table extends WritableTable>(

@@ -1,9 +1,10 @@
-import { parseRow, type Row, type SyncedTable } from '@longarc/core/sync/tables';
+import { type Row, type SyncedTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
 import { Prisma } from '../../generated/client';
 import type { StoredRow, WriteTimes } from './merge';
 import { selectVisibleRows } from './visibility';
+import { parseRow } from './parseRow';
 
 /** Reads the rows of `table` that `userId` may see and that satisfy the SQL `condition`. */
 export async function listVisibleRows<Table extends SyncedTable>(
