@@ -37,6 +37,12 @@ describe.each(WIDGET_KINDS)('Android widget %s', (kind) => {
   });
 });
 
+it('keeps other apps from reading the Android widgets’ bitmaps', () => {
+  expect(manifest).toMatch(
+    /RNWidgetImageProvider"[^>]*readPermission="android.permission.BIND_APPWIDGET"/,
+  );
+});
+
 describe.each(['FocusSessionWidget', 'TodayTasksWidget', 'HabitsWidget', 'SavedStartsWidget'])(
   'iOS widget %s',
   (typeName) => {
