@@ -48,6 +48,19 @@ it('keeps offline edits of different fields from two devices', async () => {
   });
 });
 
+it('keeps an offline edit when the clock is set forward before it syncs', async () => {
+  const { user, phone } = await signInTwoDevices(api);
+  const task = await phone.insertRow('task', { title: 'Call the bank' });
+  await phone.syncNow();
+  phone.disconnect();
+  await phone.updateRow('task', task.id, { status: 'done' });
+
+  phone.clock.advanceSeconds(86_400);
+  await phone.reconnect();
+
+  expect((await user.pullRow('task', task.id)).status).toBe('done');
+});
+
 it('keeps the text and reason of a rejected change', async () => {
   const { phone } = await signInTwoDevices(api);
 

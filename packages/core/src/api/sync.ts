@@ -14,6 +14,8 @@ export const pushChangeSchema = z.object({
   row: unparsedRowSchema,
   /** Absent: every field changed. Empty: insert the row if absent, outranking no edit. */
   changedFields: z.array(z.string()).max(100).nullish(),
+  /** The `updatedAt` of the version that was edited. */
+  previousUpdatedAt: instantSchema.nullish(),
   /** A device's copy of a row after a restore. Only the fields that differ count as changed. */
   isResent: z.boolean().optional(),
 });

@@ -67,6 +67,7 @@ async function sendChanges(
   });
 }
 
-function toPushChange({ table, row, changedFields, isResent }: OutboxEntry): PushChange {
-  return isResent ? { table, row, isResent } : { table, row, changedFields };
+function toPushChange(entry: OutboxEntry): PushChange {
+  const { table, row, changedFields, previousUpdatedAt, isResent } = entry;
+  return isResent ? { table, row, isResent } : { table, row, changedFields, previousUpdatedAt };
 }

@@ -17,6 +17,7 @@ export interface ParsedChange<Table extends WritableTable = WritableTable> exten
   /** The position of the change in the request. */
   index: number;
   table: Table;
+  previousUpdatedAt?: string | null;
   isResent: boolean;
 }
 
@@ -33,7 +34,13 @@ export function parseChange(
   userId: string,
   clockLeadMs: number,
 ): ParsedChange {
-  const { table, row: rowInput, changedFields, isResent = false } = pushChangeSchema.parse(input);
+  const {
+    table,
+    row: rowInput,
+    changedFields,
+    previousUpdatedAt,
+    isResent = false,
+  } = pushChangeSchema.parse(input);
   const owner = table === 'profile' ? {} : { [getOwnerField(table)]: userId };
   const row = parseRow(table, { ...rowInput, ...owner });
   // Time 0 is reserved for fields that were never written.
@@ -42,6 +49,7 @@ export function parseChange(
     index,
     table,
     row,
+    previousUpdatedAt,
     isResent,
     changedFields: changedFields?.filter((field) => Object.hasOwn(row, field)) ?? null,
   };

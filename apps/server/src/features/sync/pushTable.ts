@@ -5,8 +5,10 @@ import { listChangedFields } from '@longarc/core/sync/changedFields';
 import { getOwnerField, type Row, type WritableTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
+import { orderAfterEditedVersion } from './editOrder';
 import { clampToNow, mergeEdit, type RowWrite, type StoredRow } from './merge';
 import type { ParsedChange } from './parseChange';
+import { parseRow } from './parseRow';
 import { findVisibleRows } from './readRows';
 import { createReferenceCheck } from './references';
 import { ChangeRejectedError, toRejection, type Rejection } from './rejection';
@@ -15,7 +17,6 @@ import { quoteTableName } from './sqlNames';
 import type { SyncTransaction } from './syncTransaction';
 import { redactRow } from './visibility';
 import { saveWrites } from './writeRows';
-import { parseRow } from './parseRow';
 
 /** Folds the `changes` of one table per row, stores the results as a set and returns the rejections. */
 export async function pushTable<Table extends WritableTable>(
@@ -64,7 +65,7 @@ export async function pushTable<Table extends WritableTable>(
   for (const [id, rowChanges] of changesById) {
     const previous = storedRows.get(id);
     let next = previous;
-    for (const change of rowChanges) {
+    for (const change of orderAfterEditedVersion(rowChanges, previous?.row.updatedAt)) {
       try {
         next = applyChange(next, change);
       } catch (error) {
