@@ -1,4 +1,4 @@
-import { formatWeekRange } from '../journalText';
+import { formatWeekRange } from '../dateRanges';
 
 it.each([
   ['2027-01-04', 'January 4 – 10'],
