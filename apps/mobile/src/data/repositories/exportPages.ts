@@ -1,5 +1,5 @@
 import type { Row, SyncedTable } from '@longarc/core/sync/tables';
-import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { selectStoredRows } from '../db/storedRows';
@@ -39,6 +39,19 @@ export function readTablePage(
 }
 
 export function readSessionPage({ db }: ReadContext, lastRow?: { id: string; startedAt: string }) {
+  const isRemaining = and(
+    IS_ENDED_SESSION,
+    lastRow &&
+      isAfter([focusSessions.startedAt, focusSessions.id], [lastRow.startedAt, lastRow.id]),
+  );
+  // Without this upper bound, SQLite would join and sort every remaining session for each page.
+  const pageStartTimes = db
+    .select({ startedAt: focusSessions.startedAt })
+    .from(focusSessions)
+    .where(isRemaining)
+    .orderBy(focusSessions.startedAt)
+    .limit(PAGE_ROW_COUNT);
+  const pageEnd = sql`(SELECT max(startedAt) FROM ${pageStartTimes})`;
   return db
     .select({
       id: focusSessions.id,
@@ -63,13 +76,7 @@ export function readSessionPage({ db }: ReadContext, lastRow?: { id: string; sta
     .leftJoin(projects, eq(projects.id, tasks.projectId))
     .leftJoin(presets, eq(presets.id, focusSessions.presetId))
     .leftJoin(lifeAreas, eq(lifeAreas.id, EFFECTIVE_LIFE_AREA_ID))
-    .where(
-      and(
-        IS_ENDED_SESSION,
-        lastRow &&
-          isAfter([focusSessions.startedAt, focusSessions.id], [lastRow.startedAt, lastRow.id]),
-      ),
-    )
+    .where(and(isRemaining, lte(focusSessions.startedAt, pageEnd)))
     .orderBy(focusSessions.startedAt, focusSessions.id)
     .limit(PAGE_ROW_COUNT);
 }

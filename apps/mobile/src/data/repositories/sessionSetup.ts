@@ -1,6 +1,7 @@
 import { BUILT_IN_PRESETS } from '@longarc/core/presets/builtInPresets';
 import { choosePreset } from '@longarc/core/presets/choosePreset';
 import type { Preset } from '@longarc/core/rows/preset';
+import type { Task } from '@longarc/core/rows/task';
 import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
@@ -14,6 +15,11 @@ import { IS_ENDED_SESSION } from './sessionSummaries';
 /** What the user chose. Ids that name no row are ignored. */
 export type SetupSelection = Partial<SessionSetup>;
 
+interface LoadedSelection extends Pick<SetupSelection, 'presetId'> {
+  task: Pick<Task, 'id' | 'estimateMin'> | null;
+  goal?: { id: string } | null;
+}
+
 /** Returns what the play button of a task starts. */
 export function resolveTaskSetup(context: ReadContext, taskId: string): Promise<SessionSetup> {
   return resolveSetup(context, { taskId });
@@ -26,16 +32,32 @@ export async function resolveSetup(
 ): Promise<SessionSetup> {
   const task = taskId ? await findRow(context, 'task', taskId) : null;
   const goal = goalId ? await findRow(context, 'goal', goalId) : null;
-  const hasSameLink = task
-    ? eq(focusSessions.taskId, task.id)
-    : goal && eq(focusSessions.resolvedGoalId, goal.id);
-  const preset = choosePreset(await listPresets(context), {
-    preferredPresetId: presetId ?? (hasSameLink && (await findLastPresetId(context, hasSameLink))),
-    estimateMin: task?.estimateMin,
-    lastUsedPresetId: await findLastPresetId(context),
-  });
-  const setup = { ...toPresetSetup(preset), taskId: task?.id ?? null, goalId: goal?.id ?? null };
+  const completeSetup = await createSetupResolver(context);
+  const setup = await completeSetup({ task, goal, presetId });
   return plannedMin ? { ...setup, plannedMin } : setup;
+}
+
+/** Loads what every set-up needs, so that the returned function takes one query for each. */
+export async function createSetupResolver(context: ReadContext) {
+  const presets = await listPresets(context);
+  const lastUsedPresetId = await findLastPresetId(context);
+
+  return async function completeSetup({
+    task,
+    goal,
+    presetId,
+  }: LoadedSelection): Promise<SessionSetup> {
+    const hasSameLink = task
+      ? eq(focusSessions.taskId, task.id)
+      : goal && eq(focusSessions.resolvedGoalId, goal.id);
+    const preset = choosePreset(presets, {
+      preferredPresetId:
+        presetId ?? (hasSameLink && (await findLastPresetId(context, hasSameLink))),
+      estimateMin: task?.estimateMin,
+      lastUsedPresetId,
+    });
+    return { ...toPresetSetup(preset), taskId: task?.id ?? null, goalId: goal?.id ?? null };
+  };
 }
 
 /** Returns the set-up with which the latest ended session is worked again. */

@@ -8,7 +8,8 @@ import type { ReadContext } from '@/data/db/localStore';
 import { isStartedWithin, readFocusedSec } from '@/data/repositories/focusTotals';
 import { listHabitDays } from '@/data/repositories/habitDays';
 import { getProfile } from '@/data/repositories/profile';
-import { resolveTaskSetup } from '@/data/repositories/sessionSetup';
+import type { SessionSetup } from '@/data/repositories/sessionCommands';
+import { createSetupResolver } from '@/data/repositories/sessionSetup';
 import type { TaskSummary } from '@/data/repositories/taskSummaries';
 import { listDayTasks } from '@/data/repositories/today';
 
@@ -22,7 +23,8 @@ export async function buildSnapshotDays(
 ): Promise<CompanionDay[]> {
   const { timezone } = await getProfile(context);
   const today = getZonedDate(now, timezone);
-  // An open task appears on each day, and resolving its setup takes several queries.
+  const completeSetup = await createSetupResolver(context);
+  // An open task appears on each day, and resolving its setup takes a query.
   const entriesByTaskId = new Map<string, CompanionTask>();
   const days: CompanionDay[] = [];
 
@@ -35,7 +37,8 @@ export async function buildSnapshotDays(
       planned.filter(({ status }) => status === 'open').length + openUnplannedIds.length;
     const tasks: CompanionTask[] = [];
     for (const task of [...openTasks, ...doneTasks].slice(0, maxListLength)) {
-      const entry = entriesByTaskId.get(task.id) ?? (await buildTaskEntry(context, task));
+      const entry =
+        entriesByTaskId.get(task.id) ?? toTaskEntry(task, await completeSetup({ task }));
       entriesByTaskId.set(task.id, entry);
       tasks.push(entry);
     }
@@ -56,14 +59,14 @@ export async function buildSnapshotDays(
   return days;
 }
 
-async function buildTaskEntry(context: ReadContext, task: TaskSummary): Promise<CompanionTask> {
+function toTaskEntry(task: TaskSummary, setup: SessionSetup): CompanionTask {
   const { id, title, color, status, completedAt, goalId } = task;
   return {
     id,
     title,
     color,
     completedAtMs: status === 'done' && completedAt ? Date.parse(completedAt) : null,
-    setup: { ...(await resolveTaskSetup(context, id)), name: title, resolvedGoalId: goalId },
+    setup: { ...setup, name: title, resolvedGoalId: goalId },
   };
 }
 
