@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBottomInset } from '../screen/bottomInset';
 import { SPACE } from '../theme/tokens';
@@ -13,6 +14,8 @@ export interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'conte
 /** A virtualized list with the screen's margins. */
 export function ScreenList<Item>({ paddingBottom, ...listProps }: ScreenListProps<Item>) {
   const bottomInset = useBottomInset();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isEmpty = !listProps.data?.length;
   return (
     <FlashList
       // Anchoring would hide a row that is added at the top, and follow one that moves down.
@@ -20,6 +23,8 @@ export function ScreenList<Item>({ paddingBottom, ...listProps }: ScreenListProp
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        // Lets an empty state center itself in the free height, unless the keyboard covers that.
+        flexGrow: isEmpty && !isKeyboardVisible ? 1 : 0,
         paddingHorizontal: SPACE.lg,
         paddingBottom: paddingBottom ?? bottomInset,
       }}

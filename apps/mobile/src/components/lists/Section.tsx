@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
   },
   text: { flexShrink: 1, marginTop: SPACE.lg, marginBottom: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 0, maxWidth: '70%', marginRight: 'auto' },
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: '65%', marginRight: 'auto' },
   action: {
     flexShrink: 1,
     minWidth: MIN_TARGET_SIZE,

@@ -37,15 +37,14 @@ export function ProjectList({ isShared }: { isShared: boolean }) {
 
   function renderList(allProjects: ProjectProgress[]) {
     const projects = allProjects.filter(({ teamId }) => (teamId !== null) === isShared);
-    const hasActiveProject = projects.some(({ archived }) => !archived);
+    const hasOnlyArchivedProjects =
+      projects.length > 0 && projects.every(({ archived }) => archived);
+    const emptyState = <EmptyProjectList isShared={isShared} onCreate={openForm} />;
     return (
       <SectionedList
         items={projects}
-        header={
-          hasActiveProject ? undefined : (
-            <EmptyProjectList isShared={isShared} onCreate={openForm} />
-          )
-        }
+        header={hasOnlyArchivedProjects ? emptyState : undefined}
+        ListEmptyComponent={emptyState}
         getSectionKey={({ archived, teamId }) => (archived ? 'archived' : (teamId ?? 'personal'))}
         renderSectionHeader={renderSectionHeader}
         renderRow={(project) => <ProjectListItem project={project} />}

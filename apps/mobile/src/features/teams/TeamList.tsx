@@ -46,24 +46,22 @@ export function TeamList() {
       );
     }
     return (
-      <>
+      <View>
         <SectionHeader title={translate('teams.listTitle')} />
         <ListGroup separatorInset={SPACE.lg + ICON_SIZE + SPACE.md}>
           {teams.map((team) => (
             <TeamListItem key={team.id} team={team} />
           ))}
         </ListGroup>
-      </>
+      </View>
     );
   }
 
   return (
     <ScrollContent refreshControl={refreshControl}>
-      <View>
-        <QueryView query={teamsQuery} skeleton={<ListSkeleton rowCount={2} />}>
-          {renderTeams}
-        </QueryView>
-      </View>
+      <QueryView query={teamsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {renderTeams}
+      </QueryView>
       {isFormOpen && <TeamFormSheet onClose={() => setIsFormOpen(false)} />}
     </ScrollContent>
   );

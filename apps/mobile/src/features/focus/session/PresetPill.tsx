@@ -22,6 +22,7 @@ export function PresetPill({ session }: { session: FocusSession }) {
         variant="subhead"
         weight="semibold"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         ellipsizeMode="middle"
         style={styles.label}
       >
