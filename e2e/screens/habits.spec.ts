@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import { createUser, createUserWithHistory } from '../support/accounts';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { openTab, pressButton, test } from '../support/fixtures';

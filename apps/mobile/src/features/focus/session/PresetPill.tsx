@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createStyleHook } from '@/components/theme/ThemeProvider';
-import { CORNER_RADIUS } from '@/components/theme/tokens';
+import { CORNER_RADIUS, MAX_BAR_FONT_SCALE } from '@/components/theme/tokens';
 import { formatMinutes } from '@/i18n/numbers';
 import { joinDetails } from '@/i18n/text';
 import { usePresets } from '@/queries/presets';
