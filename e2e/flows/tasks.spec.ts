@@ -96,3 +96,18 @@ test('a long task list is narrowed by a tag and a search', async ({ openDevice }
 
   await expect(getTaskButton(page, '(Café|Tax)')).toHaveText([/^Café receipts/]);
 });
+
+test('a task added under a tag filter appears in that list', async ({ openDevice }) => {
+  const page = await openDevice(
+    await createUser((batch) => batch.addRow('task', { title: 'Pay the rent', tags: ['admin'] })),
+  );
+  await openTab(page, 'Tasks');
+  await pressButton(page, 'Tag');
+  await page.getByRole('radio', { name: 'admin' }).click();
+  await pressButton(page, 'New task');
+
+  await submitQuickAdd(page, 'Call the bank');
+  await closeSheet(page);
+
+  await expect(page.getByRole('checkbox', { name: 'Call the bank' })).toBeVisible();
+});

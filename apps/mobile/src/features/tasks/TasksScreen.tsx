@@ -85,7 +85,11 @@ export function TasksScreen() {
       )}
       {isQuickAddOpen && (
         <QuickAddSheet
-          defaults={{ projectId: filter.projectId }}
+          defaults={{
+            projectId: filter.projectId,
+            lifeAreaId: filter.lifeAreaId,
+            tags: filter.tag ? [filter.tag] : [],
+          }}
           onClose={() => setIsQuickAddOpen(false)}
         />
       )}

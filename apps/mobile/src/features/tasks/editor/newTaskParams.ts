@@ -9,6 +9,7 @@ export const newTaskParamsSchema = z.object({
   goalId: shape.goalId.catch(null),
   projectId: shape.projectId.catch(null),
   assigneeId: shape.assigneeId.catch(null),
+  lifeAreaId: shape.lifeAreaId.catch(null),
   plannedDate: shape.plannedDate.catch(null),
   dueDate: shape.dueDate.catch(null),
   estimateMin: z.coerce.number().pipe(shape.estimateMin.unwrap().unwrap()).nullable().catch(null),

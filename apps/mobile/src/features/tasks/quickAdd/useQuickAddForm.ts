@@ -1,4 +1,5 @@
 import { taskSchema, type Task } from '@longarc/core/rows/task';
+import { removeDuplicateNames } from '@longarc/core/text/names';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
@@ -15,7 +16,9 @@ import { useFormSubmit } from '@/state/useFormSubmit';
 import { useParsedTask } from './useParsedTask';
 
 /** The values of a new task whose text does not set them. */
-export type TaskDefaults = Partial<Pick<Task, 'goalId' | 'projectId' | 'plannedDate'>>;
+export type TaskDefaults = Partial<
+  Pick<Task, 'goalId' | 'projectId' | 'lifeAreaId' | 'plannedDate' | 'tags'>
+>;
 
 const typedFieldsSchema = taskSchema.pick({ title: true, tags: true, estimateMin: true });
 
@@ -32,7 +35,11 @@ export function useQuickAddForm(initialDefaults: TaskDefaults) {
     literalTexts,
     defaults.projectId,
   );
-  const taskValues = { ...defaults, ...values };
+  const taskValues = {
+    ...defaults,
+    ...values,
+    tags: removeDuplicateNames([...(defaults.tags ?? []), ...values.tags]),
+  };
 
   async function addTask() {
     const { error } = typedFieldsSchema.safeParse(taskValues);
@@ -62,7 +69,7 @@ export function useQuickAddForm(initialDefaults: TaskDefaults) {
     confirmation,
     submitForm: useFormSubmit(form, addTask, { isRepeatable: true }),
     keepAsText: (tokenText: string) => setLiteralTexts([...literalTexts, tokenText]),
-    removeDefault: (field: keyof TaskDefaults) => setDefaults({ ...defaults, [field]: null }),
+    removeDefault: (field: keyof TaskDefaults) => setDefaults({ ...defaults, [field]: undefined }),
   };
 }
 

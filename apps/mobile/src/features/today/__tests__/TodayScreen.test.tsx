@@ -41,6 +41,12 @@ it('shows a task that another device planned', async () => {
   expect(await screen.findByText(task.title)).toBeOnTheScreen();
 });
 
+it('shows the coming due date of an assigned task that is not planned', async () => {
+  await renderToday({ task: [buildTask({ assigneeId: task.ownerId, dueDate: '2027-01-15' })] });
+
+  expect(await screen.findByText(/Due tomorrow/)).toBeOnTheScreen();
+});
+
 it('summarizes the focused time and the gain of each goal', async () => {
   const goal = buildGoal();
   await renderToday({ goal: [goal], focusSession: [buildFinishedSession({ goalId: goal.id })] });
