@@ -91,7 +91,9 @@ test('the Android widgets', async ({ openDevice }) => {
       for (const [stateName, snapshot] of Object.entries(SNAPSHOTS)) {
         await setWidgetSnapshot(page, snapshot);
         const path = `${OUTPUT_DIRECTORY}/widgets-${stateName}.${colorScheme}.${sizeName}.png`;
-        await page.locator('.widgets').screenshot({ path, style: '.panel { height: 100vh !important; }' });
+        await page
+          .locator('.widgets')
+          .screenshot({ path, style: '.panel { height: 100vh !important; }' });
       }
     }
   }

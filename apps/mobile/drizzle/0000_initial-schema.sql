@@ -209,6 +209,7 @@ CREATE TABLE `task` (
 
 CREATE INDEX `task_planned` ON `task` (`deleted`,`status`,`plannedDate`,`dueDate`,`assigneeId`,`order`,`id`);
 CREATE INDEX `task_completed` ON `task` (`deleted`,`status`,`completedAt`);
+CREATE INDEX `task_order` ON `task` (`order`);
 CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`) WHERE "task"."dueDate" is not null;
 CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`,`projectId`) WHERE "task"."assigneeId" is not null;
 CREATE INDEX `task_goal` ON `task` (`goalId`,`deleted`,`status`) WHERE "task"."goalId" is not null;

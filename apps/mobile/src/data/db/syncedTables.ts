@@ -121,6 +121,7 @@ export const tasks = sqliteTable(
       table.id,
     ),
     index('task_completed').on(table.deleted, table.status, table.completedAt),
+    index('task_order').on(table.order),
     // Partial indexes, because many tasks leave these columns null.
     index('task_due')
       .on(table.deleted, table.status, table.dueDate)

@@ -1,5 +1,5 @@
 import type { Project } from '@longarc/core/rows/project';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { focusSessions, lifeAreas, projects, tasks, teams } from '../db/syncedTables';
@@ -68,13 +68,16 @@ export function listProjects({ db }: ReadContext): Promise<ProjectSummary[]> {
     .orderBy(...PROJECT_ORDER);
 }
 
-export function listProjectProgress(context: ReadContext): Promise<ProjectProgress[]> {
+export function listProjectProgress(
+  context: ReadContext,
+  condition?: SQL,
+): Promise<ProjectProgress[]> {
   return context.db
     .select(getProgressColumns(context))
     .from(projects)
     .leftJoin(teams, TEAM_JOIN)
     .leftJoin(lifeAreas, LIFE_AREA_JOIN)
-    .where(eq(projects.deleted, false))
+    .where(and(eq(projects.deleted, false), condition))
     .orderBy(...PROJECT_ORDER);
 }
 

@@ -8,7 +8,7 @@ import type { ReadContext } from '../db/localStore';
 import { findStoredRows } from '../db/storedRows';
 import { tasks } from '../db/syncedTables';
 import { findRow } from './rows';
-import { hasTaskStatus, selectTaskSummaries, type TaskSummary } from './taskSummaries';
+import { hasTaskStatus, listTaskSummariesByIds, type TaskSummary } from './taskSummaries';
 
 const TASK_OPTION_LIMIT = 40;
 
@@ -65,13 +65,18 @@ export async function resolveCurrentLinks(
 }
 
 /** Lists the open tasks, today's first. A search also finds done tasks, the latest first. */
-export function listLinkableTasks(
+export async function listLinkableTasks(
   context: ReadContext,
   searchTerm: string,
   today: CalendarDate,
 ): Promise<TaskSummary[]> {
   const isOpen = eq(tasks.status, 'open');
-  return selectTaskSummaries(context, containsSearchTerm(tasks.searchText, searchTerm) ?? isOpen)
+  const rows = await context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(eq(tasks.deleted, false), containsSearchTerm(tasks.searchText, searchTerm) ?? isOpen),
+    )
     .orderBy(
       desc(isOpen),
       desc(tasks.completedAt),
@@ -80,6 +85,10 @@ export function listLinkableTasks(
       tasks.order,
     )
     .limit(TASK_OPTION_LIMIT);
+  return listTaskSummariesByIds(
+    context,
+    rows.map(({ id }) => id),
+  );
 }
 
 /** Returns the id of `task` while it is open, else that of the open occurrence of its series. */

@@ -68,10 +68,10 @@ export async function findTeamDetail(
   const team = await findRow(context, 'team', teamId);
   if (!team) return null;
 
-  const allProjects = await listProjectProgress(context);
+  const isActiveTeamProject = and(eq(projects.teamId, teamId), eq(projects.archived, false));
   return {
     ...team,
-    projects: allProjects.filter((project) => project.teamId === teamId && !project.archived),
+    projects: await listProjectProgress(context, isActiveTeamProject),
     members: await listTeamMembers(context, teamId),
     invitations: await context.db
       .select()

@@ -59,11 +59,7 @@ function IdleView({ idle, width }: { idle: IdleViewModel; width: number }) {
   );
 }
 
-function SessionView({  session,
-  width,
-}: { session: SessionViewModel;
-  width: number;
-}) {
+function SessionView({ session, width }: { session: SessionViewModel; width: number }) {
   const { phase, headline, detail } = session;
   const toggleIcon = drawIcon(phase === 'paused' ? 'play' : 'pause', colors.onPrimary, 0.45);
   const markSize = Math.min(40, width - 2 * MIN_TARGET_SIZE - 2);
