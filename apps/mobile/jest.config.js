@@ -36,6 +36,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

@@ -10,6 +10,8 @@ export default defineConfig({
   test: {
     include: ['integration/**/*.test.ts'],
     provide: { simulation: { seed: 1, historyCount: 10 } },
+    // Each worker has a connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },

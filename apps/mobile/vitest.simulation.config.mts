@@ -9,6 +9,7 @@ const firstSeed = Number(process.env.SIMULATION_SEED ?? 1);
 /** Runs the sync simulation at length, with a project for each seed so that they run in parallel. */
 export default defineConfig({
   test: {
+    maxWorkers: integrationConfig.test?.maxWorkers,
     projects: Array.from({ length: SEED_COUNT }, (_, index) => ({
       resolve: integrationConfig.resolve,
       test: {

@@ -203,6 +203,7 @@ CREATE TABLE `task` (
 	`completedAt` text,
 	`repeat` text,
 	`seriesId` text,
+	`tagKeys` text NOT NULL,
 	`notes` text NOT NULL,
 	`searchText` text NOT NULL
 );
@@ -213,7 +214,7 @@ CREATE INDEX `task_order` ON `task` (`order`);
 CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`) WHERE "task"."dueDate" is not null;
 CREATE INDEX `task_assignee` ON `task` (`assigneeId`,`deleted`,`status`,`projectId`) WHERE "task"."assigneeId" is not null;
 CREATE INDEX `task_goal` ON `task` (`goalId`,`deleted`,`status`) WHERE "task"."goalId" is not null;
-CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`,`completedAt`) WHERE "task"."projectId" is not null;
+CREATE INDEX `task_project` ON `task` (`projectId`,`deleted`,`status`,`completedAt`,`id`) WHERE "task"."projectId" is not null;
 CREATE INDEX `task_series` ON `task` (`seriesId`,`deleted`,`status`) WHERE "task"."seriesId" is not null;
 CREATE TABLE `teamMember` (
 	`id` text PRIMARY KEY NOT NULL,

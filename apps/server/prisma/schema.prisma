@@ -299,8 +299,9 @@ model TaskPlan {
   task Task @relation(fields: [taskId], references: [id], onDelete: Cascade)
   user User @relation(fields: [userId], references: [id], onDelete: Cascade)
 
-  @@id([taskId, userId])
-  @@index([userId])
+  // With an index on `userId` alone, the planner could scan all of a user's plans for each task.
+  @@id([userId, taskId])
+  @@index([taskId])
 }
 
 model Preset {

@@ -222,9 +222,9 @@ CREATE TABLE "TaskPlan" (
   "lifeAreaId" uuid,
   "updatedAt" timestamptz(3) NOT NULL,
   "writeTimes" jsonb NOT NULL DEFAULT '{}',
-  PRIMARY KEY ("taskId", "userId")
+  PRIMARY KEY ("userId", "taskId")
 );
-CREATE INDEX ON "TaskPlan" ("userId");
+CREATE INDEX ON "TaskPlan" ("taskId");
 
 CREATE TABLE "Preset" (
   "id" uuid NOT NULL,

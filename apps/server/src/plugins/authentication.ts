@@ -30,10 +30,8 @@ export const authenticationPlugin = createPlugin<{ jwtSecret: string }>(async (s
       return;
 
     const signInId = verifyAccessToken(server, extractAccessToken(request));
-    const signIn = await server.prisma.signIn.findUnique({
-      where: { id: signInId },
-      select: { userId: true },
-    });
+    const [signIn] = await server.prisma.$queryRaw<{ userId: string }[]>`
+      SELECT "userId" FROM "SignIn" WHERE id = ${signInId}::uuid`;
     if (!signIn) throw createUnauthorizedError();
     request.caller = { userId: signIn.userId, signInId };
   });

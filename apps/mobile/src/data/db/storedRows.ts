@@ -1,5 +1,5 @@
 import { listFieldNames, type Row, type SyncedTable } from '@longarc/core/sync/tables';
-import { normalizeSearchText } from '@longarc/core/text/names';
+import { normalizeName, normalizeSearchText } from '@longarc/core/text/names';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from './conditions';
@@ -44,13 +44,14 @@ export async function replaceStoredRows<Table extends SyncedTable>(
 ): Promise<void> {
   const sqlTable = SYNCED_TABLES[table];
   const columnNames = Object.keys(getTableColumns(sqlTable));
-  const tuples = rows.map((row: Row & Record<string, unknown>) =>
-    columnNames.map((name) => (name === 'searchText' ? buildSearchText(row) : row[name])),
-  );
+  const tuples = rows.map((row: Row & Record<string, unknown>) => {
+    const searchValues = buildSearchValues(row);
+    return columnNames.map((name) => searchValues[name] ?? row[name]);
+  });
   // One JSON parameter crosses to native code far faster than a parameter for each value.
   // Without MATERIALIZED, SQLite would serialize each tuple again for every column.
   await transaction.db.run(sql`
-    WITH tuple AS MATERIALIZED (SELECT value FROM json_each(${JSON.stringify(tuples)}))
+    WITH tuple AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(tuples)}))
     INSERT OR REPLACE INTO ${sqlTable} (${sql.raw(columnNames.map((name) => `"${name}"`).join())})
     SELECT ${sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join())}
     FROM tuple`);
@@ -74,8 +75,13 @@ export async function removeStoredRows(
   transaction.changedTables.add(table);
 }
 
-/** SQLite folds only ASCII case and no accents, so searchable tables keep a normalized copy. */
-function buildSearchText(row: Row): string {
-  if ('notes' in row) return normalizeSearchText([row.title, ...row.tags, row.notes].join(' '));
-  return 'text' in row ? normalizeSearchText(row.text) : '';
+/** SQLite folds only ASCII case and no accents, so searchable tables keep normalized copies. */
+function buildSearchValues(row: Row): Record<string, unknown> {
+  if ('notes' in row) {
+    return {
+      searchText: normalizeSearchText([row.title, ...row.tags, row.notes].join(' ')),
+      tagKeys: row.tags.map(normalizeName),
+    };
+  }
+  return 'text' in row ? { searchText: normalizeSearchText(row.text) } : {};
 }

@@ -106,6 +106,8 @@ export const tasks = sqliteTable(
     completedAt: text(),
     repeat: text({ mode: 'json' }).$type<Row<'task'>['repeat']>(),
     seriesId: text(),
+    /** `tags` as a JSON array of normalized names. */
+    tagKeys: text().notNull(),
     notes: text().notNull(),
     searchText: text().notNull(),
   },
@@ -131,7 +133,7 @@ export const tasks = sqliteTable(
       .where(isNotNull(table.assigneeId)),
     index('task_goal').on(table.goalId, table.deleted, table.status).where(isNotNull(table.goalId)),
     index('task_project')
-      .on(table.projectId, table.deleted, table.status, table.completedAt)
+      .on(table.projectId, table.deleted, table.status, table.completedAt, table.id)
       .where(isNotNull(table.projectId)),
     index('task_series')
       .on(table.seriesId, table.deleted, table.status)

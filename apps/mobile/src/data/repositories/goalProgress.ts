@@ -1,6 +1,7 @@
 import type { Goal } from '@longarc/core/rows/goal';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
+import { isAnyOf } from '../db/conditions';
 import type { ReadContext } from '../db/localStore';
 import { focusSessions, goals, lifeAreas } from '../db/syncedTables';
 import { selectFocusedSec } from './focusTotals';
@@ -25,6 +26,13 @@ export function listGoalProgress(
   status: Goal['status'],
 ): Promise<GoalProgress[]> {
   return selectGoalProgress(context, eq(goals.status, status)).orderBy(...GOAL_ORDER);
+}
+
+export function listGoalProgressByIds(
+  context: ReadContext,
+  ids: string[],
+): Promise<GoalProgress[]> {
+  return selectGoalProgress(context, isAnyOf(goals.id, ids)).orderBy(goals.id);
 }
 
 export async function findGoalProgress(

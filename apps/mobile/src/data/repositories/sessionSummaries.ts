@@ -58,6 +58,17 @@ export async function findActiveSession(context: ReadContext): Promise<SessionSu
   return (await selectSessionSummaries(context, isActive).get()) ?? null;
 }
 
+/** Lists the ids of the latest `limit` ended sessions. */
+export async function listEndedSessionIds({ db }: ReadContext, limit: number): Promise<string[]> {
+  const sessions = await db
+    .select({ id: focusSessions.id })
+    .from(focusSessions)
+    .where(IS_ENDED_SESSION)
+    .orderBy(desc(focusSessions.startedAt))
+    .limit(limit);
+  return sessions.map(({ id }) => id);
+}
+
 export async function findSessionSummary(
   context: ReadContext,
   id: string,

@@ -3,11 +3,9 @@ import type { Task } from '@longarc/core/rows/task';
 import { normalizeName } from '@longarc/core/text/names';
 import { and, eq, gte, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 
-import { containsSearchTerm, isAnyOf } from '../db/conditions';
-import type { ReadContext } from '../db/localStore';
+import { containsSearchTerm } from '../db/conditions';
 import { goals, projects, tasks } from '../db/syncedTables';
 import { EFFECTIVE_LIFE_AREA_ID, IS_TASK_GOAL, IS_TASK_PROJECT } from './joins';
-import { listTagSpellings } from './taskSuggestions';
 import { hasTaskStatus } from './taskSummaries';
 
 export interface TaskFilter {
@@ -32,20 +30,25 @@ export const DEFAULT_TASK_FILTER: TaskFilter = {
 };
 
 /** Returns the condition on the `task` table that matches every part of `filter`. */
-export async function buildFilterCondition(
-  context: ReadContext,
-  { status, searchTerm, projectId, lifeAreaId, tag, startDate, endDate }: TaskFilter,
-): Promise<SQL | undefined> {
+export function buildFilterCondition({
+  status,
+  searchTerm,
+  projectId,
+  lifeAreaId,
+  tag,
+  startDate,
+  endDate,
+}: TaskFilter): SQL | undefined {
   const isInDateRange = (column: Column) =>
     and(startDate ? gte(column, startDate) : undefined, endDate ? lte(column, endDate) : undefined);
-  const condition = and(
+  return and(
     hasTaskStatus(status),
     containsSearchTerm(tasks.searchText, searchTerm),
     or(isInDateRange(tasks.plannedDate), isInDateRange(tasks.dueDate)),
     projectId ? eq(tasks.projectId, projectId) : undefined,
     lifeAreaId ? isInLifeArea(lifeAreaId) : undefined,
+    tag ? hasTag(tag) : undefined,
   );
-  return tag ? and(condition, await buildTagCondition(context, tag, condition)) : condition;
 }
 
 function isInLifeArea(lifeAreaId: string): SQL {
@@ -55,19 +58,6 @@ function isInLifeArea(lifeAreaId: string): SQL {
     LEFT JOIN ${projects} ON ${IS_TASK_PROJECT}) = ${lifeAreaId}`;
 }
 
-/** SQLite folds only ASCII case, so the spellings of `tag` among the candidates are found first. */
-async function buildTagCondition(
-  context: ReadContext,
-  tag: string,
-  candidateCondition: SQL | undefined,
-): Promise<SQL> {
-  const candidates = context.db
-    .select({ tags: tasks.tags })
-    .from(tasks)
-    .where(and(candidateCondition, containsSearchTerm(tasks.searchText, tag)));
-  const spellings = (await listTagSpellings(context, candidates)).filter(
-    (spelling) => normalizeName(spelling) === normalizeName(tag),
-  );
-  return sql`EXISTS (
-    SELECT 1 FROM json_each(${tasks.tags}) AS tag WHERE ${isAnyOf(sql`tag.value`, spellings)})`;
+function hasTag(tag: string): SQL {
+  return sql`EXISTS (SELECT 1 FROM json_each(${tasks.tagKeys}) WHERE value = ${normalizeName(tag)})`;
 }

@@ -28,11 +28,11 @@ interface TaskListOptions {
 }
 
 /** Lists open tasks by their nearest date, or completed tasks by day of completion, the latest first. */
-export async function listGroupedTasks(
+export function listGroupedTasks(
   context: ReadContext,
   options: TaskListOptions,
 ): Promise<GroupedTask[]> {
-  const condition = await buildFilterCondition(context, options.filter);
+  const condition = buildFilterCondition(options.filter);
   const listTasks = options.filter.status === 'open' ? listOpenTasks : listCompletedTasks;
   return listTasks(context, condition, options);
 }

@@ -40,10 +40,7 @@ export async function listRecentTags(context: ReadContext): Promise<string[]> {
 }
 
 /** Lists the distinct values in the `tags` column of `taskQuery`, the most used first. */
-export async function listTagSpellings(
-  { db }: ReadContext,
-  taskQuery: SQLWrapper,
-): Promise<string[]> {
+async function listTagSpellings({ db }: ReadContext, taskQuery: SQLWrapper): Promise<string[]> {
   const rows = await db.values<[string]>(sql`
     SELECT value FROM ${taskQuery} AS tagged, json_each(tagged.tags)
     GROUP BY value ORDER BY count(*) DESC, value`);

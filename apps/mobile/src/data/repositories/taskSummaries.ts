@@ -40,7 +40,7 @@ export function selectTaskSummaries(context: ReadContext, condition: SQL | undef
 }
 
 function selectAllSummaries({ db, userId }: ReadContext) {
-  const { notes, searchText, ...taskColumns } = getTableColumns(tasks);
+  const { notes, searchText, tagKeys, ...taskColumns } = getTableColumns(tasks);
   const selectTeammateName = (teammateId: SQLWrapper) => sql<string | null>`(
     SELECT ${teamMembers.displayName} FROM ${teamMembers}
     WHERE ${and(eq(teamMembers.userId, teammateId), ne(teamMembers.userId, userId))})`;

@@ -9,15 +9,14 @@ import type { Preset } from '@longarc/core/rows/preset';
 import { getStateChangedAt } from '@longarc/core/sessions/timing';
 
 import type { ReadContext, TableName } from '@/data/db/localStore';
-import { findGoalProgress } from '@/data/repositories/goalProgress';
+import { listGoalProgressByIds, type GoalProgress } from '@/data/repositories/goalProgress';
 import { HABIT_TABLES } from '@/data/repositories/habits';
 import { listPresets } from '@/data/repositories/presets';
 import { listSavedStarts, type SavedStartSummary } from '@/data/repositories/savedStarts';
 import { resolveSetup, toPresetSetup } from '@/data/repositories/sessionSetup';
 import {
   findActiveSession,
-  IS_ENDED_SESSION,
-  selectSessionSummaries,
+  listEndedSessionIds,
   SESSION_SUMMARY_TABLES,
   type SessionSummary,
 } from '@/data/repositories/sessionSummaries';
@@ -55,9 +54,6 @@ async function readSnapshot(
 ): Promise<CompanionSnapshot> {
   const activeSession = await findActiveSession(context);
   const session = activeSession && toSessionEntry(activeSession);
-  const endedSessions = await selectSessionSummaries(context, IS_ENDED_SESSION).limit(
-    MAX_LIST_LENGTH,
-  );
   const presets = (await listPresets(context)).map(toPresetEntry);
   const { presetId: defaultPresetId } = await resolveSetup(context, {});
   const savedStarts = (await listSavedStarts(context))
@@ -72,24 +68,17 @@ async function readSnapshot(
     version: SNAPSHOT_VERSION,
     userId: context.userId,
     session,
-    endedSessionIds: endedSessions.map(({ id }) => id),
+    endedSessionIds: await listEndedSessionIds(context, MAX_LIST_LENGTH),
     defaultSetup: presets.find(({ id }) => id === defaultPresetId)?.setup ?? null,
     presets: presets.slice(0, maxListLength),
     savedStarts,
-    goals: await readGoals(context, new Set(goalIds)),
+    goals: (await listGoalProgressByIds(context, goalIds)).map(toGoalEntry),
     days,
   };
 }
 
-async function readGoals(context: ReadContext, goalIds: Set<string>): Promise<CompanionGoal[]> {
-  const goals: CompanionGoal[] = [];
-  for (const id of goalIds) {
-    const goal = await findGoalProgress(context, id);
-    if (!goal) continue;
-    const { title, color, targetMinutes, focusedSec } = goal;
-    goals.push({ id, title, color, targetMin: targetMinutes, focusedSec });
-  }
-  return goals;
+function toGoalEntry({ id, title, color, targetMinutes, focusedSec }: GoalProgress): CompanionGoal {
+  return { id, title, color, targetMin: targetMinutes, focusedSec };
 }
 
 function toSessionEntry(session: SessionSummary): CompanionSession {

@@ -1,6 +1,8 @@
 import type { FocusSession } from '@longarc/core/rows/focusSession';
 import type { Task } from '@longarc/core/rows/task';
 
+import { toIdArray } from '../../database/idArray';
+import { Prisma } from '../../generated/client';
 import type { SyncTransaction } from '../sync/syncTransaction';
 import { selectVisibleRows } from '../sync/visibility';
 
@@ -10,12 +12,12 @@ export async function createGoalResolver(
   sessions: FocusSession[],
 ) {
   const taskIds = sessions.flatMap(({ taskId }) => taskId ?? []);
+  const isLinkedTask = Prisma.sql`id = ANY(${toIdArray(taskIds)})`;
   // A plan outlives the user's access to a task that has left the team, and takes no more edits.
   const plans = await db.$queryRaw<{ taskId: string; goalId: string | null }[]>`
     SELECT plan."taskId", plan."goalId"
-    FROM (${selectVisibleRows('task', userId)}) AS task
-    JOIN "TaskPlan" AS plan ON plan."taskId" = task.id AND plan."userId" = ${userId}::uuid
-    WHERE task.id = ANY(${taskIds}::uuid[])`;
+    FROM (${selectVisibleRows('task', userId, isLinkedTask)}) AS task,
+      LATERAL (SELECT * FROM "TaskPlan" WHERE "taskId" = task.id AND "userId" = ${userId}::uuid LIMIT 1) AS plan`;
   const plansByTaskId = new Map(plans.map((plan) => [plan.taskId, plan]));
 
   return function resolveGoalId(session: FocusSession): string | null {
@@ -32,14 +34,13 @@ export async function updateSessionGoals(
   tasks: Task[],
 ): Promise<void> {
   if (tasks.length === 0) return;
-  const goalIdsByTaskId = JSON.stringify(
-    Object.fromEntries(tasks.map(({ id, goalId }) => [id, goalId])),
-  );
+  const links = JSON.stringify(tasks.map(({ id, goalId }) => ({ id, goalId })));
   const sessions = await db.$queryRaw<{ id: string }[]>`
-    UPDATE "FocusSession" SET "resolvedGoalId" = (goals ->> "taskId"::text)::uuid
-    FROM CAST(${goalIdsByTaskId} AS jsonb) AS goals
-    WHERE "ownerId" = ${userId}::uuid AND "taskId" = ANY(${tasks.map(({ id }) => id)}::uuid[])
-      AND "goalId" IS NULL AND "resolvedGoalId" IS DISTINCT FROM (goals ->> "taskId"::text)::uuid
-    RETURNING id`;
+    UPDATE "FocusSession" AS session SET "resolvedGoalId" = task."goalId"
+    FROM json_to_recordset(${links}::json) AS task (id uuid, "goalId" uuid)
+    WHERE session."ownerId" = ${userId}::uuid AND session."taskId" = task.id
+      AND session."taskId" = ANY(${toIdArray(tasks.map(({ id }) => id))})
+      AND session."goalId" IS NULL AND session."resolvedGoalId" IS DISTINCT FROM task."goalId"
+    RETURNING session.id`;
   for (const { id } of sessions) logChange([userId], 'focusSession', id);
 }

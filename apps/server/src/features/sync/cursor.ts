@@ -5,7 +5,8 @@ const CURSOR_PATTERN = /^(?<epoch>[0-9a-f-]{36})\.(?<sequence>\d{1,15})$/;
 
 /** Returns the id that the restore procedure replaces, which invalidates every cursor. */
 export async function getEpoch(db: Db): Promise<string> {
-  return (await db.syncEpoch.findFirstOrThrow()).id;
+  const [{ id }] = await db.$queryRaw<[{ id: string }]>`SELECT id FROM "SyncEpoch"`;
+  return id;
 }
 
 export function formatCursor(epoch: string, sequence: number): string {

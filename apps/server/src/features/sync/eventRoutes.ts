@@ -20,26 +20,25 @@ export const syncEventRoutes: FastifyPluginAsync<{ databaseUrl: string }> = asyn
 ) => {
   const subscribersByUserId = new Map<string, Set<Subscriber>>();
 
-  /** Sends the message to each socket of `userId`, or closes it when its sign-in has been revoked. */
-  async function notifySubscribers(userId: string) {
-    const subscribers = [...(subscribersByUserId.get(userId) ?? [])];
-    if (subscribers.length === 0) return;
-
+  async function closeRevokedSockets(userId: string, subscribers: Subscriber[]) {
     const signIns = await server.prisma.signIn.findMany({
       where: { userId },
       select: { id: true },
     });
     for (const { socket, signInId } of subscribers) {
-      if (signIns.some(({ id }) => id === signInId)) socket.send(PULL_MESSAGE);
-      else socket.close(POLICY_VIOLATION_CLOSE_CODE);
+      if (!signIns.some(({ id }) => id === signInId)) socket.close(POLICY_VIOLATION_CLOSE_CODE);
     }
   }
 
   function requestPull(userId: string) {
-    notifySubscribers(userId).catch((error: unknown) => {
+    const subscribers = [...(subscribersByUserId.get(userId) ?? [])];
+    if (subscribers.length === 0) return;
+
+    for (const { socket } of subscribers) socket.send(PULL_MESSAGE);
+    // Revoking a sign-in also notifies the channel.
+    closeRevokedSockets(userId, subscribers).catch((error: unknown) => {
       server.log.warn(error, 'The sign-ins of the event sockets could not be checked');
-      // A device pulls when it reconnects, so it misses no change.
-      for (const { socket } of subscribersByUserId.get(userId) ?? []) socket.close();
+      for (const { socket } of subscribers) socket.close();
     });
   }
 

@@ -5,6 +5,7 @@ import { listChangedFields } from '@longarc/core/sync/changedFields';
 import { getOwnerField, type Row, type WritableTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
+import { toIdArray } from '../../database/idArray';
 import { orderAfterEditedVersion } from './editOrder';
 import { clampToNow, mergeEdit, type RowWrite, type StoredRow } from './merge';
 import type { ParsedChange } from './parseChange';
@@ -35,7 +36,7 @@ export async function pushTable<Table extends WritableTable>(
     table,
     ids.filter((id) => !storedRows.has(id)),
   );
-  const checkReferences = await createReferenceCheck(transaction, table, pushedRows);
+  const checkReferences = await createReferenceCheck(transaction, table, pushedRows, storedRows);
   const rules = await loadTableRules(transaction, table);
 
   function applyChange(
@@ -56,7 +57,7 @@ export async function pushTable<Table extends WritableTable>(
       ? parseRow(table, { ...merged.row, ...pickOwner(table, stored.row) })
       : merged.row;
     const row = rules.constrain?.(stored?.row, mergedRow) ?? mergedRow;
-    checkReferences(stored?.row, row);
+    checkReferences(row);
     return { row, writeTimes: merged.writeTimes };
   }
 
@@ -89,7 +90,7 @@ export async function pushTable<Table extends WritableTable>(
 async function findExistingIds(db: Db, table: WritableTable, ids: string[]): Promise<Set<string>> {
   if (ids.length === 0) return new Set();
   const rows = await db.$queryRaw<{ id: string }[]>`
-    SELECT id FROM ${quoteTableName(table)} WHERE id = ANY(${ids}::uuid[])`;
+    SELECT id FROM ${quoteTableName(table)} WHERE id = ANY(${toIdArray(ids)})`;
   return new Set(rows.map(({ id }) => id));
 }
 

@@ -1,6 +1,7 @@
 import { type Row, type SyncedTable } from '@longarc/core/sync/tables';
 
 import type { Db } from '../../database/client';
+import { toIdArray } from '../../database/idArray';
 import { Prisma } from '../../generated/client';
 import type { StoredRow, WriteTimes } from './merge';
 import { selectVisibleRows } from './visibility';
@@ -15,7 +16,7 @@ export async function listVisibleRows<Table extends SyncedTable>(
 ): Promise<StoredRow<Row<Table>>[]> {
   const [{ json }] = await db.$queryRaw<[{ json: string | null }]>`
     SELECT json_agg(visible)::text AS json
-    FROM (${selectVisibleRows(table, userId)}) AS visible WHERE ${condition}`;
+    FROM (${selectVisibleRows(table, userId, condition)}) AS visible`;
   const records = JSON.parse(json ?? '[]') as { writeTimes: WriteTimes }[];
   return records.map((record) => ({ row: parseRow(table, record), writeTimes: record.writeTimes }));
 }
@@ -28,7 +29,12 @@ export async function findVisibleRows<Table extends SyncedTable>(
   ids: string[],
 ): Promise<Map<string, StoredRow<Row<Table>>>> {
   if (ids.length === 0) return new Map();
-  const storedRows = await listVisibleRows(db, userId, table, Prisma.sql`id = ANY(${ids}::uuid[])`);
+  const storedRows = await listVisibleRows(
+    db,
+    userId,
+    table,
+    Prisma.sql`id = ANY(${toIdArray(ids)})`,
+  );
   return new Map(storedRows.map((stored) => [stored.row.id, stored]));
 }
 

@@ -3,26 +3,33 @@ import { getOwnerField, type Row, type SyncedTable } from '@longarc/core/sync/ta
 import { Prisma } from '../../generated/client';
 import { quoteIdentifier, quoteTableName } from './sqlNames';
 
-/** Returns a query for the rows of `table` that `userId` may see, each with its `writeTimes`. */
-export function selectVisibleRows(table: SyncedTable, userId: string): Prisma.Sql {
+/** Returns a query for the rows of `table` that satisfy `condition` and that `userId` may see. */
+export function selectVisibleRows(
+  table: SyncedTable,
+  userId: string,
+  condition: Prisma.Sql,
+): Prisma.Sql {
+  // OFFSET 0 makes the planner search by `condition`, and never through all of the user's rows.
+  const candidates = Prisma.sql`(SELECT * FROM ${quoteTableName(table)} WHERE ${condition} OFFSET 0)`;
   const user = Prisma.sql`${userId}::uuid`;
   const teamIds = Prisma.sql`SELECT "teamId" FROM "TeamMember" WHERE "userId" = ${user}`;
 
   switch (table) {
     case 'team':
-      return Prisma.sql`SELECT * FROM "Team" WHERE id IN (${teamIds})`;
+      return Prisma.sql`SELECT * FROM ${candidates} AS team WHERE id IN (${teamIds})`;
     case 'teamMember':
-      return Prisma.sql`SELECT * FROM "TeamMember" WHERE "teamId" IN (${teamIds})`;
+      return Prisma.sql`SELECT * FROM ${candidates} AS member WHERE "teamId" IN (${teamIds})`;
     case 'invitation':
       // An invitee reads an invitation through GET /inbox, which checks the address first.
       return Prisma.sql`
-        SELECT * FROM "Invitation" WHERE "teamId" IN (SELECT id FROM "Team" WHERE "ownerId" = ${user})`;
+        SELECT * FROM ${candidates} AS invitation
+        WHERE "teamId" IN (SELECT id FROM "Team" WHERE "ownerId" = ${user})`;
     case 'project':
       return Prisma.sql`
-        SELECT * FROM "Project"
+        SELECT * FROM ${candidates} AS project
         WHERE ("teamId" IS NULL AND "ownerId" = ${user}) OR "teamId" IN (${teamIds})`;
     case 'task':
-      // LIMIT 1 keeps the plan look-up on the primary key, even when table statistics are stale.
+      // LIMIT 1 likewise keeps the join with the plans to one index look-up for each task.
       return Prisma.sql`
         SELECT
           task.id, task."ownerId", task."projectId", task."assigneeId", task."assignedById",
@@ -33,7 +40,7 @@ export function selectVisibleRows(table: SyncedTable, userId: string): Prisma.Sq
           task."writeTimes" || coalesce(
             plan."writeTimes", '{"plannedDate": 0, "order": 0, "goalId": 0, "lifeAreaId": 0}'
           ) AS "writeTimes"
-        FROM "Task" AS task
+        FROM ${candidates} AS task
         LEFT JOIN LATERAL (
           SELECT * FROM "TaskPlan" WHERE "taskId" = task.id AND "userId" = ${user} LIMIT 1
         ) AS plan ON true
@@ -41,7 +48,7 @@ export function selectVisibleRows(table: SyncedTable, userId: string): Prisma.Sq
         WHERE (project."teamId" IS NULL AND task."ownerId" = ${user}) OR project."teamId" IN (${teamIds})`;
     default:
       return Prisma.sql`
-        SELECT * FROM ${quoteTableName(table)} WHERE ${quoteIdentifier(getOwnerField(table))} = ${user}`;
+        SELECT * FROM ${candidates} AS candidate WHERE ${quoteIdentifier(getOwnerField(table))} = ${user}`;
   }
 }
 

@@ -4,8 +4,9 @@ import { createSignedInApp } from '@test/testApp';
 import { pressButton, pressControl } from '@test/userActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useUnstableGlobalHref } from 'expo-router';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { requestNotificationAccess } from '@/services/notifications/notificationAccess';
 
 import { ReminderSettingsSection } from '../ReminderSettingsSection';
@@ -61,7 +62,7 @@ it('points both toggles to the system settings until permission is granted there
 });
 
 it('says so when a habit reminder is chosen without permission', async () => {
-  const HabitForm = () => <Button title="Choose a time" onPress={useEnableHabitReminders()} />;
+  const HabitForm = () => <Button label="Choose a time" onPress={useEnableHabitReminders()} />;
   await renderWithSystemState(HabitForm, { promptAnswer: 'denied' });
 
   await pressButton('Choose a time');
