@@ -210,7 +210,7 @@ CREATE TABLE "Task" (
 );
 CREATE INDEX ON "Task" ("ownerId");
 CREATE INDEX ON "Task" ("projectId");
-CREATE INDEX ON "Task" ("assigneeId") WHERE "assigneeId" IS NOT NULL;
+CREATE INDEX ON "Task" ("assigneeId", "status") WHERE "assigneeId" IS NOT NULL;
 CREATE INDEX ON "Task" ("assignedById") WHERE "assignedById" IS NOT NULL;
 
 CREATE TABLE "TaskPlan" (

@@ -5,7 +5,7 @@ import { and, eq, gte, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { containsSearchTerm } from '../db/conditions';
 import { goals, projects, tasks } from '../db/syncedTables';
-import { EFFECTIVE_LIFE_AREA_ID, IS_TASK_GOAL, IS_TASK_PROJECT } from './joins';
+import { IS_TASK_GOAL, IS_TASK_PROJECT } from './joins';
 import { hasTaskStatus } from './taskSummaries';
 
 export interface TaskFilter {
@@ -51,11 +51,12 @@ export function buildFilterCondition({
   );
 }
 
+/** Compares what `EFFECTIVE_LIFE_AREA_ID` gives, without the joins that it needs. */
 function isInLifeArea(lifeAreaId: string): SQL {
-  return sql`(
-    SELECT ${EFFECTIVE_LIFE_AREA_ID} FROM (SELECT 1)
-    LEFT JOIN ${goals} ON ${IS_TASK_GOAL}
-    LEFT JOIN ${projects} ON ${IS_TASK_PROJECT}) = ${lifeAreaId}`;
+  return sql`${lifeAreaId} = coalesce(
+    (SELECT ${goals.lifeAreaId} FROM ${goals} WHERE ${IS_TASK_GOAL}),
+    ${tasks.lifeAreaId},
+    (SELECT ${projects.lifeAreaId} FROM ${projects} WHERE ${IS_TASK_PROJECT}))`;
 }
 
 function hasTag(tag: string): SQL {

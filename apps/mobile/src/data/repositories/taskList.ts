@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import { getZonedDate } from '@longarc/core/dates/timeZone';
-import { and, count, desc, eq, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, lte, or, sql, type SQL } from 'drizzle-orm';
 
 import type { ReadContext } from '../db/localStore';
 import { tasks } from '../db/syncedTables';
@@ -50,28 +50,23 @@ async function listOpenTasks(
     ELSE max(${today}, min(
       coalesce(${tasks.plannedDate}, ${NO_DATE_GROUP_KEY}),
       coalesce(${tasks.dueDate}, ${NO_DATE_GROUP_KEY})))
-    END`.as('groupKey');
-  const candidateCondition = await narrowToFirstGroups(context, condition, options);
-  const groups = await db
-    .select({ groupKey, groupTaskCount: count() })
-    .from(tasks)
-    .where(candidateCondition)
-    .groupBy(sql`${groupKey}`)
-    .orderBy(sql`${groupKey}`)
-    .limit(limit);
+    END`;
   const rows = await db
-    .select({ id: tasks.id, groupKey })
+    .select({
+      id: tasks.id,
+      groupKey,
+      groupTaskCount: sql<number>`count(*) OVER (PARTITION BY ${groupKey})`,
+    })
     .from(tasks)
-    .where(candidateCondition)
-    .orderBy(sql`${groupKey}`, tasks.order, tasks.id)
+    .where(await narrowToFirstGroups(context, condition, options))
+    .orderBy(groupKey, tasks.order, tasks.id)
     .limit(limit);
 
-  const groupsByKey = new Map(groups.map((group) => [group.groupKey, group]));
-  const groupsByTaskId = new Map(rows.map((row) => [row.id, groupsByKey.get(row.groupKey)]));
-  const summaries = await listTaskSummariesByIds(context, [...groupsByTaskId.keys()]);
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const summaries = await listTaskSummariesByIds(context, [...rowsById.keys()]);
   return summaries.flatMap((task) => {
-    const group = groupsByTaskId.get(task.id);
-    return group ? { id: task.id, task, ...group } : [];
+    const row = rowsById.get(task.id);
+    return row ? { ...row, task } : [];
   });
 }
 

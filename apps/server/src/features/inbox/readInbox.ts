@@ -33,7 +33,7 @@ export async function readInbox(db: Db, userId: string, now: Date): Promise<Inbo
     JOIN "TeamMember" AS assignee ON assignee."teamId" = team.id AND assignee."userId" = item."userId"
     LEFT JOIN "TeamMember" AS sender ON sender."teamId" = team.id AND sender."userId" = task."assignedById"
     WHERE item."userId" = ${userId}::uuid AND item.kind = 'assignment' AND NOT item.deleted
-      AND task.status = 'open' AND NOT task.deleted`;
+      AND task."assigneeId" = ${userId}::uuid AND task.status = 'open' AND NOT task.deleted`;
 
   const { items } = inboxReplySchema.parse({
     items: [...invitations, ...assignments].map(({ item }) => item),
