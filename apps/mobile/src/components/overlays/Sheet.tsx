@@ -29,6 +29,8 @@ interface SheetProps {
   isFullHeight?: boolean;
   /** Makes dismissing ask first. */
   hasUnsavedChanges?: boolean;
+  /** Buttons that stay in view while a long sheet scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -42,6 +44,7 @@ export function Sheet({
   isTitleHidden = false,
   isFullHeight = false,
   hasUnsavedChanges = false,
+  footer,
   onClose,
   children,
 }: SheetProps) {
@@ -50,8 +53,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isCovered = useSheetRegistration();
   const [hasOpened, setHasOpened] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + SPACE.xl;
-  const scrollRef = useScrollToFocusedInput(topInset, !isCovered);
+  const bottomInset = insets.bottom + SPACE.md;
+  const scrollRef = useScrollToFocusedInput(topInset + footerHeight, !isCovered);
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose, theme) : onClose());
   useBackButton(requestClose, !isCovered);
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -95,7 +100,9 @@ export function Sheet({
             style={styles.sheet}
           >
             <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
+              <View
+                style={[styles.content, { paddingBottom: footer ? footerHeight : bottomInset }]}
+              >
                 {!isTitleHidden && (
                   <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
                     {title}
@@ -104,6 +111,15 @@ export function Sheet({
                 <InsideSheetContext value>{children}</InsideSheetContext>
               </View>
             </BottomSheetScrollView>
+            {footer && (
+              // The sheet takes the height of the scrolled content, so the footer overlaps its padding.
+              <View
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomInset }]}
+              >
+                {footer}
+              </View>
+            )}
           </BottomSheet>
         </Animated.View>
       </ThemeProvider>
@@ -120,5 +136,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     boxShadow: `0 -1px 0 ${colors.separator}`,
   },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.md, backgroundColor: colors.background },
   title: { paddingHorizontal: SPACE.xs },
 }));

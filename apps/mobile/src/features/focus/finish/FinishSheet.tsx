@@ -51,9 +51,20 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
   const needsLengthConfirmation = hasLongOvertime(session) && !isLengthConfirmed;
   const breakMin = calculateBreakMin(session.plannedMin);
   const title = translate('focus.result.saved');
+  const buttons = (
+    <ButtonPair hasLongLabel>
+      <Button
+        variant="secondary"
+        icon="cafe-outline"
+        label={translate('focus.break.start', { length: formatMinutes(breakMin) })}
+        onPress={() => startBreak.mutate(breakMin)}
+      />
+      <Button label={translate('common.actions.done')} onPress={navigateBack} />
+    </ButtonPair>
+  );
 
   return (
-    <Sheet title={title} isTitleHidden onClose={onDismiss}>
+    <Sheet title={title} isTitleHidden footer={buttons} onClose={onDismiss}>
       <ResultHeading
         title={title}
         focusedSec={session.focusedSec}
@@ -76,15 +87,6 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
       />
       <SessionNoteInput session={session} />
       {taskId !== null && <TaskDoneRow taskId={taskId} color={session.color} />}
-      <ButtonPair hasLongLabel>
-        <Button
-          variant="secondary"
-          icon="cafe-outline"
-          label={translate('focus.break.start', { length: formatMinutes(breakMin) })}
-          onPress={() => startBreak.mutate(breakMin)}
-        />
-        <Button label={translate('common.actions.done')} onPress={navigateBack} />
-      </ButtonPair>
     </Sheet>
   );
 }
