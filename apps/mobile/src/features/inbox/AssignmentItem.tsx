@@ -79,7 +79,6 @@ function PlanActions({ notice }: { notice: AssignmentNotice }) {
     <View style={styles.actions}>
       <View style={styles.indent} />
       <View style={styles.chips}>
-        {' '}
         <ChipGroup>
           <Chip
             isSelected
