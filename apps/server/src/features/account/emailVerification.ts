@@ -1,12 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 
+import { HttpError } from '../../httpError';
+import { sendMail } from '../../mail/sendMail';
 import { runSyncTransaction, type SyncTransaction } from '../sync/syncTransaction';
-import { consumeCode, recordCodeRequest, sendCode } from './mailedCodes';
+import { buildCodeMessage } from './codeMessages';
+import { consumeCode, generateCode, recordCodeRequest, saveCode } from './mailedCodes';
 
+/** Mails a new code. It replaces the previous one only after the mail server has accepted it. */
 export async function sendVerificationCode(server: FastifyInstance, userId: string): Promise<void> {
-  const profile = await server.prisma.profile.findUniqueOrThrow({ where: { id: userId } });
-  await recordCodeRequest(server, profile.email, 'emailVerification');
-  await sendCode(server, profile, 'emailVerification');
+  const { email } = await server.prisma.profile.findUniqueOrThrow({ where: { id: userId } });
+  await recordCodeRequest(server, email, 'emailVerification');
+
+  const { code, codeHash } = await generateCode();
+  const isMailSent = await sendMail(server, buildCodeMessage(email, 'emailVerification', code));
+  if (!isMailSent) {
+    throw new HttpError(503, 'mail_failed', 'We couldn’t send the e-mail. Try again in a moment.');
+  }
+  await saveCode(server, userId, 'emailVerification', codeHash);
 }
 
 export async function confirmEmail(
@@ -20,7 +30,13 @@ export async function confirmEmail(
   });
   if (emailVerified) return;
 
-  await consumeCode(server, userId, 'emailVerification', code);
+  const result = await consumeCode(server, userId, 'emailVerification', code);
+  if (result === 'expired') {
+    throw new HttpError(410, 'code_expired', 'That code no longer works. Ask for a new one.');
+  }
+  if (result === 'invalid') {
+    throw new HttpError(400, 'invalid_code', 'That code doesn’t match. Check the latest e-mail.');
+  }
   await runSyncTransaction(server, userId, markEmailVerified);
 }
 

@@ -4,9 +4,8 @@ import { MAILED_CODE_LENGTH } from '@longarc/core/api/account';
 import { hash, verify } from '@node-rs/argon2';
 import type { FastifyInstance } from 'fastify';
 
-import { HttpError } from '../../httpError';
 import { recordAttempt } from '../auth/attemptLimit';
-import { buildCodeMessage, CODE_LIFETIME_MIN, type CodePurpose } from './codeMessages';
+import { CODE_LIFETIME_MIN, type CodePurpose } from './codeMessages';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const HOUR_MS = 60 * 60_000;
@@ -33,60 +32,51 @@ export async function recordCodeRequest(
   }
 }
 
-/** Mails a new code. It replaces the previous one only after the mail server has accepted it. */
-export async function sendCode(
-  server: FastifyInstance,
-  { id: userId, email }: { id: string; email: string },
-  purpose: CodePurpose,
-): Promise<void> {
+/** Returns a random code to mail, and the hash to store. */
+export async function generateCode(): Promise<{ code: string; codeHash: string }> {
   const code = String(randomInt(10 ** MAILED_CODE_LENGTH)).padStart(MAILED_CODE_LENGTH, '0');
+  return { code, codeHash: await hash(code) };
+}
+
+/** Replaces the user's previous code for `purpose`. */
+export async function saveCode(
+  { prisma, clock }: FastifyInstance,
+  userId: string,
+  purpose: CodePurpose,
+  codeHash: string,
+): Promise<void> {
   const values = {
-    codeHash: await hash(code),
+    codeHash,
     attemptCount: 0,
-    expiresAt: new Date(server.clock.now().getTime() + CODE_LIFETIME_MIN * 60_000),
+    expiresAt: new Date(clock.now().getTime() + CODE_LIFETIME_MIN * 60_000),
   };
-
-  try {
-    await server.mailer.send(buildCodeMessage(email, purpose, code));
-  } catch (error) {
-    // The message of an SMTP error can quote the recipient, so only its code is logged.
-    server.log.warn({ errorCode: (error as NodeJS.ErrnoException).code }, 'Mailing a code failed');
-    throw new HttpError(503, 'mail_failed', 'We couldn’t send the e-mail. Try again in a moment.');
-  }
-
-  await server.prisma.mailedCode.upsert({
+  await prisma.mailedCode.upsert({
     where: { userId_purpose: { userId, purpose } },
     create: { userId, purpose, ...values },
     update: values,
   });
 }
 
-/** Deletes the user's code if it equals `code`, and throws otherwise. */
+/** Deletes the user's code if it equals `code`. A code with no attempts left counts as expired. */
 export async function consumeCode(
   { prisma, clock }: FastifyInstance,
   userId: string,
   purpose: CodePurpose,
   code: string,
-): Promise<void> {
+): Promise<'accepted' | 'invalid' | 'expired'> {
   // The attempt is counted before it is checked, so that concurrent guesses share the limit.
   const [storedCode] = await prisma.mailedCode.updateManyAndReturn({
     where: { userId, purpose },
     data: { attemptCount: { increment: 1 } },
   });
-  if (!storedCode) throw createInvalidCodeError();
+  if (!storedCode) return 'invalid';
 
   const { codeHash, attemptCount, expiresAt } = storedCode;
-  if (attemptCount > MAX_ATTEMPTS_PER_CODE || expiresAt <= clock.now()) {
-    throw new HttpError(410, 'code_expired', 'That code no longer works. Ask for a new one.');
-  }
-  if (!(await verify(codeHash, code))) throw createInvalidCodeError();
+  if (attemptCount > MAX_ATTEMPTS_PER_CODE || expiresAt <= clock.now()) return 'expired';
+  if (!(await verify(codeHash, code))) return 'invalid';
 
   const { count: deletedCount } = await prisma.mailedCode.deleteMany({
     where: { userId, purpose, codeHash },
   });
-  if (deletedCount === 0) throw createInvalidCodeError();
-}
-
-export function createInvalidCodeError(): HttpError {
-  return new HttpError(400, 'invalid_code', 'That code doesn’t match. Check the latest e-mail.');
+  return deletedCount > 0 ? 'accepted' : 'invalid';
 }

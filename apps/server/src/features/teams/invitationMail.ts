@@ -1,6 +1,5 @@
 import type { Invitation } from '@longarc/core/rows/team';
 import { INVITATION_LIFETIME_DAYS } from '@longarc/core/teams/invitations';
-import type { FastifyInstance } from 'fastify';
 
 import type { MailMessage } from '../../mail/mailer';
 
@@ -10,22 +9,7 @@ interface InvitationMailDetails {
   senderName: string;
 }
 
-/** Returns whether the mail server accepted the message. */
-export async function sendInvitationMail(
-  server: FastifyInstance,
-  details: InvitationMailDetails,
-): Promise<boolean> {
-  try {
-    await server.mailer.send(buildInvitationMail(details));
-    return true;
-  } catch {
-    // The error is not logged, because a mail server's reply can quote the address.
-    server.log.warn({ invitationId: details.invitation.id }, 'Invitation mail was not accepted');
-    return false;
-  }
-}
-
-function buildInvitationMail({
+export function buildInvitationMail({
   invitation,
   teamName,
   senderName,

@@ -3,10 +3,11 @@ import { idSchema } from '@longarc/core/rows/fields';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { sendMail } from '../../mail/sendMail';
 import { ADDRESS_RATE_LIMIT } from '../../plugins/addressRateLimit';
 import { runSyncTransaction } from '../sync/syncTransaction';
 import { acceptInvitation, declineInvitation, withdrawInvitation } from './invitationAnswers';
-import { sendInvitationMail } from './invitationMail';
+import { buildInvitationMail } from './invitationMail';
 import { saveInvitation } from './invitations';
 import { getTeamAsOwner } from './teamAccess';
 
@@ -47,7 +48,7 @@ export const invitationRoutes: FastifyPluginAsyncZod = async (server) => {
         },
       );
       // The transaction may run more than once, and must not wait for the mail server.
-      const isMailSent = await sendInvitationMail(server, details);
+      const isMailSent = await sendMail(server, buildInvitationMail(details));
       return reply.code(isCreated ? 201 : 200).send({ invitation: details.invitation, isMailSent });
     },
   );

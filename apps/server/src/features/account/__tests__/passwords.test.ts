@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startTestServer, TEST_PASSWORD } from '../../../../test/testServer';
 import { findMailedCode } from '../../../../test/verifyEmail';
@@ -33,6 +33,20 @@ describe('requesting a reset code', () => {
   it('answers 204 for an unknown address and sends nothing', async () => {
     expect((await postCodeRequest('nobody@example.com')).status).toBe(204);
     expect(api.mailer.sentMessages).toEqual([]);
+  });
+
+  it('answers 204 for an account when the mail server refuses the message', async () => {
+    const { email } = (await api.signUp()).profile;
+    vi.spyOn(api.mailer, 'send').mockRejectedValueOnce(new Error('Connection refused'));
+
+    expect((await postCodeRequest(email)).status).toBe(204);
+  });
+
+  it('answers without waiting for the mail server', async () => {
+    const { email } = (await api.signUp()).profile;
+    vi.spyOn(api.mailer, 'send').mockReturnValueOnce(new Promise(() => {}));
+
+    expect((await postCodeRequest(email)).status).toBe(204);
   });
 
   it('ignores letter case and spaces in the address', async () => {
@@ -111,7 +125,17 @@ describe('resetting the password', () => {
 
     api.clock.advanceSeconds(900);
 
-    expect((await postReset(user, code)).status).toBe(410);
+    expect((await postReset(user, code)).status).toBe(400);
+  });
+
+  it('refuses a sixth try with the same reply as an unknown address', async () => {
+    const user = await api.signUp();
+    const code = await requestResetCode(user);
+    await repeatRequest(5, () => postReset(user, code === '000000' ? '111111' : '000000'));
+
+    const { status, body } = await postReset({ profile: { email: 'nobody@example.com' } }, code);
+
+    expect(await postReset(user, code)).toMatchObject({ status, body });
   });
 
   it('refuses a code that was mailed to confirm the address', async () => {
