@@ -1,12 +1,14 @@
 import { createMemoryCompanionBridge } from '@longarc/dev/standIns/memoryCompanionBridge';
 import { startTestServer } from '@longarc/server/test/testServer';
 import { buildCommand, buildStartAction } from '@test/companionCommands';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { findGoalProgress } from '@/data/repositories/goalProgress';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
+import { runSurfaceAction } from '@/services/companion/runSurfaceAction';
 
-import { signInDevice } from './testDevice';
+import { listSessions, setDeviceTime, startSessionAt } from './sessionActions';
+import { signInDevice, signInTwoDevices } from './testDevice';
 
 const api = await startTestServer();
 
@@ -87,4 +89,29 @@ it('leaves the session on the phone running when an ended one arrives', async ()
   await deliverCommands();
 
   expect((await phone.store.read(findActiveSession)).id).toBe(phoneSession.id);
+});
+
+describe('a start from an Android widget', () => {
+  function tapStart({ auth, account: { userId } }) {
+    return runSurfaceAction(auth, { ...buildStartAction(), userId, source: 'widget' });
+  }
+
+  it('is discarded while another device has an active session', async () => {
+    const { phone, tablet } = await signInTwoDevices(api);
+    await startSessionAt(tablet, '08:40');
+    setDeviceTime(phone, '09:00');
+
+    await tapStart(phone);
+
+    expect(await listSessions(phone)).toMatchObject([{ source: 'phone', state: 'running' }]);
+  });
+
+  it('keeps running offline', async () => {
+    const phone = await signInDevice(api, await api.signUp());
+    phone.disconnect();
+
+    await tapStart(phone);
+
+    expect(await listSessions(phone)).toMatchObject([{ source: 'widget', state: 'running' }]);
+  });
 });

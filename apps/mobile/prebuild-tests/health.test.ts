@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { readProjectFile } from './project';
+import { readAliasUrl, readProjectFile } from './project';
 
 describe('iOS', () => {
   it('has the HealthKit entitlement and none of its extensions', () => {
@@ -34,15 +34,7 @@ describe('Android', () => {
   it.each([
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
     'android.intent.action.VIEW_PERMISSION_USAGE',
-  ])('forwards %s to the rationale intent', (action) => {
-    const activity = manifest.split('<activity').find((element) => element.includes(action));
-
-    expect(activity).toContain('android:resource="@xml/health_rationale"');
-  });
-
-  it('opens the health privacy screen with the rationale intent', () => {
-    expect(readProjectFile('android/app/src/main/res/xml/health_rationale.xml')).toContain(
-      'android:data="longarc://health-privacy"',
-    );
+  ])('opens the health privacy screen for %s', (action) => {
+    expect(readAliasUrl(action)).toBe('longarc:///health-privacy');
   });
 });

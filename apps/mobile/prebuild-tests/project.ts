@@ -13,6 +13,16 @@ export function readProjectFile(path: string): string {
   return readFileSync(join(PROJECT_DIRECTORY, path), 'utf8');
 }
 
+/** Returns the URL that is opened by the Android activity alias whose element contains `text`. */
+export function readAliasUrl(text: string): string | undefined {
+  const alias = readProjectFile('android/app/src/main/AndroidManifest.xml')
+    .match(/<activity-alias.*?<\/activity-alias>/gs)
+    ?.find((element) => element.includes(text));
+  const resourceName = alias?.match(/@xml\/(\w+)/)?.[1];
+  const resource = readProjectFile(`android/app/src/main/res/xml/${resourceName}.xml`);
+  return resource.match(/android:data="(.*?)"/)?.[1];
+}
+
 /** Runs the binary of an installed package in the project, and returns its standard output. */
 export function runProjectCommand(command: string, commandArguments: string[]): string {
   return execFileSync(command, commandArguments, {

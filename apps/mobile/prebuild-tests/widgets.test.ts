@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { widgets } from '../src/i18n/en/widgets';
 import { WIDGET_KINDS } from '../src/platform/companion';
-import { readProjectFile } from './project';
+import { createLinkUrl } from '../src/platform/links';
+import { readAliasUrl, readProjectFile } from './project';
 
 const ANDROID_MAIN_DIRECTORY = 'android/app/src/main';
 
@@ -77,9 +79,39 @@ describe('links and app icon shortcuts', () => {
     );
   });
 
-  it.each(['focus', 'task', 'journal'])('generates the Android icon shortcut_%s', (name) => {
+  it('attaches the Android shortcuts to MainActivity', () => {
+    const activity = manifest
+      .split('<activity')
+      .find((element) => element.includes('.MainActivity'));
+
+    expect(activity).toContain('"android.app.shortcuts" android:resource="@xml/shortcuts"');
+  });
+});
+
+describe.each([
+  ['shortcut_focus', '/focus', widgets.shortcuts.startFocus],
+  ['shortcut_task', '/task/new', widgets.shortcuts.addTask],
+  ['shortcut_journal', '/journal/new', widgets.shortcuts.newEntry],
+])('Android shortcut %s', (name, path, label) => {
+  it('starts its alias', () => {
+    expect(readProjectFile(`${ANDROID_MAIN_DIRECTORY}/res/xml/shortcuts.xml`)).toContain(
+      `android:targetClass="app.longarc.${name}"`,
+    );
+  });
+
+  it(`opens ${path}`, () => {
+    expect(readAliasUrl(`".${name}"`)).toBe(createLinkUrl(path));
+  });
+
+  it('has the same label as on iOS', () => {
+    expect(readProjectFile(`${ANDROID_MAIN_DIRECTORY}/res/values/strings.xml`)).toContain(
+      `<string name="${name}">${label}</string>`,
+    );
+  });
+
+  it('has an icon', () => {
     expect(
-      readProjectFile(`${ANDROID_MAIN_DIRECTORY}/res/mipmap-anydpi-v26/shortcut_${name}.xml`),
+      readProjectFile(`${ANDROID_MAIN_DIRECTORY}/res/mipmap-anydpi-v26/${name}.xml`),
     ).toContain('<adaptive-icon');
   });
 });

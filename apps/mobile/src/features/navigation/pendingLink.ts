@@ -1,19 +1,17 @@
-import { addEventListener, createURL, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { create } from 'zustand';
 
 import { useAuthService, useDependencies } from '@/state/AppContext';
+import { setPendingPath, usePendingPath } from '@/state/pendingPath';
 
 /** The routes that a widget, a notification or an app icon shortcut opens, other than Today. */
 const LINKED_PATH_PATTERN = /^\/(focus|task|habits?|journal|review|saved-starts)($|[/?])/;
 
-const usePendingLinkStore = create<{ path: string | null }>(() => ({ path: null }));
-
 /** Opens `url` once the signed-in navigator is mounted: at once, or after sign-in and onboarding. */
 export function queueLink(url: string): void {
   const path = url.replace(createURL(''), '').replace(/^\/*/, '/');
-  if (LINKED_PATH_PATTERN.test(path)) usePendingLinkStore.setState({ path });
+  if (LINKED_PATH_PATTERN.test(path)) setPendingPath(path);
 }
 
 /** Queues each link that arrives while signed out, which the router redirects to Welcome. */
@@ -29,15 +27,19 @@ export function useSignedOutLinkCapture(): void {
     }
     captureLink({ url: getLinkingURL() });
     const subscription = addEventListener('url', captureLink);
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // An Android process outlives its activity, and the next one must not open this link again.
+      clearInitialURL();
+    };
   }, [auth, reportError]);
 }
 
 export function usePendingLinkNavigation(): void {
-  const { path } = usePendingLinkStore();
+  const path = usePendingPath();
   useEffect(() => {
     if (!path) return;
-    usePendingLinkStore.setState({ path: null });
+    setPendingPath(null);
     router.navigate(path);
   }, [path]);
 }

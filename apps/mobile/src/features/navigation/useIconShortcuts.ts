@@ -1,6 +1,4 @@
-// The library reads `initial` as it loads. Only a route may import this module, because on Android
-// the entry point also runs for a widget, before any activity has been launched.
-import { addListener, initial, setItems } from 'expo-quick-actions';
+import { setItems } from 'expo-quick-actions';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
@@ -8,32 +6,26 @@ import { translate } from '@/i18n/translate';
 import { createLinkUrl } from '@/platform/links';
 import { useDependencies } from '@/state/AppContext';
 
-import { queueLink } from './pendingLink';
-
-/** plugins/withIconShortcuts.js generates the Android icons. */
 const SHORTCUTS = [
-  { name: 'startFocus', path: '/focus', icons: { ios: 'play', android: 'shortcut_focus' } },
-  { name: 'addTask', path: '/task/new', icons: { ios: 'add', android: 'shortcut_task' } },
-  {
-    name: 'newEntry',
-    path: '/journal/new',
-    icons: { ios: 'compose', android: 'shortcut_journal' },
-  },
+  { name: 'startFocus', path: '/focus', icon: 'play' },
+  { name: 'addTask', path: '/task/new', icon: 'add' },
+  { name: 'newEntry', path: '/journal/new', icon: 'compose' },
 ] as const;
 
-if (initial) queueLink(initial.id);
-
-/** Registers the menu of the app icon. The id of each shortcut is the URL that it opens. */
+/**
+ * Registers the menu of the app icon on iOS. plugins/withIconShortcuts.js opens each id as a link,
+ * and declares Android's menu.
+ */
 export function useIconShortcuts(): void {
   const { reportError } = useDependencies();
+
   useEffect(() => {
-    const items = SHORTCUTS.map(({ name, path, icons }) => ({
+    if (Platform.OS !== 'ios') return;
+    const items = SHORTCUTS.map(({ name, path, icon }) => ({
       id: createLinkUrl(path),
       title: translate(`widgets.shortcuts.${name}`),
-      icon: Platform.select<string>(icons),
+      icon,
     }));
     setItems(items).catch(reportError);
-    const subscription = addListener(({ id }) => queueLink(id));
-    return () => subscription.remove();
   }, [reportError]);
 }

@@ -1,8 +1,8 @@
-import { createURL, openURL } from 'expo-linking';
 import notifee, { AndroidImportance, EventType, type Event } from 'react-native-notify-kit';
 import { z } from 'zod';
 
 import { translate } from '@/i18n/translate';
+import { setPendingPath } from '@/state/pendingPath';
 
 import type { CompanionSurface } from '../companion';
 import { deviceClock } from './deviceClock';
@@ -34,7 +34,8 @@ export const ongoingNotification: CompanionSurface = {
   registerActionHandler(handleAction) {
     async function handleEvent({ type, detail: { notification, pressAction } }: Event) {
       if (notification?.id !== ONGOING_SESSION_ID) return;
-      if (type === EventType.PRESS) await openURL(createURL('focus'));
+      // The press also launches the app, whose router may not be listening for links yet.
+      if (type === EventType.PRESS) setPendingPath('/focus');
       if (type === EventType.ACTION_PRESS) {
         const action = pressedActionSchema.parse({ ...notification.data, type: pressAction?.id });
         await handleAction({ ...action, energy: null, source: 'liveActivity' });

@@ -4,6 +4,7 @@ import { getCommandTime } from '@longarc/core/sessions/transitions';
 import { Mutex } from 'async-mutex';
 
 import { getProfile } from '@/data/repositories/profile';
+import { discardSecondSession } from '@/data/repositories/secondSession';
 import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import type { SurfaceAction } from '@/platform/companion';
 
@@ -21,13 +22,38 @@ export async function runSurfaceAction(auth: AuthService, action: SurfaceAction)
   const account = await auth.restoreAccount();
   if (!account) return;
 
-  await tapMutex.runExclusive(() => applyAction(account, action));
+  const commandId = account.dependencies.createId();
+  if (action.type === 'startSession') await attemptStart(account, action, commandId);
+  else await tapMutex.runExclusive(() => applyAction(account, action, commandId));
   await publishSnapshot(account);
   await attemptSync(account);
 }
 
-async function applyAction(account: Account, action: SurfaceAction): Promise<void> {
-  const { clock, createId } = account.dependencies;
+/**
+ * Starts the session at once, but pulls before it pushes that row, because the push would finish
+ * another device's session. A widget cannot prompt, so that session wins and the widget shows it.
+ */
+async function attemptStart(
+  account: Account,
+  action: SurfaceAction,
+  sessionId: string,
+): Promise<void> {
+  const releaseRow = account.sync.holdRow(sessionId);
+  try {
+    await tapMutex.runExclusive(() => applyAction(account, action, sessionId));
+    await attemptSync(account);
+    await account.store.write((transaction) => discardSecondSession(transaction, sessionId));
+  } finally {
+    releaseRow();
+  }
+}
+
+async function applyAction(
+  account: Account,
+  action: SurfaceAction,
+  commandId: string,
+): Promise<void> {
+  const { clock } = account.dependencies;
   const activeSession = await account.store.read(findActiveSession);
   // A start during a session comes from an outdated surface, which only needs the new snapshot.
   if (activeSession && action.type === 'startSession') return;
@@ -36,7 +62,7 @@ async function applyAction(account: Account, action: SurfaceAction): Promise<voi
 
   const isTransition = activeSession && 'sessionId' in action;
   const occurredAt = isTransition ? getCommandTime(activeSession, clock.now()) : clock.now();
-  const command = { ...action, commandId: createId(), occurredAtMs: occurredAt.getTime() };
+  const command = { ...action, commandId, occurredAtMs: occurredAt.getTime() };
   await applyCompanionCommand(account, companionCommandSchema.parse(command));
 }
 

@@ -1,5 +1,8 @@
 import pausedSnapshot from '@longarc/core/test/fixtures/companionSnapshot.json';
+import { renderHook } from '@testing-library/react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
+
+import { usePendingPath } from '@/state/pendingPath';
 
 import { ongoingNotification } from '../ongoingNotification';
 import { buildOngoingNotification } from '../ongoingNotificationContent';
@@ -14,6 +17,13 @@ const runningSnapshot = {
 function buildNotification(snapshot, time = '09:00') {
   const clock = { now: () => new Date(`2027-01-14T${time}:00Z`), getTimeZone: () => 'UTC' };
   return buildOngoingNotification(snapshot, clock);
+}
+
+function registerBackgroundHandler(handleAction) {
+  const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent').mockImplementation();
+  jest.spyOn(notifee, 'onForegroundEvent').mockImplementation();
+  ongoingNotification.registerActionHandler(handleAction);
+  return onBackgroundEvent.mock.lastCall[0];
 }
 
 it('counts down to the planned end while running', () => {
@@ -55,11 +65,8 @@ it('is cancelled when the session ends', async () => {
 });
 
 it('maps a button pressed in the background to its action', async () => {
-  const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent').mockImplementation();
-  jest.spyOn(notifee, 'onForegroundEvent').mockImplementation();
   const handleAction = jest.fn();
-  ongoingNotification.registerActionHandler(handleAction);
-  const [handleEvent] = onBackgroundEvent.mock.lastCall;
+  const handleEvent = registerBackgroundHandler(handleAction);
   const notification = buildNotification(pausedSnapshot);
   const [{ pressAction }] = notification.android.actions;
 
@@ -68,4 +75,13 @@ it('maps a button pressed in the background to its action', async () => {
   expect(handleAction).toHaveBeenCalledWith(
     expect.objectContaining({ type: 'resumeSession', sessionId: session.id, userId }),
   );
+});
+
+it('keeps a press for a navigator that mounts later', async () => {
+  const handleEvent = registerBackgroundHandler(jest.fn());
+  const notification = buildNotification(pausedSnapshot);
+
+  await handleEvent({ type: EventType.PRESS, detail: { notification } });
+
+  expect(renderHook(usePendingPath).result.current).toBe('/focus');
 });
