@@ -77,6 +77,13 @@ const HERMES_MISSING_PROPERTIES = [
   message: 'Hermes does not provide it on every platform.',
 }));
 
+const BARE_TEXT_NODES = ['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map(
+  (child) => ({
+    selector: `JSXElement[openingElement.name.name!=/Text$/] > ${child}`,
+    message: 'A phone renders text only inside <Text>.',
+  }),
+);
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -146,6 +153,7 @@ export default defineConfig([
         'error',
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
       ],
+      'no-restricted-syntax': ['error', ...BARE_TEXT_NODES],
     },
   },
   {

@@ -23,9 +23,10 @@ try {
 }
 
 const previewUrl = `http://localhost:${PREVIEW_PORT}`;
-const mailer = createRecordingMailer(({ to, subject, text }) =>
-  console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
-);
+let isSeeded = false;
+const mailer = createRecordingMailer(({ to, subject, text }) => {
+  if (isSeeded) console.log(`\nMail to ${to}: ${subject}\n${text}\n`);
+});
 const server = createDevServer({ databaseUrl, mailer, clock: { now: () => new Date() } }, [
   previewUrl,
   `http://127.0.0.1:${PREVIEW_PORT}`,
@@ -36,6 +37,7 @@ await seedTestLogins({
   now: new Date(),
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
 });
+isSeeded = true;
 
 const loginLines = Object.values(TEST_LOGINS).map(
   ({ email, description }) => `    ${email} (${description})`,

@@ -22,7 +22,11 @@ export function createPreviewDependencies(): Dependencies {
     fileSharing: browserFileSharing,
     createPushService: previewNotifications.createPushService,
     healthSource: previewHealthSource,
-    nativeControls: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
+    nativeControls: {
+      DateTimePicker: BrowserDateTimePicker,
+      SheetTextInput: TextInput,
+      setColorScheme() {},
+    },
     network: browserNetwork,
     notificationPermissions: previewNotifications.permissions,
     reportError: console.error,

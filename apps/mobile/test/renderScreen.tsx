@@ -9,6 +9,7 @@ import { AppProviders } from '@/features/navigation/AppProviders';
 import { addCleanup } from './cleanup';
 
 const nativeControls = {
+  setColorScheme() {},
   SheetTextInput: TextInput,
   DateTimePicker: ({ label, value, onChange }) => (
     <TextInput aria-label={label} value={value} onChangeText={onChange} />

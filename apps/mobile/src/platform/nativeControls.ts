@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { ColorSchemeName, TextInput, TextInputProps } from 'react-native';
 
 export interface NativePickerProps {
   mode: 'date' | 'time';
@@ -16,4 +16,6 @@ export interface NativeControls {
   DateTimePicker: ComponentType<NativePickerProps>;
   /** A text input that makes its bottom sheet avoid the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  /** Sets the appearance of the dialogs and menus that the system draws for the app. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
 }

@@ -8,6 +8,7 @@ import { createQueryClient, invalidateOnChange } from '@/queries/queryClient';
 import { useSetting } from '@/queries/settings';
 import type { Account } from '@/services/auth/account';
 import { AccountContext } from '@/state/AccountContext';
+import { useDependencies } from '@/state/AppContext';
 import { TodayProvider } from '@/state/TodayContext';
 
 import { ReminderNavigation } from '../notifications/ReminderNavigation';
@@ -32,6 +33,12 @@ export function AccountProviders({ account, children }: { account: Account; chil
 function ProfileProviders({ children }: { children: ReactNode }) {
   const { data: profile, error: profileError } = useProfileQuery();
   const { data: appearance, error: appearanceError } = useSetting(APPEARANCE_SETTING);
+  const { setColorScheme } = useDependencies().nativeControls;
+  useEffect(() => {
+    if (appearance !== 'light' && appearance !== 'dark') return;
+    setColorScheme(appearance);
+    return () => setColorScheme('unspecified');
+  }, [appearance, setColorScheme]);
 
   const error = profileError ?? appearanceError;
   if (error) throw error;

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { Dependencies } from '../dependencies';
 import type { NativeControls } from '../nativeControls';
@@ -28,6 +29,7 @@ export function createDeviceDependencies(): Dependencies {
       DateTimePicker: DeviceDateTimePicker,
       // Its ref is a TextInput, which the library types as gesture-handler's wrapper of one.
       SheetTextInput: BottomSheetTextInput as NativeControls['SheetTextInput'],
+      setColorScheme: Appearance.setColorScheme,
     },
     network: deviceNetwork,
     notificationPermissions: deviceNotificationPermissions,
