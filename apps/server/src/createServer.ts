@@ -19,6 +19,7 @@ import { addressRateLimitPlugin } from './plugins/addressRateLimit';
 import { authenticationPlugin } from './plugins/authentication';
 import { connectionDrainingPlugin } from './plugins/connectionDraining';
 import { credentialCleanupPlugin } from './plugins/credentialCleanup';
+import { emptyBodyPlugin } from './plugins/emptyBody';
 import { errorHandlerPlugin, sendErrorReply } from './plugins/errorHandler';
 import { openApiPlugin } from './plugins/openApi';
 import { prismaPlugin } from './plugins/prisma';
@@ -33,6 +34,7 @@ export function createServer(dependencies: ServerDependencies): FastifyInstance 
 
   server.register(errorHandlerPlugin);
   server.register(connectionDrainingPlugin);
+  server.register(emptyBodyPlugin);
   server.register(helmet);
   server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   server.register(websocket, { options: { maxPayload: 128 } });

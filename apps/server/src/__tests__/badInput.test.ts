@@ -127,3 +127,9 @@ it.each(listRoutes(({ requestBody, parameters }) => !requestBody && !parameters)
     expect(reply.statusCode).toBeLessThan(500);
   },
 );
+
+it('accepts a JSON content type on a request without a body', async () => {
+  const callRoute = await createRouteCaller('POST /auth/signout');
+
+  expect((await callRoute({ payload: '' })).statusCode).toBe(204);
+});
