@@ -45,8 +45,21 @@ test('habit detail', async ({ openDevice }) => {
   await captureWithText(page, 'For a holiday', 'habit-menu');
   await page.getByRole('button', { name: /^Skip days/ }).click();
   await captureWithText(page, 'All my habits', 'habit-skip-range');
+  await page.getByRole('switch', { name: 'All my habits' }).click();
   await pressButton(page, 'Skip 7 days');
   await captureWithText(page, 'Stop skipping', 'habit-skipping');
+
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'Skipping 6 habits', 'habits-skipping');
+});
+
+test('a habit in its first week', async ({ openDevice }) => {
+  const page = await openDevice(await createUser((batch) => addHabit(batch)));
+  await openTab(page, 'Habits');
+  await openHabit(page, 'Stretch');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Mark today as done');
+  await captureWithText(page, 'Change today', 'habit-first-week-offline');
 });
 
 test('habit editor and health consent', async ({ openDevice }) => {

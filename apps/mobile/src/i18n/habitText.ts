@@ -34,9 +34,10 @@ function formatNumericProgress({ habit, value, target }: HabitDay, unit: string 
       target: formatHabitAmount(target, unit),
     });
   }
+  // The user types a unit in the plural, which does not fit a value of 1.
+  const shownUnit = unit && value !== 1 ? unit : translate('habits.progress.defaultUnit');
   return translate('habits.progress.againstLimit', {
-    count: value,
-    amount: formatHabitAmount(value, unit),
+    amount: formatHabitAmount(value, shownUnit),
     limit: formatNumber(target),
   });
 }

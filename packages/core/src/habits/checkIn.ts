@@ -9,7 +9,8 @@ export const CHECK_TARGETS: Record<Habit['kind'], number> = { build: 1, reduce: 
 /** Whether a tap on the check-in opens a number field instead of changing the value. */
 export function requiresNumberEntry({ habit, target, source }: HabitDay): boolean {
   // A manual value overrides Health for the whole day, so that takes more than a stray tap.
-  return habit.type === 'numeric' && (target > MAX_TAP_TARGET || source === 'health');
+  const isFilledByHealth = habit.healthMetric !== null || source === 'health';
+  return habit.type === 'numeric' && (target > MAX_TAP_TARGET || isFilledByHealth);
 }
 
 export function getValueAfterTap({ habit, value }: HabitDay): number {

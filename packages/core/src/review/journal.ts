@@ -19,13 +19,7 @@ export type DayRatings = Ratings & { date: CalendarDate };
 /** The fields of an entry that its author fills in. */
 export const entryValuesSchema = journalEntrySchema
   .pick({ date: true, energy: true, progress: true, text: true })
-  .refine(
-    ({ energy, progress, text }) => energy !== null || progress !== null || text.trim() !== '',
-    {
-      path: ['text'],
-      error: 'Write a few words or choose a rating.',
-    },
-  );
+  .refine(hasEntryContent, { path: ['text'], error: 'Write a few words or choose a rating.' });
 
 export type EntryValues = z.output<typeof entryValuesSchema>;
 
@@ -40,6 +34,10 @@ export const entryDraftSchema = z
   .partial();
 
 export type EntryDraft = z.output<typeof entryDraftSchema>;
+
+export function hasEntryContent({ energy, progress, text }: EntryDraft): boolean {
+  return Boolean(energy || progress || text?.trim());
+}
 
 /** Orders entries from the latest, with a weekly entry ahead of the days that it covers. */
 export function sortJournalEntries(entries: JournalEntry[]): JournalEntry[] {

@@ -2,16 +2,18 @@ import { groupBy } from '@longarc/core/collections';
 import { listDates, type CalendarDate } from '@longarc/core/dates/calendarDate';
 import { calculateCompletion, type Completion } from '@longarc/core/habits/completion';
 import { evaluateHabitDays, type HabitDay } from '@longarc/core/habits/habitDay';
+import { getArchiveDate } from '@longarc/core/habits/schedule';
 import type { Habit } from '@longarc/core/rows/habit';
 import { and, between, eq } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/conditions';
 import type { ReadContext } from '../db/localStore';
 import { habitLogs } from '../db/syncedTables';
-import { listActiveHabits } from './habits';
+import { listActiveHabits, listHabits } from './habits';
 
 export interface HabitCompletion extends Completion {
   habit: Habit;
+  hasSkippedDays: boolean;
 }
 
 /** Lists the unarchived habits as they stand on `date`. */
@@ -23,18 +25,23 @@ export async function listHabitDays(
   return readHabitDays(context, await listActiveHabits(context), date, date, today);
 }
 
-/** Lists the unarchived habits that are scheduled between the two dates, with their completion. */
+/** Lists the completion of the habits that are scheduled between the dates, and not archived by `endDate`. */
 export async function listHabitCompletion(
   context: ReadContext,
   startDate: CalendarDate,
   endDate: CalendarDate,
   today: CalendarDate,
+  timeZone: string,
 ): Promise<HabitCompletion[]> {
-  const habits = await listActiveHabits(context);
+  const habits = (await listHabits(context)).filter((habit) => {
+    const archiveDate = getArchiveDate(habit, timeZone);
+    return archiveDate === null || archiveDate > endDate;
+  });
   const days = await readHabitDays(context, habits, startDate, endDate, today);
   const scheduledDays = days.filter(({ isScheduled }) => isScheduled);
   return [...groupBy(scheduledDays, ({ habit }) => habit)].map(([habit, habitDays]) => ({
     habit,
+    hasSkippedDays: habitDays.some(({ status }) => status === 'skipped'),
     ...calculateCompletion(habitDays),
   }));
 }

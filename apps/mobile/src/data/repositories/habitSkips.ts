@@ -3,8 +3,9 @@ import { getZonedDate } from '@longarc/core/dates/timeZone';
 import { isCheckInDue, type HabitDay } from '@longarc/core/habits/habitDay';
 import { getArchiveDate } from '@longarc/core/habits/schedule';
 import type { HabitLog } from '@longarc/core/rows/habitLog';
-import { and, eq, gt, max } from 'drizzle-orm';
+import { and, countDistinct, eq, gte, max, min } from 'drizzle-orm';
 
+import { isAnyOf } from '../db/conditions';
 import type { ReadContext, Transaction } from '../db/localStore';
 import { habitLogs } from '../db/syncedTables';
 import { readHabitDays } from './habitDays';
@@ -18,6 +19,12 @@ export interface SkipRange {
   startDate: CalendarDate;
   endDate: CalendarDate;
   today: CalendarDate;
+}
+
+export interface UpcomingSkips {
+  habitCount: number;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
 }
 
 /** Skips a day. A number that was typed for it is kept, and applies again when the skip ends. */
@@ -58,19 +65,20 @@ export async function unskipHabitRange(
   return previousLogs;
 }
 
-/** Returns the last skipped date after `today`, or null when there is none. */
-export async function findLastSkippedDate(
+/** Summarizes the skipped days of `habitIds` from `today` on. Returns null when none is after `today`. */
+export async function findUpcomingSkips(
   { db }: ReadContext,
-  id: string,
+  habitIds: string[],
   today: CalendarDate,
-): Promise<CalendarDate | null> {
+): Promise<UpcomingSkips | null> {
   const { habitId, date, skipped, deleted } = habitLogs;
   const row = await db
-    .select({ lastDate: max(date) })
+    .select({ habitCount: countDistinct(habitId), startDate: min(date), endDate: max(date) })
     .from(habitLogs)
-    .where(and(eq(habitId, id), gt(date, today), eq(skipped, true), eq(deleted, false)))
+    .where(and(isAnyOf(habitId, habitIds), gte(date, today), eq(skipped, true), eq(deleted, false)))
     .get();
-  return row?.lastDate ?? null;
+  if (!row?.startDate || !row.endDate || row.endDate === today) return null;
+  return { habitCount: row.habitCount, startDate: row.startDate, endDate: row.endDate };
 }
 
 /** Unarchives a habit, and skips the days that it spent archived so that they count neither way. */

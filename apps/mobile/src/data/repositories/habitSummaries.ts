@@ -12,10 +12,10 @@ import type { Habit } from '@longarc/core/rows/habit';
 import type { ReadContext } from '../db/localStore';
 import { readHabitDays } from './habitDays';
 import { findHabit, listHabits } from './habits';
-import { findLastSkippedDate } from './habitSkips';
+import { findUpcomingSkips, type UpcomingSkips } from './habitSkips';
 import { readStreaks } from './habitStreaks';
 
-const GRID_WEEK_COUNT = 7;
+const GRID_DAY_COUNT = 7 * 7;
 const BEST_STREAK_DAY_COUNT = 365;
 
 export interface HabitSummary {
@@ -29,15 +29,17 @@ export interface HabitSummary {
 export interface HabitOverview {
   summaries: HabitSummary[];
   archivedHabits: Habit[];
+  upcomingSkips: UpcomingSkips | null;
 }
 
 export interface HabitHistory extends Streaks {
   habit: Habit;
-  /** Seven whole weeks that end with the current one. */
+  /** The last seven whole weeks, or the first seven while `isInFirstWeeks`. */
   days: HabitDay[];
+  isInFirstWeeks: boolean;
   /** Whether the habit is older than the year over which `bestStreak` is measured. */
   hasOlderHistory: boolean;
-  skippedUntilDate: CalendarDate | null;
+  upcomingSkips: UpcomingSkips | null;
 }
 
 export async function readHabitOverview(
@@ -56,7 +58,12 @@ export async function readHabitOverview(
     const weekDays = days.filter(({ habit }) => habit === day.habit);
     summaries.push({ id: day.habit.id, day, weekDays, currentStreak });
   }
-  return { summaries, archivedHabits: habits.filter(({ archived }) => archived) };
+  const habitIds = activeHabits.map(({ id }) => id);
+  return {
+    summaries,
+    archivedHabits: habits.filter(({ archived }) => archived),
+    upcomingSkips: await findUpcomingSkips(context, habitIds, today),
+  };
 }
 
 /** An archived habit's history is shown as it stood on the day of archiving. */
@@ -70,14 +77,18 @@ export async function findHabitHistory(
   if (!habit) return null;
 
   const today = getArchiveDate(habit, timeZone) ?? currentDate;
-  const endDate = getWeekEnd(getWeekStart(today));
-  const startDate = addCalendarDays(endDate, 1 - GRID_WEEK_COUNT * 7);
+  const recentStartDate = addCalendarDays(getWeekEnd(getWeekStart(today)), 1 - GRID_DAY_COUNT);
+  const firstWeekStart = getWeekStart(habit.startDate ?? today);
+  const isInFirstWeeks = firstWeekStart > recentStartDate && firstWeekStart <= today;
+  const startDate = isInFirstWeeks ? firstWeekStart : recentStartDate;
+  const endDate = addCalendarDays(startDate, GRID_DAY_COUNT - 1);
   const streakSinceDate = addCalendarDays(today, -BEST_STREAK_DAY_COUNT);
   return {
     habit,
     days: await readHabitDays(context, [habit], startDate, endDate, today),
+    isInFirstWeeks,
     ...(await readStreaks(context, habit, streakSinceDate, today)),
     hasOlderHistory: (habit.startDate ?? today) < streakSinceDate,
-    skippedUntilDate: await findLastSkippedDate(context, habitId, today),
+    upcomingSkips: await findUpcomingSkips(context, [habitId], today),
   };
 }

@@ -62,7 +62,7 @@ export async function readWeeklyReview(
     focus: await readWeekFocus(context, weekStart, timeZone),
     comparison: { dayCount, previousMinutes },
     goalDeltas: await listGoalDeltas(context, getInstantRange(weekStart, weekEnd, timeZone)),
-    habitCompletions: await listHabitCompletion(context, weekStart, weekEnd, today),
+    habitCompletions: await listHabitCompletion(context, weekStart, weekEnd, today, timeZone),
     energyPattern: findEnergyPattern(ratedSessions, timeZone),
   };
 }

@@ -70,7 +70,7 @@ export function HabitListItem({
             <Text weight="semibold" numberOfLines={2}>
               {habit.name}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary">
               {progress}
             </Text>
             {isHealthBlocked && (

@@ -17,6 +17,7 @@ import { HabitSections } from './list/HabitSections';
 import { HabitsEmptyState } from './list/HabitsEmptyState';
 import { useSelectedDate } from './list/useSelectedDate';
 import { WeekStrip } from './list/WeekStrip';
+import { SkipBanner } from './SkipBanner';
 
 export function HabitsScreen() {
   const { today } = useToday();
@@ -55,7 +56,7 @@ export function HabitsScreen() {
           </>
         }
       >
-        {({ summaries, archivedHabits }) => (
+        {({ summaries, archivedHabits, upcomingSkips }) => (
           <>
             {hasHabits ? (
               <WeekStrip
@@ -74,6 +75,7 @@ export function HabitsScreen() {
                 onPress={() => selectDate(today)}
               />
             )}
+            {date === today && upcomingSkips && <SkipBanner habitId={null} skips={upcomingSkips} />}
             <HabitSections summaries={summaries} isToday={date === today} />
             {archivedHabits.length > 0 && <HabitArchiveRow habits={archivedHabits} />}
           </>

@@ -1,4 +1,4 @@
-import type { EntryDraft, EntryValues } from '@longarc/core/review/journal';
+import { hasEntryContent, type EntryDraft, type EntryValues } from '@longarc/core/review/journal';
 import type { JournalEntry } from '@longarc/core/rows/journalEntry';
 import { useState } from 'react';
 
@@ -38,7 +38,8 @@ export function useEntryForm(
 
   function replaceDraft(nextDraft: EntryDraft) {
     setDraft(nextDraft);
-    writeDraft.mutate(nextDraft);
+    // A blank draft of a new entry would only give its old date to the next one.
+    writeDraft.mutate(currentEntry.id || hasEntryContent(nextDraft) ? nextDraft : {});
     saveEntry.reset();
   }
 

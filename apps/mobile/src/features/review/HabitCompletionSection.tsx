@@ -36,8 +36,12 @@ export function HabitCompletionSection({ completions }: { completions: HabitComp
   );
 }
 
-function formatCompletion({ metCount, scheduledCount, percent }: HabitCompletion) {
-  if (percent === null) return { detail: translate('review.habits.undecided') };
+function formatCompletion({ metCount, scheduledCount, percent, hasSkippedDays }: HabitCompletion) {
+  if (percent === null) {
+    return {
+      detail: translate(hasSkippedDays ? 'habits.status.skipped' : 'review.habits.undecided'),
+    };
+  }
   return {
     detail: `${translate('review.habits.completion', { metCount, count: scheduledCount })} · `,
     result: formatPercent(percent),

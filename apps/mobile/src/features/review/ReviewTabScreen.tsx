@@ -32,6 +32,8 @@ export function ReviewTabScreen() {
   if (view === 'journal') return <JournalView viewSwitcher={viewSwitcher} />;
   return (
     <WeekView
+      // A new week starts scrolled to the top.
+      key={getWeekStart(today)}
       viewSwitcher={viewSwitcher}
       weekStart={getWeekStart(parsePastDate(params.week, today) ?? today)}
       // The current week has no parameter, so that it rolls over on Monday.

@@ -87,6 +87,5 @@ function toHabitEntry(day: HabitDay): CompanionHabit {
 
 function getHabitInput(day: HabitDay): CompanionHabit['input'] {
   if (day.habit.type === 'check') return 'toggle';
-  // A health value can arrive after the snapshot, and a stray tap must not override it.
-  return requiresNumberEntry(day) || day.habit.healthMetric ? 'number' : 'increment';
+  return requiresNumberEntry(day) ? 'number' : 'increment';
 }

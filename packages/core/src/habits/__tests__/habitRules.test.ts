@@ -154,6 +154,12 @@ describe('a tap', () => {
     expect(requiresNumberEntry({ ...evaluateDay(coffee, TODAY, 1), source: 'health' })).toBe(true);
   });
 
+  it('opens the number field for a linked habit that Health has not filled in yet', () => {
+    const sleep = { ...reading, target: 8, healthMetric: 'sleepHours' };
+
+    expect(requiresNumberEntry(evaluateDay(sleep, TODAY, null))).toBe(true);
+  });
+
   it.each([
     ['adds one to a number', coffee, 2, 3],
     ['records a slip', phoneInBed, null, 1],

@@ -12,7 +12,7 @@ import { restoreHabitLogs, setHabitValue } from '../habitLogs';
 import { createHabit, findHabit, listHabits, reorderHabits, updateHabit } from '../habits';
 import { skipHabitRange, unarchiveHabit, unskipHabitRange } from '../habitSkips';
 import { readStreaks } from '../habitStreaks';
-import { findHabitHistory } from '../habitSummaries';
+import { findHabitHistory, readHabitOverview } from '../habitSummaries';
 import { updateRow } from '../rows';
 
 const { listHabitCompletion, listHabitDays } = habitDaysModule;
@@ -150,12 +150,21 @@ describe('skipping', () => {
     expect(await listDays()).toMatchObject([{ status: 'skipped' }, { status: 'pending' }]);
   });
 
-  it('reports the last skipped date', async () => {
-    const { runWrite, getHistory } = await createAppWithHabit();
+  it('reports the skipped habits and dates from today on', async () => {
+    const { runWrite, store } = await createAppWithHabit({}, [], [buildHabit({ name: 'Yoga' })]);
 
     await runWrite(skipHabitRange, range);
 
-    expect((await getHistory()).skippedUntilDate).toBe(range.endDate);
+    const { upcomingSkips } = await store.read((context) =>
+      readHabitOverview(context, TODAY, TODAY),
+    );
+    expect(upcomingSkips).toEqual({ habitCount: 2, startDate: TODAY, endDate: range.endDate });
+  });
+
+  it('reports nothing when only today is skipped', async () => {
+    const { getHistory } = await createAppWithHabit({}, [{ value: 0, skipped: true }]);
+
+    expect((await getHistory()).upcomingSkips).toBeNull();
   });
 
   it('brings a typed number back when the skip ends', async () => {
@@ -284,10 +293,19 @@ it('lists the completion of the habits that had started by that week', async () 
   ]);
 
   const completion = await store.read((context) =>
-    listHabitCompletion(context, '2027-01-04', '2027-01-10', TODAY),
+    listHabitCompletion(context, '2027-01-04', '2027-01-10', TODAY, 'UTC'),
   );
 
   expect(completion).toMatchObject([{ metCount: 5, scheduledCount: 7 }]);
+});
+
+it.each([
+  ['2026-01-01', '2026-11-30', '2027-01-17'],
+  ['2027-01-06', '2027-01-04', '2027-02-21'],
+])('gives a habit from %s a grid from %s to %s', async (startDate, firstDate, lastDate) => {
+  const { getHistory } = await createAppWithHabit({ startDate });
+
+  expect((await getHistory()).days.map(({ date }) => date)).toEqual(listDates(firstDate, lastDate));
 });
 
 describe('order', () => {

@@ -3,6 +3,7 @@ import { getWeekStart } from '@longarc/core/dates/calendarDate';
 import {
   buildFinishedSession,
   buildGoal,
+  buildHabit,
   buildLifeArea,
   buildProject,
   buildTask,
@@ -113,6 +114,15 @@ it('lists a goal without time only if it is active and existed in that week', as
   expect((await readReview({ goal }, '2027-01-04')).goalDeltas).toMatchObject([
     { id: goals[0].id },
   ]);
+});
+
+it.each([
+  ['keeps an archived habit in an earlier week', '2027-01-04', 1],
+  ['leaves a habit out of the week in which it was archived', '2027-01-11', 0],
+])('%s', async (_description, weekStart, rowCount) => {
+  const habit = [buildHabit({ archived: true, updatedAt: '2027-01-12T10:00:00.000Z' })];
+
+  expect((await readReview({ habit }, weekStart)).habitCompletions).toHaveLength(rowCount);
 });
 
 it('leaves a task that a teammate completed out of the day', async () => {

@@ -2,7 +2,7 @@ import { buildHabit } from '@longarc/core/test/builders';
 import { receiveRow, renderRoutes } from '@test/renderScreen';
 import { createSignedInApp } from '@test/testApp';
 import { pressButton, pressControl } from '@test/userActions';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listHabits } from '@/data/repositories/habits';
 
@@ -45,6 +45,22 @@ describe('Habits', () => {
     await pressControl('checkbox', 'Stretch');
 
     expect(await screen.findByLabelText('Tuesday, January 12, 1 of 1 met')).toBeOnTheScreen();
+  });
+
+  it('saves a number that was typed before midnight on that day', async () => {
+    const { clock, dependencies } = await renderHabitRoute('/habits', [reading]);
+    await pressButton('Log Read');
+    await userEvent.paste(await screen.findByLabelText('Amount'), '20');
+    clock.setTime('2027-01-15T00:01:00Z');
+    await act(async () => {
+      dependencies.appLifecycle.setForeground(false);
+      dependencies.appLifecycle.setForeground(true);
+    });
+    await screen.findByText('Friday, January 15', { includeHiddenElements: true });
+
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Thursday, January 14, 1 of 1 met')).toBeOnTheScreen();
   });
 
   it('explains an unreadable number and keeps it in the field', async () => {

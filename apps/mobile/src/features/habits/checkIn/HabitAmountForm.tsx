@@ -37,8 +37,9 @@ export function HabitAmountForm({ day, onEdit, onSaved }: HabitAmountFormProps) 
   });
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const isFromHealth = day.source === 'health';
-  // Saving Health's own number as a manual one would freeze it for the rest of the day.
-  const isUnchangedHealthValue = isFromHealth && !fieldState.isDirty;
+  const followsHealth = isFromHealth || (day.source === null && day.habit.healthMetric !== null);
+  // Saving the untouched number as a manual one would freeze it for the rest of the day.
+  const isUnchangedHealthValue = followsHealth && !fieldState.isDirty;
   const stepSize = day.target >= 1_000 ? 100 : 1;
   const label = translate('habits.day.amount');
 
@@ -60,7 +61,7 @@ export function HabitAmountForm({ day, onEdit, onSaved }: HabitAmountFormProps) 
     <>
       <FieldFrame
         error={fieldState.error?.message}
-        hint={isFromHealth ? translate('habits.day.healthHint') : undefined}
+        hint={followsHealth ? translate('habits.day.healthHint') : undefined}
       >
         <IconButton
           variant="tonal"

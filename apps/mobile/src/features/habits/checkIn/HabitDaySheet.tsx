@@ -17,7 +17,15 @@ import { useToday } from '@/state/TodayContext';
 import { HabitAmountForm } from './HabitAmountForm';
 
 /** Logs, corrects or skips one day. A future day can only be skipped. */
-export function HabitDaySheet({ day, onClose }: { day: HabitDay; onClose: () => void }) {
+export function HabitDaySheet({
+  day: currentDay,
+  onClose,
+}: {
+  day: HabitDay;
+  onClose: () => void;
+}) {
+  // A list moves on to the next day at midnight, but what is being typed belongs to this one.
+  const [day] = useState(currentDay);
   const { today } = useToday();
   const { mutate: editDay } = useEditHabitDay(day);
   const [isAmountEdited, setIsAmountEdited] = useState(false);

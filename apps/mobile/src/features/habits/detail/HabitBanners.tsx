@@ -1,17 +1,13 @@
 import { Banner } from '@/components/Banner';
 import type { HabitHistory } from '@/data/repositories/habitSummaries';
-import { formatDayAndMonth } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
-import { useUnskipHabitRange } from '@/queries/habitLogs';
 import { useUnarchiveHabit } from '@/queries/habits';
-import { useToday } from '@/state/TodayContext';
 
 import { HealthBanner } from '../../health/HealthBanner';
+import { SkipBanner } from '../SkipBanner';
 
-export function HabitBanners({ history: { habit, skippedUntilDate } }: { history: HabitHistory }) {
-  const { today } = useToday();
+export function HabitBanners({ history: { habit, upcomingSkips } }: { history: HabitHistory }) {
   const { mutate: unarchiveHabit } = useUnarchiveHabit();
-  const { mutate: unskipRange } = useUnskipHabitRange();
 
   if (habit.archived) {
     return (
@@ -28,27 +24,7 @@ export function HabitBanners({ history: { habit, skippedUntilDate } }: { history
   return (
     <>
       {habit.healthMetric && <HealthBanner metric={habit.healthMetric} />}
-      {skippedUntilDate && (
-        <Banner
-          tone="primary"
-          icon="airplane-outline"
-          message={translate('habits.skip.banner', {
-            date: formatDayAndMonth(skippedUntilDate, today),
-          })}
-          actions={[
-            {
-              label: translate('habits.skip.cancel'),
-              onPress: () =>
-                unskipRange({
-                  habitId: habit.id,
-                  startDate: today,
-                  endDate: skippedUntilDate,
-                  today,
-                }),
-            },
-          ]}
-        />
-      )}
+      {upcomingSkips && <SkipBanner habitId={habit.id} skips={upcomingSkips} />}
     </>
   );
 }

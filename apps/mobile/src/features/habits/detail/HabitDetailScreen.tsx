@@ -22,7 +22,7 @@ export function HabitDetailScreen() {
   const historyQuery = useHabitHistory(id);
   const [editedDate, setEditedDate] = useState<CalendarDate | null>(null);
   const { habit, days } = historyQuery.data ?? {};
-  const currentDay = days?.find(({ date }) => date === today);
+  const currentDay = habit?.archived ? undefined : days?.find(({ date }) => date === today);
   const editedDay = days?.find(({ date }) => date === editedDate);
 
   return (
@@ -33,12 +33,7 @@ export function HabitDetailScreen() {
           {habit && <HabitMenuButton habit={habit} />}
         </NavigationBar>
       }
-      footer={
-        currentDay &&
-        !currentDay.habit.archived && (
-          <LogTodayButton day={currentDay} onEdit={() => setEditedDate(today)} />
-        )
-      }
+      footer={currentDay && <LogTodayButton day={currentDay} onEdit={() => setEditedDate(today)} />}
     >
       <QueryView
         query={historyQuery}
@@ -51,7 +46,11 @@ export function HabitDetailScreen() {
       >
         {(history) =>
           history ? (
-            <HabitHistoryView history={history} onEditDate={setEditedDate} />
+            <HabitHistoryView
+              history={history}
+              currentDay={currentDay}
+              onEditDate={setEditedDate}
+            />
           ) : (
             <MissingHabitState />
           )

@@ -1,10 +1,12 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import { calculateCompletion } from '@longarc/core/habits/completion';
+import type { HabitDay } from '@longarc/core/habits/habitDay';
 
 import { Section } from '@/components/lists/Section';
 import { PageTitle } from '@/components/screen/PageTitle';
 import { StatTiles } from '@/components/StatTiles';
 import type { HabitHistory } from '@/data/repositories/habitSummaries';
+import { formatHabitProgress } from '@/i18n/habitText';
 import { formatPercent } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
@@ -14,15 +16,21 @@ import { HabitGrid } from './HabitGrid';
 
 interface HabitHistoryViewProps {
   history: HabitHistory;
+  /** Undefined for an archived habit. */
+  currentDay: HabitDay | undefined;
   onEditDate: (date: CalendarDate) => void;
 }
 
-export function HabitHistoryView({ history, onEditDate }: HabitHistoryViewProps) {
-  const { habit, days, currentStreak, bestStreak, hasOlderHistory } = history;
+export function HabitHistoryView({ history, currentDay, onEditDate }: HabitHistoryViewProps) {
+  const { habit, days, isInFirstWeeks, currentStreak, bestStreak, hasOlderHistory } = history;
   const { percent } = calculateCompletion(days);
+  const todayText =
+    habit.type === 'numeric' && currentDay?.isScheduled
+      ? translate('habits.detail.today', { progress: formatHabitProgress(currentDay) })
+      : undefined;
   return (
     <>
-      <PageTitle title={habit.name} overline={describeHabit(habit)} />
+      <PageTitle title={habit.name} overline={describeHabit(habit)} description={todayText} />
       <HabitBanners history={history} />
       <StatTiles
         stats={[
@@ -43,7 +51,7 @@ export function HabitHistoryView({ history, onEditDate }: HabitHistoryViewProps)
         ]}
       />
       <Section
-        title={translate('habits.detail.period')}
+        title={translate(isInFirstWeeks ? 'habits.detail.firstWeeks' : 'habits.detail.lastWeeks')}
         detail={habit.archived ? undefined : translate('habits.detail.editHint')}
       >
         <HabitGrid days={days} isDisabled={habit.archived} onSelect={onEditDate} />

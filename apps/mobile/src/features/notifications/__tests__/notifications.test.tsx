@@ -90,7 +90,7 @@ it('schedules the weekly reflection for the chosen day and time', async () => {
 it.each([
   ['session-end', '/focus'],
   [`habit_${habit.id}_2027-01-14`, `/habit/${habit.id}`],
-  ['weekly-reflection', '/review?view=week&week=2027-01-11'],
+  ['weekly-reflection', '/review?view=week'],
 ])(
   'opens the screen of %s when the tap comes before the first render',
   async (id, expectedHref) => {

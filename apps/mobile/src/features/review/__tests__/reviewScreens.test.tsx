@@ -10,7 +10,8 @@ import { createSignedInApp } from '@test/testApp';
 import { fillField, pressButton } from '@test/userActions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listJournalEntries } from '@/data/repositories/journal';
+import { getDraftSetting, listJournalEntries } from '@/data/repositories/journal';
+import { readSetting } from '@/data/repositories/settings';
 
 import { EntryCreateScreen } from '../../journal/EntryCreateScreen';
 import { EntryEditScreen } from '../../journal/EntryEditScreen';
@@ -125,4 +126,13 @@ it('keeps and saves the text of an entry that another device deletes meanwhile',
 
   await waitFor(() => expect(banner).not.toBeOnTheScreen());
   expect(await app.listEntries()).toMatchObject([{ id: entry.id, text: 'Still typing.' }]);
+});
+
+it('stores no draft of a new entry whose text was deleted again', async () => {
+  const { store } = await openRoute('/journal/new');
+  await fillField('Your day', 'Half a thought');
+
+  await fillField('Your day', '');
+
+  expect(await store.read((context) => readSetting(context, getDraftSetting('new')))).toEqual({});
 });

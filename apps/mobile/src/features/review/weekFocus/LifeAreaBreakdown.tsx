@@ -5,15 +5,17 @@ import { ColorDot } from '@/components/ColorDot';
 import { Text } from '@/components/Text';
 import { createStyleHook } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 import { formatMinutes, formatPercent } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 
 export function LifeAreaBreakdown({ lifeAreas }: { lifeAreas: LifeAreaFocus[] }) {
   const styles = useStyles();
+  const lineCount = useScaledLineCount();
   return lifeAreas.map((part) => (
     <View key={part.lifeArea?.id ?? 'none'} accessible style={styles.row}>
       <ColorDot color={part.lifeArea?.color ?? null} size={10} />
-      <Text numberOfLines={1} style={[styles.text, styles.name]}>
+      <Text numberOfLines={lineCount} style={[styles.text, styles.name]}>
         {getLifeAreaLabel(part)}
       </Text>
       <Text weight="semibold" style={styles.text}>
