@@ -94,6 +94,7 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-localization',
     '@bacons/apple-targets',
+    './plugins/withBackupExclusion',
     './plugins/withCompanionBridge',
     './plugins/withHomeScreenWidgets',
     './plugins/withIconShortcuts',

@@ -128,6 +128,10 @@ describe('iOS app', () => {
     expect(appDelegate).toContain('extension PhoneCompanion: CompanionBridgeHost {}');
   });
 
+  it('excludes the SQLite directory from backups', () => {
+    expect(appDelegate).toMatch(/createBackupExcludedDirectory\(at: .*"SQLite"/);
+  });
+
   it('connects the bridge and the watch first on launch', () => {
     expect(appDelegate).toMatch(
       /-> Bool \{\s*\/\/.*\s*CompanionBridgeRegistry\.host = .*\s*WatchSessionDelegate\.shared\.activate/,
