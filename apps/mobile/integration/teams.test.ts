@@ -17,6 +17,7 @@ import {
   planAssignedTask,
 } from '@/data/repositories/inbox';
 import { deleteProject, restoreProject } from '@/data/repositories/projects';
+import { planTasks } from '@/data/repositories/tasks';
 import { findTeamDetail, listTeams } from '@/data/repositories/teams';
 import { answerInvitation, createTeam, deleteTeam, leaveTeam } from '@/services/teams';
 
@@ -79,6 +80,19 @@ it('keeps a plan that was made from the Inbox offline to the assignee', async ()
 
   expect((await member.pullRow('task', task.id)).plannedDate).toBe('2027-01-15');
   expect((await owner.pullRow('task', task.id)).plannedDate).toBeNull();
+});
+
+it('counts a notice as read once its task is planned outside the Inbox', async () => {
+  const { task, phone } = await signInAssignee();
+
+  await phone.store.write((transaction) =>
+    planTasks(transaction, { ids: [task.id], plannedDate: '2027-01-15' }),
+  );
+
+  expect(await phone.store.read(countUnreadItems)).toBe(0);
+  expect(await phone.store.read((context) => listAssignmentNotices(context, 10))).toMatchObject([
+    { read: true },
+  ]);
 });
 
 it('pushes pending edits before leaving', async () => {

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@longarc/core/dates/calendarDate';
 import type { InboxItem } from '@longarc/core/rows/inboxItem';
-import { and, desc, eq, getTableColumns, inArray, or } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { ReadContext, Transaction } from '../db/localStore';
 import { inboxItems, projects, tasks, teamMembers } from '../db/syncedTables';
@@ -8,10 +8,11 @@ import { updateRows } from './rows';
 import { planTasks } from './tasks';
 import { hasTaskStatus } from './taskSummaries';
 
-/** An assignment notice. Its `refId` is the id of the task. */
+/** Its `refId` is the id of the task. It counts as `read` once the task is planned, on any screen. */
 export interface AssignmentNotice extends InboxItem {
   taskTitle: string;
-  plannedDate: string | null;
+  dueDate: CalendarDate | null;
+  plannedDate: CalendarDate | null;
   projectName: string | null;
   senderName: string | null;
 }
@@ -19,11 +20,11 @@ export interface AssignmentNotice extends InboxItem {
 const IS_INVITATION = and(eq(inboxItems.deleted, false), eq(inboxItems.kind, 'invitation'));
 
 /** A notice stays in the Inbox for as long as its task is open and assigned to the user. */
-function isCurrentAssignment({ db, userId }: ReadContext) {
+function isCurrentAssignment({ db, userId }: ReadContext, taskCondition?: SQL) {
   const openTaskIds = db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(and(eq(tasks.assigneeId, userId), hasTaskStatus('open')));
+    .where(and(eq(tasks.assigneeId, userId), hasTaskStatus('open'), taskCondition));
   return and(
     eq(inboxItems.deleted, false),
     eq(inboxItems.kind, 'assignment'),
@@ -46,7 +47,9 @@ export function listAssignmentNotices(
   return context.db
     .select({
       ...getTableColumns(inboxItems),
+      read: sql`${inboxItems.read} OR ${tasks.plannedDate} IS NOT NULL`.mapWith(Boolean),
       taskTitle: tasks.title,
+      dueDate: tasks.dueDate,
       plannedDate: tasks.plannedDate,
       projectName: projects.name,
       senderName: teamMembers.displayName,
@@ -65,8 +68,11 @@ export function listAssignmentNotices(
 
 /** Counts the unread items among those that the Inbox shows. */
 export async function countUnreadItems(context: ReadContext): Promise<number> {
-  const isShown = or(IS_INVITATION, isCurrentAssignment(context));
-  return context.db.$count(inboxItems, and(eq(inboxItems.read, false), isShown));
+  const isUnplannedAssignment = isCurrentAssignment(context, isNull(tasks.plannedDate));
+  return context.db.$count(
+    inboxItems,
+    and(eq(inboxItems.read, false), or(IS_INVITATION, isUnplannedAssignment)),
+  );
 }
 
 export async function markItemRead(transaction: Transaction, itemId: string): Promise<void> {

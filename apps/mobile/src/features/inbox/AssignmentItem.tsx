@@ -10,7 +10,7 @@ import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import type { AssignmentNotice } from '@/data/repositories/inbox';
 import { formatTimeAgo } from '@/i18n/dates';
-import { formatInlineDate } from '@/i18n/taskText';
+import { formatDueDate, formatInlineDate } from '@/i18n/taskText';
 import { joinDetails } from '@/i18n/text';
 import { translate } from '@/i18n/translate';
 import { useMarkItemRead, usePlanAssignedTask } from '@/queries/inbox';
@@ -28,7 +28,13 @@ export function AssignmentItem({ notice }: { notice: AssignmentNotice }) {
   const { clock } = useDependencies();
   const { today, timeZone } = useToday();
   const markItemRead = useMarkItemRead();
-  const { senderName, plannedDate } = notice;
+  const { senderName, dueDate, plannedDate } = notice;
+  const isPlanned = plannedDate !== null && plannedDate >= today;
+  const datesText = joinDetails([
+    isPlanned &&
+      translate('tasks.details.plannedFor', { date: formatInlineDate(plannedDate, today) }),
+    dueDate && formatDueDate(dueDate, today),
+  ]);
 
   function openTask() {
     markItemRead.mutate(notice.id);
@@ -54,17 +60,15 @@ export function AssignmentItem({ notice }: { notice: AssignmentNotice }) {
               formatTimeAgo(notice.createdAt, clock.now(), timeZone),
             ])}
           </Text>
-          {plannedDate && (
-            <Text variant="caption" weight="semibold" color="primary">
-              {translate('tasks.details.plannedFor', {
-                date: formatInlineDate(plannedDate, today),
-              })}
+          {datesText !== '' && (
+            <Text variant="caption" weight="semibold" color={isPlanned ? 'primary' : 'text'}>
+              {datesText}
             </Text>
           )}
         </View>
         {!notice.read && <UnreadDot />}
       </Touchable>
-      {!plannedDate && <PlanActions notice={notice} />}
+      {!isPlanned && <PlanActions notice={notice} />}
     </>
   );
 }

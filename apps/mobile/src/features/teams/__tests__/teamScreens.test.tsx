@@ -141,6 +141,17 @@ describe('the Inbox', () => {
     expect(await screen.findByText('Planned for today')).toBeOnTheScreen();
   });
 
+  it('offers to plan a task again after its planned day', async () => {
+    const missedTask = { ...task, plannedDate: '2027-01-13' };
+
+    await renderScreen(
+      await createSignedInApp({ rows: { ...rows, task: [missedTask] } }),
+      InboxScreen,
+    );
+
+    expect(await screen.findByText('Plan for today')).toBeOnTheScreen();
+  });
+
   it('clears the badge with Mark all read', async () => {
     await renderRoutes(await createSignedInApp({ rows }), {
       index: InboxButton,
