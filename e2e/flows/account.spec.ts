@@ -41,6 +41,21 @@ test('acceptance 1: sign-up with the age box unticked creates no account', async
   expect(await getSignInStatus(page, email)).toBe(401);
 });
 
+test('sign-up scrolls to an unticked second age box on a small phone', async ({ openDevice }) => {
+  const page = await openDevice(undefined, {
+    locale: 'en-IE',
+    viewport: { width: 320, height: 640 },
+  });
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'E-mail', createEmailAddress());
+  await fillField(page, 'Password', TEST_LOGIN_PASSWORD);
+  await page.getByRole('checkbox', { name: 'I am at least 13' }).click();
+
+  await pressButton(page, 'Create account');
+
+  await expect(page.getByText('you need to be at least 16')).toBeInViewport({ ratio: 1 });
+});
+
 test('a mailed code resets a forgotten password and signs in', async ({ openDevice }) => {
   const { email } = (await createUserWithTask()).profile;
   const page = await openDevice();

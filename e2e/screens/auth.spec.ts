@@ -1,6 +1,8 @@
+import { TEST_LOGIN_PASSWORD } from '@longarc/dev/testLogins';
 import { expect } from '@playwright/test';
 
-import { captureScreen } from '../support/captureScreen';
+import { createUser } from '../support/accounts';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { pressButton, test } from '../support/fixtures';
 
 test('welcome', async ({ openDevice }) => {
@@ -8,6 +10,18 @@ test('welcome', async ({ openDevice }) => {
 
   await expect(page.getByRole('heading', { name: 'Longarc' })).toBeVisible();
   await captureScreen(page, 'auth-welcome');
+});
+
+test('welcome after a revoked sign-in', async ({ openDevice }) => {
+  const user = await createUser();
+  const page = await openDevice(user);
+  await expect(page.getByText('Nothing planned')).toBeVisible();
+
+  await user.request('PUT', '/account/password', {
+    currentPassword: TEST_LOGIN_PASSWORD,
+    password: 'a new long password',
+  });
+  await captureWithText(page, 'You were signed out.', 'auth-welcome-expired');
 });
 
 test('sign up', async ({ openDevice }) => {

@@ -2,7 +2,7 @@ import { TEST_LOGIN_PASSWORD } from '@longarc/dev/testLogins';
 import { expect } from '@playwright/test';
 
 import { createUser } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { pressButton, test } from '../support/fixtures';
 import { completeEmailConfirmation } from '../support/mail';
 
@@ -80,6 +80,18 @@ test('settings offline', async ({ openDevice }) => {
   await captureScreen(page, 'settings-sign-out-unsynced');
 });
 
+test('settings failed sync', async ({ openDevice }) => {
+  const page = await openSettings(openDevice);
+  const json = {
+    code: 'server_error',
+    message: 'Longarc’s server is having trouble. Try again in a moment.',
+  };
+  await page.route('**/sync/push', (route) => route.fulfill({ status: 500, json }));
+  await page.getByRole('radio', { name: 'Advanced' }).click();
+  await pressButton(page, 'Sync, Not synced');
+  await captureWithText(page, 'waiting to sync', 'settings-sync-failed');
+});
+
 test('settings rejected changes', async ({ openDevice }) => {
   const titles = ['Review the homepage copy', 'Send the launch plan to Kai'];
   const user = await createUser((batch) => {
@@ -114,6 +126,8 @@ test('settings data', async ({ openDevice }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Privacy');
   await captureScreen(page, 'settings-privacy');
+  await page.getByText('Work that you shared').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-privacy-end');
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Delete account');

@@ -2,7 +2,6 @@ import { findMailedCode } from '@longarc/server/test/verifyEmail';
 import { expect } from '@playwright/test';
 
 import { getSeedOptions } from './environment';
-import { pressButton } from './fixtures';
 
 /** Returns the latest code that the server has mailed to `email`. */
 export async function readMailedCode(email) {
@@ -15,6 +14,5 @@ export async function completeEmailConfirmation(page, email) {
   const sheet = page.getByRole('dialog', { name: 'Confirm your e-mail' });
   await expect(sheet.getByText('We sent a code')).toBeVisible();
   await sheet.getByRole('textbox', { name: 'Code' }).fill(await readMailedCode(email));
-  await pressButton(sheet, 'Confirm');
   await expect(sheet).toBeHidden();
 }

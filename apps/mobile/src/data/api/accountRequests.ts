@@ -10,7 +10,7 @@ import type { Network } from '@/platform/network';
 import type { ApiClient } from './apiClient';
 import { emptyReplySchema, sendRequest, type ApiRequest } from './sendRequest';
 
-/** These routes wait for the mail server or erase a whole account, so they get more than the default. */
+/** Longer than the default, because a request may wait for the mail server or erase an account. */
 const TIMEOUT_MS = 40_000;
 
 function buildRequest(

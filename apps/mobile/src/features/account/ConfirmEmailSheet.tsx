@@ -29,14 +29,8 @@ const DESCRIPTION_KEYS = {
   error: 'auth.confirmEmail.notSent',
 } as const;
 
-interface ConfirmEmailSheetProps {
-  /** Runs after `onClose`, once the confirmed profile has been pulled. */
-  onConfirmed?: () => void;
-  onClose: () => void;
-}
-
 /** Mails a code when it opens, and confirms the address with it. */
-export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetProps) {
+export function ConfirmEmailSheet({ onClose }: { onClose: () => void }) {
   const account = useAccount();
   const { email } = useProfile();
   const { mutate: requestCode, status, error } = useRequestVerificationCode();
@@ -50,7 +44,6 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
       await confirmEmail(account, code);
       showToast(translate('auth.confirmEmail.confirmed'));
       onClose();
-      onConfirmed?.();
     },
     { errorFields: { invalid_code: 'code', code_expired: 'code' } },
   );
@@ -64,7 +57,7 @@ export function ConfirmEmailSheet({ onConfirmed, onClose }: ConfirmEmailSheetPro
   return (
     <Sheet title={translate('auth.confirmEmail.title')} onClose={onClose}>
       <SheetDescription>{translate(DESCRIPTION_KEYS[status], { email })}</SheetDescription>
-      <CodeField control={form.control} name="code" onSubmitEditing={submitForm} />
+      <CodeField control={form.control} name="code" onComplete={submitForm} />
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
       <FormError control={form.control} />
       <View style={styles.buttons}>

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { FieldMessage } from '@/components/forms/FieldMessage';
+import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Section } from '@/components/lists/Section';
@@ -62,11 +62,11 @@ export function ProfileScreen() {
           <ListRow
             icon="mail-outline"
             iconColor="primary"
-            title={translate(emailVerified ? 'auth.email' : 'auth.confirmEmail.title')}
+            title={translate(
+              emailVerified ? 'settings.profile.confirmedEmail' : 'auth.confirmEmail.title',
+            )}
             subtitle={email}
-            trailing={
-              emailVerified ? <Badge label={translate('settings.profile.confirmed')} /> : undefined
-            }
+            trailing={emailVerified ? <Icon name="checkmark-circle" color="primary" /> : undefined}
             onPress={emailVerified ? undefined : () => setOpenSheet('email')}
           />
           <ListRow

@@ -4,25 +4,24 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import { View } from 'react-native';
 
 import { FieldMessage } from '@/components/forms/FieldMessage';
-import { TextInput, type TextInputProps } from '@/components/forms/TextInput';
+import { TextInput } from '@/components/forms/TextInput';
 import { Text } from '@/components/Text';
 import { createStyleHook } from '@/components/theme/ThemeProvider';
 import { CORNER_RADIUS, SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 
-interface CodeFieldProps<Values extends FieldValues, Output> extends Pick<
-  TextInputProps,
-  'onSubmitEditing'
-> {
+interface CodeFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Runs when the last digit is entered. The number pad of iOS has no Return key. */
+  onComplete: () => unknown;
 }
 
 /** Shows a box for each digit. One invisible input covers them, so that paste and autofill work. */
 export function CodeField<Values extends FieldValues, Output>({
   control,
   name,
-  onSubmitEditing,
+  onComplete,
 }: CodeFieldProps<Values, Output>) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -32,6 +31,12 @@ export function CodeField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const code: string = value;
   const cursorIndex = Math.min(code.length, MAILED_CODE_LENGTH - 1);
+
+  function changeCode(text: string) {
+    const nextCode = applyCodeInput(code, text);
+    onChange(nextCode);
+    if (nextCode !== code && nextCode.length === MAILED_CODE_LENGTH) onComplete();
+  }
 
   return (
     <View>
@@ -53,10 +58,9 @@ export function CodeField<Values extends FieldValues, Output>({
           ref={ref}
           aria-label={translate('auth.code.label')}
           value={code}
-          onChangeText={(text) => onChange(applyCodeInput(code, text))}
+          onChangeText={changeCode}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          onSubmitEditing={onSubmitEditing}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

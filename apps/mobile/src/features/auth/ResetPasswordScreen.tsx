@@ -37,7 +37,7 @@ function ResetPasswordForm({ email }: { email: string }) {
       // The code is used up, so a failed sign-in is repeated on the Sign in screen and not here.
       await auth.signIn({ email, password: request.password }).catch(returnToSignIn);
     },
-    { errorFields: { invalid_code: 'code', code_expired: 'code' } },
+    { errorFields: { invalid_code: 'code' } },
   );
 
   async function resendCode() {
@@ -62,11 +62,7 @@ function ResetPasswordForm({ email }: { email: string }) {
       onSubmit={submitForm}
       link={<ResendCodeLink isSending={isResending} onPress={resendCode} />}
     >
-      <CodeField
-        control={form.control}
-        name="code"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <CodeField control={form.control} name="code" onComplete={() => form.setFocus('password')} />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
     </AuthFormScreen>
   );

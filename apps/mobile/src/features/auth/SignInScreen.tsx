@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInRequestSchema } from '@longarc/core/api/auth';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -16,11 +16,15 @@ import { AuthFormScreen } from './AuthFormScreen';
 import { AuthLink } from './AuthLink';
 
 export function SignInScreen() {
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({
     resolver: zodResolver(signInRequestSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email, password: '' },
   });
-  const submitForm = useFormSubmit(form, useAuthService().signIn);
+  const submitForm = useFormSubmit(form, useAuthService().signIn, {
+    errorFields: { invalid_credentials: 'password' },
+  });
+  const getEmailParams = () => ({ email: form.getValues('email') });
 
   return (
     <AuthFormScreen
@@ -33,7 +37,7 @@ export function SignInScreen() {
         <AuthLink
           question={translate('auth.signIn.noAccount')}
           label={translate('auth.welcome.createAccount')}
-          onPress={() => router.replace('/sign-up')}
+          onPress={() => router.replace({ pathname: '/sign-up', params: getEmailParams() })}
         />
       }
     >
@@ -42,6 +46,7 @@ export function SignInScreen() {
         name="email"
         label={translate('auth.email')}
         {...EMAIL_INPUT_PROPS}
+        textContentType="username"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -59,12 +64,7 @@ export function SignInScreen() {
         variant="plain"
         size="small"
         label={translate('auth.signIn.forgotPassword')}
-        onPress={() =>
-          router.navigate({
-            pathname: '/forgot-password',
-            params: { email: form.getValues('email') },
-          })
-        }
+        onPress={() => router.navigate({ pathname: '/forgot-password', params: getEmailParams() })}
         style={styles.forgotPassword}
       />
     </AuthFormScreen>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { DEFAULT_MINIMUM_AGE, getMinimumAge } from '@longarc/core/accounts/minimumAge';
 import { signUpRequestSchema } from '@longarc/core/api/auth';
 import { getLocales } from 'expo-localization';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
@@ -18,10 +18,11 @@ import { CountryField } from './CountryField';
 
 export function SignUpScreen() {
   const { clock } = useDependencies();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({
     resolver: zodResolver(signUpRequestSchema),
     defaultValues: {
-      email: '',
+      email,
       password: '',
       country: getLocales()[0].regionCode ?? '',
       ageConfirmed: false,
@@ -54,7 +55,9 @@ export function SignUpScreen() {
         <AuthLink
           question={translate('auth.signUp.hasAccount')}
           label={translate('auth.signIn.submit')}
-          onPress={() => router.replace('/sign-in')}
+          onPress={() =>
+            router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } })
+          }
         />
       }
     >
@@ -63,6 +66,7 @@ export function SignUpScreen() {
         name="email"
         label={translate('auth.email')}
         {...EMAIL_INPUT_PROPS}
+        textContentType="username"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -82,6 +86,7 @@ export function SignUpScreen() {
         onChange={selectCountry}
       />
       <AgeCheckbox
+        ref={ageConfirmed.field.ref}
         age={DEFAULT_MINIMUM_AGE}
         isChecked={ageConfirmed.field.value}
         error={ageConfirmed.fieldState.error?.message}
@@ -89,6 +94,7 @@ export function SignUpScreen() {
       />
       {minimumAge > DEFAULT_MINIMUM_AGE && (
         <AgeCheckbox
+          ref={confirmedAge.field.ref}
           age={minimumAge}
           isChecked={confirmedAge.field.value === minimumAge}
           error={confirmedAge.fieldState.error?.message}

@@ -12,17 +12,19 @@ import { useAuthState } from '@/state/AppContext';
 
 export function WelcomeScreen() {
   const { signOutReason } = useAuthState();
+  const isSignInExpired = signOutReason === 'expired';
   return (
     <ScrollScreen
       appearance="gradient"
       footer={
         <>
           <Button
+            variant={isSignInExpired ? 'secondary' : 'primary'}
             label={translate('auth.welcome.createAccount')}
             onPress={() => router.navigate('/sign-up')}
           />
           <Button
-            variant="secondary"
+            variant={isSignInExpired ? 'primary' : 'secondary'}
             label={translate('auth.signIn.submit')}
             onPress={() => router.navigate('/sign-in')}
           />
@@ -38,7 +40,7 @@ export function WelcomeScreen() {
           {translate('auth.welcome.tagline')}
         </Text>
       </View>
-      {signOutReason === 'expired' && <Banner message={translate('auth.welcome.expired')} />}
+      {isSignInExpired && <Banner message={translate('auth.welcome.expired')} />}
       {signOutReason === 'accountDeleted' && (
         <Banner
           tone="primary"
@@ -51,7 +53,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACE.xl },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   name: { marginTop: 40, marginBottom: SPACE.sm },
   tagline: { fontSize: 18, lineHeight: 27 },
 });

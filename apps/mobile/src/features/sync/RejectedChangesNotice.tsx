@@ -37,6 +37,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginHorizontal: SPACE.lg,
     marginBottom: SPACE.md,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
     borderRadius: CORNER_RADIUS.control,
     backgroundColor: colors.warningContainer,
   },

@@ -44,7 +44,7 @@ export function SyncStatusCard() {
       <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={30} color={foreground} />
       </View>
-      <Text variant="title" aria-live="polite">
+      <Text variant="title" align="center" aria-live="polite">
         {translate(`sync.states.${syncState}`)}
       </Text>
       {sentences.length > 0 && (

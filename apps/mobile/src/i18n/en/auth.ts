@@ -5,7 +5,7 @@ export const auth = {
   welcome: {
     tagline: 'See today’s focus add up\nto the goals that take months.',
     createAccount: 'Create an account',
-    expired: 'You were signed out. Sign in again, and anything you changed here will sync.',
+    expired: 'You were signed out. Sign in again to sync your changes.',
     accountDeleted: 'Your account and its data have been deleted.',
   },
   signUp: {
@@ -37,7 +37,7 @@ export const auth = {
     sent: 'We sent a code to %{email}. It works for 15 minutes.',
     notSent: 'We couldn’t send a code to %{email} just now.',
     submit: 'Confirm',
-    confirmed: 'Your e-mail is confirmed.',
+    confirmed: 'E-mail confirmed',
   },
   forgotPassword: {
     title: 'Forgot your password?',

@@ -13,7 +13,7 @@ export const settings = {
     nameTitle: 'Your name',
     nameHint: 'People in your teams see this name.',
     signIn: 'Signing in',
-    confirmed: 'Confirmed',
+    confirmedEmail: 'Confirmed e-mail',
     confirmHint: 'Team invitations need a confirmed e-mail.',
   },
   timeZone: {
@@ -31,7 +31,7 @@ export const settings = {
     title: 'Change password',
     description: 'You’ll stay signed in here, and be signed out on your other devices.',
     current: 'Current password',
-    forgottenHint: 'Forgot it? Sign out, then choose “Forgot password?”.',
+    forgottenHint: 'Forgot it? Sign out, then reset it by e-mail.',
     submit: 'Save password',
     changed: 'Password changed',
   },
@@ -122,7 +122,7 @@ export const settings = {
       },
       deletedAccount: {
         title: 'When you delete your account',
-        text: 'Your data is erased from the server and from this phone. Work that you shared stays with its team. Other phones are signed out, and keep a copy until Longarc is removed from them.',
+        text: 'Your data is erased from the server and this phone, and from your other signed-in phones when they next connect. Work that you shared stays with its team.',
       },
     },
   },

@@ -109,17 +109,15 @@ describe('the offer to switch time zone', () => {
 });
 
 it('confirms the address with a code pasted after a wrong one', async () => {
-  const onConfirmed = jest.fn();
-  await renderScreen(await createSignedInApp(), () => (
-    <ConfirmEmailSheet onConfirmed={onConfirmed} onClose={() => {}} />
-  ));
+  const onClose = jest.fn();
+  await renderScreen(await createSignedInApp(), () => <ConfirmEmailSheet onClose={onClose} />);
   await screen.findByText(/We sent a code/);
 
   await userEvent.paste(screen.getByLabelText('Code'), '111111');
+  await screen.findByText('That code doesn’t match.');
   await userEvent.paste(screen.getByLabelText('Code'), `111111 ${TEST_CODE}`);
-  await pressButton('Confirm');
 
-  await waitFor(() => expect(onConfirmed).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
 it('explains a wrong password when deleting the account', async () => {
