@@ -1,3 +1,4 @@
+import { createSeedBatch } from '@longarc/dev/seed/seedBatch';
 import {
   addMember,
   confirmAddress,
@@ -8,13 +9,30 @@ import { expect } from '@playwright/test';
 
 import { createUser, createUserWithHistory } from '../support/accounts';
 import { captureScreen, captureWithText } from '../support/captureScreen';
+import { getSeedOptions } from '../support/environment';
 import { openTab, pressButton, skipTime, test } from '../support/fixtures';
+import { failSqliteQueries, holdSqliteRequests } from '../support/sqliteFaults';
 import { closeSheet } from '../support/tasks';
 import { addSeedTeams, createAdvancedUser, openProjects, pressRow } from '../support/teams';
 
 const LONG_NAME =
   'The interdepartmental working group on long-term archives, catalogues and reading rooms';
 const DAY_SEC = 24 * 60 * 60;
+
+/** Creates a team of two, and a project whose tasks are due today and assigned to the member. */
+async function createAssignments(projectName, titles) {
+  const owner = await createUser(undefined, 'Ilse');
+  const member = await createAdvancedUser();
+  const teamId = await createTeam(owner, 'Reading group');
+  await addMember(owner, teamId, member);
+  const batch = createSeedBatch(getSeedOptions());
+  const projectId = batch.addRow('project', { name: projectName, teamId });
+  for (const title of titles) {
+    batch.addRow('task', { title, projectId, assigneeId: member.profile.id, dueDate: batch.today });
+  }
+  await owner.pushChanges(batch.changes);
+  return { owner, member, teamId, projectId };
+}
 
 test('projects', async ({ openDevice }) => {
   const { owner } = await addSeedTeams(await createUserWithHistory());
@@ -85,9 +103,7 @@ test('team menus', async ({ openDevice }) => {
   await pressRow(page, 'kai@example.com');
   await captureWithText(page, 'Withdraw invitation', 'team-invitation-menu');
   await closeSheet(page);
-  await pressButton(page, 'Options for Noor');
-  await captureWithText(page, 'Remove from team', 'team-member-menu');
-  await pressButton(page, 'Remove from team');
+  await pressButton(page, 'Remove Noor');
   await captureWithText(page, 'Remove Noor?', 'team-remove-member');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Team options');
@@ -108,6 +124,68 @@ test('team of a member', async ({ openDevice }) => {
   await captureWithText(page, 'Private team', 'team-member');
   await owner.request('DELETE', `/teams/${teamId}`);
   await captureWithText(page, 'This team is no longer here', 'team-missing');
+});
+
+test('thousands of assigned tasks', async ({ openDevice }) => {
+  const titles = Array.from({ length: 2_000 }, (_, index) => `Catalogue box ${index + 1}`);
+  const { member, projectId } = await createAssignments('Archive', titles);
+  const page = await openDevice(member);
+
+  await pressRow(page, 'Inbox');
+  await captureWithText(page, 'Assigned to you', 'inbox-thousands');
+  await page.goto(`/project/${projectId}`);
+  await captureWithText(page, 'To do', 'project-thousands');
+});
+
+test('long titles, and a project deleted elsewhere', async ({ openDevice }) => {
+  const title = `${LONG_NAME}. `.repeat(3).slice(0, 200);
+  const { owner, member, teamId, projectId } = await createAssignments(LONG_NAME, [title]);
+  const page = await openDevice(member);
+
+  await pressButton(page, 'Inbox, 1 unread');
+  await captureWithText(page, 'Assigned to you', 'inbox-long-title');
+  await page.goto(`/project/${projectId}`);
+  await captureWithText(page, '0 of 1 done', 'project-long-title');
+  await owner.request('DELETE', `/teams/${teamId}`);
+  await captureWithText(page, 'This project is no longer here', 'project-missing');
+});
+
+test('slow and failed invitation requests', async ({ openDevice }) => {
+  const { owner } = await addSeedTeams(await createUser());
+  const page = await openDevice(owner);
+
+  await page.route('**/inbox', (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, 'Inbox, 3 unread');
+  await captureWithText(page, 'It couldn’t be opened just now.', 'inbox-invitation-error');
+  await page.unroute('**/inbox');
+  await pressButton(page, 'Try again');
+  // A route that is never answered keeps the request pending.
+  await page.route('**/accept', () => {});
+  await pressButton(page, 'Accept');
+  await captureScreen(page, 'inbox-accepting');
+});
+
+test.describe('with SQLite faults', () => {
+  test.use({ allowsConsoleErrors: true });
+
+  for (const { name, scope, title } of [
+    { name: 'project', scope: 'Shared', title: 'Website relaunch' },
+    { name: 'team', scope: 'Teams', title: 'Studio North' },
+  ]) {
+    test(`${name} failing and loading`, async ({ openDevice }) => {
+      const { owner } = await addSeedTeams(await createUser());
+      const page = await openDevice(owner);
+      await openProjects(page, scope);
+      await expect(page.getByRole('button', { name: `${title},` })).toBeVisible();
+
+      await page.evaluate(failSqliteQueries);
+      await pressRow(page, title);
+      await captureWithText(page, 'Try again', `${name}-load-error`);
+      await page.evaluate(holdSqliteRequests);
+      await pressButton(page, 'Try again');
+      await captureScreen(page, `${name}-loading`);
+    });
+  }
 });
 
 test('inbox with items', async ({ openDevice }) => {

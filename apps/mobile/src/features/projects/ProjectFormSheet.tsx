@@ -62,6 +62,13 @@ export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFor
     <Sheet
       title={project ? translate('projects.form.editTitle') : creationTitle}
       hasUnsavedChanges={isDirty}
+      footer={
+        <SubmitButton
+          control={control}
+          label={translate(project ? 'common.actions.save' : 'projects.form.create')}
+          onPress={submitForm}
+        />
+      }
       onClose={onClose}
     >
       <FormTextField
@@ -93,11 +100,6 @@ export function ProjectFormSheet({ project, teamId = null, onClose }: ProjectFor
           onSelect={lifeAreaField.onChange}
         />
       )}
-      <SubmitButton
-        control={control}
-        label={translate(project ? 'common.actions.save' : 'projects.form.create')}
-        onPress={submitForm}
-      />
     </Sheet>
   );
 }

@@ -18,6 +18,9 @@ export function ProjectMenuButton({ project }: { project: ProjectDetail }) {
   const deleteProject = useDeleteProject(navigateBack);
   const { id, teamId, archived } = project;
   const canDelete = profile.id === project.ownerId || profile.id === project.teamOwnerId;
+  const archiveDescription = translate(
+    teamId ? 'projects.menu.archiveSharedDescription' : 'projects.menu.archiveDescription',
+  );
 
   return (
     <>
@@ -47,7 +50,7 @@ export function ProjectMenuButton({ project }: { project: ProjectDetail }) {
               },
             {
               label: translate(archived ? 'common.actions.restore' : 'common.actions.archive'),
-              description: archived ? undefined : translate('projects.menu.archiveDescription'),
+              description: archived ? undefined : archiveDescription,
               icon: 'archive-outline',
               onPress: () => updateProject.mutate({ id, archived: !archived }),
             },

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/progress/ProgressBar';
 import { PageTitle } from '@/components/screen/PageTitle';
 import { Text } from '@/components/Text';
@@ -43,15 +42,7 @@ export function ProjectOverview({ project }: { project: ProjectDetail }) {
           ]}
         />
       )}
-      {project.openTaskCount + project.doneTaskCount > 0 ? (
-        <ProgressCard project={project} />
-      ) : (
-        <EmptyState
-          icon="checkbox-outline"
-          title={translate('projects.noTasks')}
-          message={translate('projects.detail.emptyMessage')}
-        />
-      )}
+      {project.openTaskCount + project.doneTaskCount > 0 && <ProgressCard project={project} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { SectionHeader } from '@/components/lists/Section';
 import { SectionedList } from '@/components/lists/SectionedList';
 import { useBottomBarRegistration } from '@/components/overlays/bottomBars';
@@ -44,6 +45,17 @@ export function ProjectTaskList({ project }: { project: ProjectDetail }) {
           <SectionedList
             items={tasks}
             header={overview}
+            ListEmptyComponent={
+              <EmptyState
+                icon="checkbox-outline"
+                title={translate('projects.noTasks')}
+                message={translate(
+                  project.teamId
+                    ? 'projects.detail.emptySharedMessage'
+                    : 'projects.detail.emptyMessage',
+                )}
+              />
+            }
             getSectionKey={({ status }) => status}
             renderSectionHeader={({ status }) => (
               <SectionHeader

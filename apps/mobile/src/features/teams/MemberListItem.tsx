@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/lists/ListRow';
 import { requestConfirmation } from '@/components/overlays/dialogs';
-import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { showToast } from '@/components/overlays/toasts';
 import { SPACE } from '@/components/theme/tokens';
 import type { MemberSummary } from '@/data/repositories/teams';
@@ -31,15 +29,14 @@ export function MemberListItem({
       title={formatMemberName(member, userId)}
       subtitle={joinDetails([translate(`teams.roles.${member.role}`), formatWorkload(member)])}
       leading={<Avatar name={member.displayName} size={32} />}
-      trailing={canRemove && <MemberMenuButton member={member} />}
+      trailing={canRemove && <RemoveMemberButton member={member} />}
       style={styles.row}
     />
   );
 }
 
-function MemberMenuButton({ member }: { member: MemberSummary }) {
+function RemoveMemberButton({ member }: { member: MemberSummary }) {
   const name = member.displayName;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const removeMember = useRemoveMember(() =>
     showToast(translate('teams.member.removed', { name })),
   );
@@ -56,28 +53,12 @@ function MemberMenuButton({ member }: { member: MemberSummary }) {
   }
 
   return (
-    <>
-      <IconButton
-        variant="plain"
-        icon="ellipsis-horizontal"
-        label={translate('teams.member.options', { name })}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen && (
-        <MenuSheet
-          title={name}
-          items={[
-            {
-              label: translate('teams.member.remove'),
-              icon: 'person-remove-outline',
-              isDestructive: true,
-              onPress: confirmRemoval,
-            },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
-    </>
+    <IconButton
+      variant="plain"
+      icon="remove-circle-outline"
+      label={translate('teams.member.remove', { name })}
+      onPress={confirmRemoval}
+    />
   );
 }
 

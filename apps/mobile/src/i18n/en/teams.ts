@@ -46,8 +46,7 @@ export const teams = {
     done: 'Team deleted',
   },
   member: {
-    options: 'Options for %{name}',
-    remove: 'Remove from team',
+    remove: 'Remove %{name}',
     removeTitle: 'Remove %{name}?',
     removeMessage:
       'They’ll lose access to the team’s projects, and their open tasks will be unassigned.',
