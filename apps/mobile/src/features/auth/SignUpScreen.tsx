@@ -3,7 +3,7 @@ import { DEFAULT_MINIMUM_AGE, getMinimumAge } from '@longarc/core/accounts/minim
 import { signUpRequestSchema } from '@longarc/core/api/auth';
 import { getLocales } from 'expo-localization';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm } from 'react-hook-form';
 
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/forms/inputPresets';
 import { FormTextField } from '@/components/forms/TextField';
@@ -35,13 +35,11 @@ export function SignUpScreen() {
     errorFields: { email_taken: 'email' },
   });
   const country = useController({ control, name: 'country' });
-  const ageConfirmed = useController({ control, name: 'ageConfirmed' });
-  const confirmedAge = useController({ control, name: 'confirmedAge' });
   const minimumAge = getMinimumAge(country.field.value);
 
   function selectCountry(countryCode: string) {
     country.field.onChange(countryCode);
-    confirmedAge.field.onChange(DEFAULT_MINIMUM_AGE);
+    form.resetField('confirmedAge');
   }
 
   return (
@@ -85,22 +83,32 @@ export function SignUpScreen() {
         error={country.fieldState.error?.message}
         onChange={selectCountry}
       />
-      <AgeCheckbox
-        ref={ageConfirmed.field.ref}
-        age={DEFAULT_MINIMUM_AGE}
-        isChecked={ageConfirmed.field.value}
-        error={ageConfirmed.fieldState.error?.message}
-        onChange={ageConfirmed.field.onChange}
+      <Controller
+        control={control}
+        name="ageConfirmed"
+        render={({ field: { ref, value, onChange }, fieldState }) => (
+          <AgeCheckbox
+            ref={ref}
+            age={DEFAULT_MINIMUM_AGE}
+            isChecked={value}
+            error={fieldState.error?.message}
+            onChange={onChange}
+          />
+        )}
       />
       {minimumAge > DEFAULT_MINIMUM_AGE && (
-        <AgeCheckbox
-          ref={confirmedAge.field.ref}
-          age={minimumAge}
-          isChecked={confirmedAge.field.value === minimumAge}
-          error={confirmedAge.fieldState.error?.message}
-          onChange={(isChecked) =>
-            confirmedAge.field.onChange(isChecked ? minimumAge : DEFAULT_MINIMUM_AGE)
-          }
+        <Controller
+          control={control}
+          name="confirmedAge"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <AgeCheckbox
+              ref={ref}
+              age={minimumAge}
+              isChecked={value === minimumAge}
+              error={fieldState.error?.message}
+              onChange={(isChecked) => onChange(isChecked ? minimumAge : DEFAULT_MINIMUM_AGE)}
+            />
+          )}
         />
       )}
     </AuthFormScreen>
