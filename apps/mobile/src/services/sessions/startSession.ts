@@ -26,9 +26,10 @@ import type { Account } from '../auth/account';
 
 const REPEATED_START_WINDOW_MS = 3_000;
 
-interface StartCallbacks {
+interface StartOptions {
+  source?: FocusSession['source'];
   /** Runs as soon as the timer has started on this device, before the server answers. */
-  onStarted: () => void;
+  onStarted?: () => void;
   /** Asks the user. True finishes `activeSession` and keeps the new one; false does the opposite. */
   confirmFinish: (activeSession: SessionSummary) => Promise<boolean>;
 }
@@ -40,7 +41,7 @@ interface StartCallbacks {
 export async function startSession(
   account: Account,
   setup: SessionSetup,
-  { onStarted, confirmFinish }: StartCallbacks,
+  { source = 'phone', onStarted, confirmFinish }: StartOptions,
 ): Promise<void> {
   const { store, sync, dependencies } = account;
   const localSession = await store.read(findActiveSession);
@@ -55,9 +56,9 @@ export async function startSession(
         await runSessionAction(transaction, { id: localSession.id, action: 'finish' });
       // A concurrent start, or a pull since the read above, may have added an active session.
       if (await findActiveSession(transaction)) return null;
-      return insertRunningSession(transaction, { ...setup, id, source: 'phone' });
+      return insertRunningSession(transaction, { ...setup, id, source });
     });
-    onStarted();
+    onStarted?.();
     if (!session) return;
 
     const remoteSession = await claimActiveSession(account, session);
@@ -101,7 +102,7 @@ async function resolveConflict(
   { store }: Account,
   session: FocusSession,
   remoteSession: FocusSession,
-  confirmFinish: StartCallbacks['confirmFinish'],
+  confirmFinish: StartOptions['confirmFinish'],
 ): Promise<void> {
   const otherSession = await store.write(async (transaction) => {
     await storeIfUnknown(transaction, remoteSession);
