@@ -19,6 +19,9 @@ export class ApiError extends UserError {
 
 /** No reply of the API arrived: no connection, a timeout, or a page of a proxy or captive portal. */
 export class NetworkError extends UserError {
+  /** False when a proxy answered that the server is down. */
+  readonly isOffline: boolean;
+
   constructor(
     cause: unknown,
     /** The status of the page that arrived instead, if one did. */
@@ -26,7 +29,9 @@ export class NetworkError extends UserError {
     /** The value of that page's `Retry-After`, or 0. */
     readonly retryAfterMs = 0,
   ) {
-    super(translate('common.errors.network'), { cause });
+    const isOffline = status === undefined || status < 500;
+    super(translate(isOffline ? 'common.errors.network' : 'common.errors.serverDown'), { cause });
+    this.isOffline = isOffline;
   }
 }
 

@@ -74,6 +74,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   errors: {
+    serverDown: 'Longarc’s server isn’t answering. Try again in a moment.',
     network: 'Longarc can’t connect right now. Check your connection and try again.',
     unexpected: 'That didn’t work. Please try again.',
     rowMissing: 'This is no longer available.',

@@ -90,7 +90,7 @@ export function createSyncClient(
   function handleFailure(error: unknown) {
     status.setState({
       isSyncing: false,
-      isOffline: error instanceof NetworkError,
+      isOffline: error instanceof NetworkError && error.isOffline,
       errorMessage: getErrorMessage(error),
     });
     if (!isExpectedError(error)) reportError(error);

@@ -41,6 +41,15 @@ describe('a Retry-After of two minutes', () => {
   });
 });
 
+it('does not report a proxy’s 503 as being offline', async () => {
+  const { server, account } = await createSignedInApp();
+  server.routes['GET /sync/pull'] = () => ({ status: 503, body: 'Service Unavailable' });
+
+  await expect(account.sync.syncNow()).rejects.toThrow('server isn’t answering');
+
+  expect(account.sync.status.getState().isOffline).toBe(false);
+});
+
 describe('data from a newer server', () => {
   const profileInUnknownZone = { ...buildProfile(), displayName: 'Ada', timezone: 'Mars/Gale' };
 
