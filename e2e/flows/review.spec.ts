@@ -41,9 +41,7 @@ test('acceptance 12: the weekly reminder arrives on Sunday at 18:00, and saving 
   ).toBeVisible();
 });
 
-test('a weekly reminder that starts the app days later opens its own week', async ({
-  openDevice,
-}) => {
+async function openWithWeeklyReminder(openDevice) {
   const user = await createUser();
   const row = {
     ...user.profile,
@@ -54,11 +52,29 @@ test('a weekly reminder that starts the app days later opens its own week', asyn
   const page = await openDevice(user, WITH_PANEL);
   await setNotificationState(page, { permission: 'granted' });
   await waitForPendingNotification(page, WEEKLY_TITLE);
+  return page;
+}
+
+test('a weekly reminder that starts the app days later opens its own week', async ({
+  openDevice,
+}) => {
+  const page = await openWithWeeklyReminder(openDevice);
   await setDeviceTime(page, '2027-01-22T08:00:00Z');
 
   await pressButton(page, 'Cold start');
 
   await expect(page.getByText('11 – 17 January')).toBeVisible();
+});
+
+test('a tapped reminder closes the sheet that was open', async ({ openDevice }) => {
+  const page = await openWithWeeklyReminder(openDevice);
+  await setDeviceTime(page, '2027-01-17T18:01:00Z');
+  await page.getByRole('button', { name: 'Add a task' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.getByRole('button', { name: WEEKLY_TITLE }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a draft survives closing the editor and restarting the app', async ({ openDevice }) => {

@@ -1,4 +1,4 @@
-import { matchesSearch } from '@longarc/core/text/names';
+import { matchesSearch, normalizeSearchText } from '@longarc/core/text/names';
 import { useState, type ReactNode } from 'react';
 
 import { OptionList, type OptionListProps } from '../forms/OptionList';
@@ -41,9 +41,11 @@ export function OptionSheet<Value>({
 
 function SearchableOptionList<Value>({ options, ...listProps }: OptionListProps<Value>) {
   const [searchTerm, setSearchTerm] = useState('');
-  const matchingOptions = options.filter(({ label, keywords = '' }) =>
-    matchesSearch(`${label} ${keywords}`, searchTerm),
-  );
+  const getRank = ({ label }: { label: string }) =>
+    normalizeSearchText(label).startsWith(normalizeSearchText(searchTerm)) ? 0 : 1;
+  const matchingOptions = options
+    .filter(({ label, keywords = '' }) => matchesSearch(`${label} ${keywords}`, searchTerm))
+    .sort((a, b) => getRank(a) - getRank(b));
   return (
     <>
       <SearchField value={searchTerm} onChangeText={setSearchTerm} />

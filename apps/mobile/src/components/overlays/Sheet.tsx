@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,6 +61,12 @@ export function Sheet({
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose, theme) : onClose());
   useBackButton(requestClose, !isCovered);
   useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  // A link or a notification can open another screen under the sheet.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!hasUnsavedChanges) return navigation.addListener('blur', onClose);
+  }, [navigation, hasUnsavedChanges, onClose]);
 
   return (
     <Portal>
@@ -136,6 +143,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     boxShadow: `0 -1px 0 ${colors.separator}`,
   },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
-  footer: { padding: SPACE.lg, paddingTop: SPACE.md, backgroundColor: colors.background },
+  footer: {
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    paddingTop: SPACE.md,
+    backgroundColor: colors.background,
+  },
   title: { paddingHorizontal: SPACE.xs },
 }));

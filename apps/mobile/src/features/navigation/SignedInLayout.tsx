@@ -2,6 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
 import { useAuthState } from '@/state/AppContext';
 
+import { SessionPrompts } from '../focus/prompts/SessionPrompts';
 import { SetupGate } from '../onboarding/SetupGate';
 import { AccountProviders } from './AccountProviders';
 import { usePendingLinkNavigation } from './pendingLink';
@@ -23,6 +24,7 @@ export function SignedInLayout() {
     <AccountProviders key={account.userId} account={account}>
       <SetupGate>
         <MainStack />
+        <SessionPrompts />
       </SetupGate>
     </AccountProviders>
   );

@@ -4,7 +4,6 @@ import { useBottomBarRegistration } from '@/components/overlays/bottomBars';
 import { FloatingBarHeightContext } from '@/components/screen/bottomInset';
 import { useTabBarLayout } from '@/state/tabBarLayout';
 
-import { SessionPrompts } from '../focus/prompts/SessionPrompts';
 import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout() {
@@ -17,7 +16,6 @@ export function TabsLayout() {
           <Tabs.Screen key={routeName} name={routeName} />
         ))}
       </Tabs>
-      <SessionPrompts />
     </FloatingBarHeightContext>
   );
 }

@@ -1,4 +1,6 @@
 import { FormError } from '@/components/forms/FormError';
+import { QueryView } from '@/components/QueryView';
+import { ListSkeleton } from '@/components/Skeleton';
 import { useProjects } from '@/queries/projects';
 
 import { TaskDetailFields } from './TaskDetailFields';
@@ -7,20 +9,27 @@ import { TaskTextFields } from './TaskTextFields';
 import type { TaskForm } from './useTaskForm';
 
 export function TaskFields({ taskForm, isCreator }: { taskForm: TaskForm; isCreator: boolean }) {
-  const { data: projects = [] } = useProjects();
-  const findProject = (projectId: string | null) => projects.find(({ id }) => id === projectId);
+  const projectsQuery = useProjects();
+  const findProject = (projectId: string | null) =>
+    projectsQuery.data?.find(({ id }) => id === projectId);
   const project = findProject(taskForm.values.projectId);
   const initialTeamId = findProject(taskForm.initialValues.projectId)?.teamId;
   return (
     <>
       <FormError control={taskForm.form.control} />
       <TaskTextFields taskForm={taskForm} />
-      <TaskDetailFields
-        taskForm={taskForm}
-        project={project}
-        requiredTeamId={isCreator ? null : initialTeamId}
-      />
-      <TaskPlanFields taskForm={taskForm} isShared={Boolean(project?.teamId)} />
+      <QueryView query={projectsQuery} skeleton={<ListSkeleton rowCount={4} />}>
+        {() => (
+          <>
+            <TaskDetailFields
+              taskForm={taskForm}
+              project={project}
+              requiredTeamId={isCreator ? null : initialTeamId}
+            />
+            <TaskPlanFields taskForm={taskForm} isShared={Boolean(project?.teamId)} />
+          </>
+        )}
+      </QueryView>
     </>
   );
 }
