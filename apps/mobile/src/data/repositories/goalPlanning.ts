@@ -3,7 +3,7 @@ import type { DayPlanItem } from '@longarc/core/goals/dayPlan';
 import { LIMITS } from '@longarc/core/limits';
 import type { RepeatRule, Task } from '@longarc/core/rows/task';
 import { getFirstMatchingDate } from '@longarc/core/tasks/repeat';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { translate } from '@/i18n/translate';
 
@@ -20,7 +20,7 @@ interface DailyActionValues extends Pick<Task, 'title' | 'estimateMin'> {
 }
 
 /**
- * Creates a task that repeats on `weekdays`, and returns its first date. A repeating task of the
+ * Creates a task that repeats on `weekdays`, and returns its first date. An open task of the
  * goal with the same title is rescheduled instead, so that planning again adds no duplicate.
  */
 export async function saveDailyAction(
@@ -30,9 +30,7 @@ export async function saveDailyAction(
   const existingTask = await transaction.db
     .select({ id: tasks.id, plannedDate: tasks.plannedDate })
     .from(tasks)
-    .where(
-      and(isOpenActionOf(values.goalId), isNotNull(tasks.repeat), eq(tasks.title, values.title)),
-    )
+    .where(and(isOpenActionOf(values.goalId), eq(tasks.title, values.title)))
     .get();
   // A series that has moved past `today` does not return to it.
   const isPastToday = (existingTask?.plannedDate ?? today) > today;

@@ -195,6 +195,18 @@ describe('planning', () => {
     ]);
   });
 
+  it('turns a single action of the same title into the daily action', async () => {
+    const task = buildTask({ goalId, title: 'Write', plannedDate: TODAY });
+    const store = await createStore({ task: [task] });
+    const values = { goalId, title: 'Write', estimateMin: 45, weekdays: [4, 5], today: TODAY };
+
+    await store.write((transaction) => saveDailyAction(transaction, values));
+
+    expect(await store.read((context) => listGoalActions(context, goalId, 5))).toMatchObject([
+      { id: task.id, plannedDate: TODAY, repeat: { weekdays: [4, 5] } },
+    ]);
+  });
+
   it('moves the next action of a goal to today', async () => {
     const task = buildTask({ goalId, plannedDate: '2027-01-20' });
 
