@@ -1,3 +1,5 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
 import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
 import { getZonedDate, getZonedInstant, getZonedTime } from '../dates/timeZone';
 import { LIMITS } from '../limits';
@@ -80,12 +82,17 @@ export function setPeriodStart(
   return startedAt < period.endedAt ? { ...period, startedAt } : movePeriod(period, startTime);
 }
 
-/** Sets the end to `time` (`HH:mm`). A time of day before that of the start is on the next day. */
+/**
+ * Sets the end to `time` (`HH:mm`). A time of day before that of the start is on the next day.
+ * Pauses that cannot fit before the new end came after it, so `pausedTotalSec` becomes 0.
+ */
 export function setPeriodEnd(period: SessionPeriod, time: string, timeZone: string): SessionPeriod {
   const startDate = getZonedDate(period.startedAt, timeZone);
   const isNextDay = time < getZonedTime(period.startedAt, timeZone);
   const endDate = isNextDay ? addCalendarDays(startDate, 1) : startDate;
-  return { ...period, endedAt: getZonedInstant(endDate, time, timeZone).toISOString() };
+  const endedAt = getZonedInstant(endDate, time, timeZone).toISOString();
+  const containsPauses = differenceInSeconds(endedAt, period.startedAt) > period.pausedTotalSec;
+  return { ...period, endedAt, pausedTotalSec: containsPauses ? period.pausedTotalSec : 0 };
 }
 
 function movePeriod(period: SessionPeriod, startTime: Date): SessionPeriod {

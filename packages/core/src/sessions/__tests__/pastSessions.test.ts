@@ -65,3 +65,12 @@ it('brings the end of an overnight timer back to the day of its start', () => {
     '2027-01-14T10:00:00.000Z',
   );
 });
+
+it.each([
+  ['keeps pauses that fit', 600, 600],
+  ['drops pauses that do not fit', 7_200, 0],
+])('%s before a new end', (_description, pausedTotalSec, expectedSec) => {
+  const overnightPeriod = { ...period, endedAt: '2027-01-15T07:00:00.000Z', pausedTotalSec };
+
+  expect(setPeriodEnd(overnightPeriod, '11:00', TIME_ZONE).pausedTotalSec).toBe(expectedSec);
+});
