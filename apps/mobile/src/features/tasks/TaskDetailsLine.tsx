@@ -31,7 +31,6 @@ export function TaskDetailsLine({ task, listKind }: TaskDetailsProps) {
   const dueDate = isOpen ? task.dueDate : null;
   const isDue = dueDate !== null && dueDate <= today;
   const isGroupedByDueDate = listKind === 'all' && !task.plannedDate && task.assigneeId !== userId;
-  const showsFutureDueDate = listKind === 'today' ? task.plannedDate === null : !isGroupedByDueDate;
   const goalTitle = listKind === 'goal' ? null : task.goalTitle;
   const projectName = listKind === 'project' ? null : task.projectName;
   const details = joinDetails([
@@ -40,7 +39,7 @@ export function TaskDetailsLine({ task, listKind }: TaskDetailsProps) {
     formatAssignment({ task, listKind }, userId),
     task.repeat && listKind !== 'today' && formatRepeatRule(task.repeat),
     formatTaskTime(task.focusedSec, task.estimateMin),
-    dueDate && !isDue && showsFutureDueDate && formatDueDate(dueDate, today),
+    dueDate && !isDue && !isGroupedByDueDate && formatDueDate(dueDate, today),
     listKind === 'all' && task.tags.map(formatTag).join(' '),
   ]);
   if (!isDue && details === '') return null;

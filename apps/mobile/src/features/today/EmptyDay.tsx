@@ -19,7 +19,7 @@ export function EmptyDay({ onAddTask, onPlanMyDay }: PlanningActions) {
       {onPlanMyDay && (
         <Button
           size="small"
-          variant="plain"
+          variant="tonal"
           icon="sparkles"
           label={translate('today.planMyDay')}
           onPress={onPlanMyDay}

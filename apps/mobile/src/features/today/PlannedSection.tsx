@@ -13,6 +13,9 @@ import { translate } from '@/i18n/translate';
 
 import { DayTaskList, type DayListPaging } from './DayTaskList';
 
+/** From this many rows on, a small phone can hide the footer, so the header also adds a task. */
+const LONG_LIST_ROW_COUNT = 2;
+
 export interface PlanningActions {
   onAddTask: () => void;
   /** Absent while the user has no active goal. */
@@ -39,8 +42,17 @@ export function PlannedSection({ tasks, onAddTask, onPlanMyDay, ...paging }: Pla
       )}
     </View>
   );
+  const addAction = {
+    label: translate('common.actions.add'),
+    accessibleLabel: translate('today.addToPlan'),
+    onPress: onAddTask,
+  };
   return (
-    <Section title={translate('today.planned')} detail={formatPlanProgress(tasks)}>
+    <Section
+      title={translate('today.planned')}
+      detail={formatPlanProgress(tasks)}
+      action={tasks.length >= LONG_LIST_ROW_COUNT ? addAction : undefined}
+    >
       <DayTaskList tasks={tasks} taskCount={tasks.length} footer={footer} {...paging} />
     </Section>
   );

@@ -4,6 +4,7 @@ export const today = {
   empty: 'Nothing planned — add a task or pull from Inbox.',
   openInbox: 'Open Inbox',
   settings: 'Settings',
+  addToPlan: 'Add to today',
   planAll: 'Plan all',
   planMyDay: 'Plan my day',
   remaining: '%{duration} left',

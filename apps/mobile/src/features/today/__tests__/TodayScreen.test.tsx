@@ -41,8 +41,8 @@ it('shows a task that another device planned', async () => {
   expect(await screen.findByText(task.title)).toBeOnTheScreen();
 });
 
-it('shows the coming due date of an assigned task that is not planned', async () => {
-  await renderToday({ task: [buildTask({ assigneeId: task.ownerId, dueDate: '2027-01-15' })] });
+it('shows the coming due date of a task', async () => {
+  await renderToday({ task: [{ ...task, dueDate: '2027-01-15' }] });
 
   expect(await screen.findByText(/Due tomorrow/)).toBeOnTheScreen();
 });
