@@ -6,6 +6,7 @@ import { ColorDot } from '@/components/ColorDot';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/components/theme/tokens';
 import type { GoalProgress } from '@/data/repositories/goalProgress';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { GoalProgressBar } from '../goals/GoalProgressBar';
 
@@ -19,11 +20,12 @@ interface GoalGainCardProps {
 
 /** A goal's bar, with what one session adds to it in amber. */
 export function GoalGainCard({ goal, gain, figure, children }: GoalGainCardProps) {
+  const lineCount = useScaledLineCount();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <ColorDot color={goal.color} size={10} />
-        <Text weight="semibold" numberOfLines={1} style={styles.title}>
+        <Text weight="semibold" numberOfLines={lineCount} style={styles.title}>
           {goal.title}
         </Text>
         {figure}

@@ -66,14 +66,18 @@ export const SessionListItem = memo(function SessionListItem({
           <ColorDot color={isCounted ? session.color : null} size={10} />
         </View>
         <View style={styles.labels}>
-          <Text weight="semibold" color={isCounted ? 'text' : 'textSecondary'} numberOfLines={2}>
+          <Text
+            weight="semibold"
+            color={isCounted ? 'text' : 'textSecondary'}
+            numberOfLines={2 * lineCount}
+          >
             {session.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {details}
           </Text>
           {Boolean(session.note) && (
-            <Text variant="caption" numberOfLines={2} style={styles.note}>
+            <Text variant="caption" numberOfLines={2 * lineCount} style={styles.note}>
               {session.note}
             </Text>
           )}

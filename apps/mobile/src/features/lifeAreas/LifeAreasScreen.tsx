@@ -90,6 +90,8 @@ function CurrentLifeAreas({
             leading={<ColorDot color={lifeArea.color} size={DOT_SIZE} />}
             value={formatGoalCount(lifeArea.id)}
             onPress={() => onEdit(lifeArea)}
+            // A long press starts a drag. Without a handler, its release would count as a press.
+            onLongPress={() => {}}
             {...reorderActions}
           />
         )}

@@ -10,6 +10,7 @@ import { useLifeAreaColor, useTheme } from '@/components/theme/ThemeProvider';
 import { CORNER_RADIUS, SPACE } from '@/components/theme/tokens';
 import type { LifeAreaDraft } from '@/data/repositories/onboarding';
 import { translate } from '@/i18n/translate';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { CustomLifeAreaSection } from './CustomLifeAreaSection';
 import { OnboardingPage } from './OnboardingPage';
@@ -64,8 +65,9 @@ export function LifeAreasPage({ selection, onBack, onContinue }: LifeAreasPagePr
 function LifeAreaTile({ option, onToggle }: { option: LifeAreaOption; onToggle: () => void }) {
   const { colors, shadows } = useTheme();
   const tint = useLifeAreaColor(option.color);
+  const hasLargeText = useScaledLineCount() > 1;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, { width: hasLargeText ? '100%' : '50%' }]}>
       <ChoiceTile
         role="checkbox"
         aria-label={option.name}
@@ -88,7 +90,7 @@ function LifeAreaTile({ option, onToggle }: { option: LifeAreaOption; onToggle: 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
-  cell: { width: '50%', padding: TILE_MARGIN },
+  cell: { padding: TILE_MARGIN },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import { useLifeAreaColor } from '@/components/theme/ThemeProvider';
 import { SPACE } from '@/components/theme/tokens';
 import { Touchable } from '@/components/Touchable';
 import { useSetTaskStatus } from '@/queries/taskStatus';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { TaskFocusButton } from '../focus/buttons/TaskFocusButton';
 import { PlanTaskSheet } from './PlanTaskSheet';
@@ -29,6 +30,7 @@ export const TaskListItem = memo(function TaskListItem({
   reorderActions,
 }: TaskListItemProps) {
   const tint = useLifeAreaColor(task.color);
+  const lineCount = useScaledLineCount();
   const setTaskStatus = useSetTaskStatus({ alwaysOffersUndo: listKind !== 'today' });
   // Holds the task itself, because a virtualized list can reuse this row while the sheet is open.
   const [taskToPlan, setTaskToPlan] = useState<typeof task | null>(null);
@@ -56,12 +58,15 @@ export const TaskListItem = memo(function TaskListItem({
         <Touchable
           {...getAccessibilityActionProps(swipeActions, reorderActions)}
           onPress={() => router.navigate(`/task/${task.id}`)}
+
+          // A long press starts a drag. Without a handler, its release would count as a press.
+          onLongPress={reorderActions ? () => {} : undefined}
           style={styles.labels}
         >
           <Text
             weight={isDone ? 'medium' : 'semibold'}
             color={isDone ? 'textSecondary' : 'text'}
-            numberOfLines={2}
+            numberOfLines={2 * lineCount}
             style={isDone && styles.doneTitle}
           >
             {task.title}

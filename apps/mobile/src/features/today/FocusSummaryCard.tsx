@@ -16,6 +16,7 @@ import { translate } from '@/i18n/translate';
 import { useActiveSession } from '@/queries/activeSession';
 import { useProfile } from '@/queries/profile';
 import { useToday } from '@/state/TodayContext';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 export const SUMMARY_CARD_HEIGHT = 136;
 
@@ -29,6 +30,13 @@ export function FocusSummaryCard({ gains }: { gains: GoalGain[] }) {
   const target = formatMinutes(dailyTargetMin);
   const percent = formatPercent(calculateProgressPercent(focusedSec, dailyTargetMin));
   const gainLines = listGainLines(gains);
+  const hasLargeText = useScaledLineCount() > 1;
+  const details =
+    gainLines.length > 0 ? (
+      gainLines.map((gain) => <GainLine key={gain.goalId} gain={gain} />)
+    ) : (
+      <NoGainHint hasFocusTime={focusedSec > 0} />
+    );
 
   return (
     <Touchable
@@ -40,35 +48,40 @@ export function FocusSummaryCard({ gains }: { gains: GoalGain[] }) {
       onPress={() => router.navigate('/history')}
     >
       <GradientSurface gradient="summaryCard" style={styles.card}>
-        <View style={styles.totals}>
-          <Text variant="subhead" color="textSecondary">
-            {translate('today.summary.title')}
-          </Text>
-          <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.duration}>
-            {duration}
-          </Text>
-          {gainLines.map((gain) => (
-            <GainLine key={gain.goalId} gain={gain} />
-          ))}
-          {gainLines.length === 0 && <NoGainHint hasFocusTime={focusedSec > 0} />}
-        </View>
-        <CircularProgress
-          size={96}
-          strokeWidth={10}
-          fraction={calculateProgressFraction(focusedSec, dailyTargetMin)}
-        >
-          <Text variant="title" maxFontSizeMultiplier={1.1}>
-            {percent}
-          </Text>
-          <Text
-            variant="small"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.1}
-            style={styles.target}
+        <View style={styles.row}>
+          <View style={styles.totals}>
+            <Text variant="subhead" color="textSecondary">
+              {translate('today.summary.title')}
+            </Text>
+            <Text
+              variant="largeTitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.duration}
+            >
+              {duration}
+            </Text>
+            {!hasLargeText && details}
+          </View>
+          <CircularProgress
+            size={96}
+            strokeWidth={10}
+            fraction={calculateProgressFraction(focusedSec, dailyTargetMin)}
           >
-            {translate('today.summary.ofTarget', { target })}
-          </Text>
-        </CircularProgress>
+            <Text variant="title" maxFontSizeMultiplier={1.1}>
+              {percent}
+            </Text>
+            <Text
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.1}
+              style={styles.target}
+            >
+              {translate('today.summary.ofTarget', { target })}
+            </Text>
+          </CircularProgress>
+        </View>
+        {hasLargeText && details}
       </GradientSurface>
     </Touchable>
   );
@@ -122,15 +135,14 @@ function formatGain({ focusedSec }: GoalGain): string {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
+    justifyContent: 'center',
     minHeight: SUMMARY_CARD_HEIGHT,
     paddingHorizontal: 20,
     paddingVertical: SPACE.lg,
     borderRadius: CORNER_RADIUS.sheet,
     borderCurve: 'continuous',
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   totals: { flex: 1 },
   duration: { marginBottom: 6 },
   gain: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 3 },

@@ -15,7 +15,7 @@ export const onboarding = {
     },
   },
   lifeAreas: {
-    title: 'What do you want\nto make time for?',
+    title: 'What do you want to make time for?',
     description: 'Pick at least one life area. Its colour follows your goals and tasks everywhere.',
     required: 'Pick a life area, or name your own.',
     custom: 'Or name your own',
@@ -30,7 +30,7 @@ export const onboarding = {
     },
   },
   goal: {
-    title: 'What are you\nworking towards?',
+    title: 'What are you working towards?',
     description: 'Give it a number of hours. Every focus session moves it forward.',
     submit: 'Create goal',
     skip: 'Skip for now',

@@ -95,7 +95,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    maxWidth: 260,
+    maxWidth: 288,
     padding: 10,
     paddingRight: 14,
     borderRadius: CORNER_RADIUS.control,

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatSeconds } from '@/i18n/numbers';
 import { translate } from '@/i18n/translate';
 import { useToday } from '@/state/TodayContext';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { GoalBadge } from '../GoalBadge';
 import { GoalProgressBar } from '../GoalProgressBar';
@@ -19,6 +20,7 @@ import { GoalCardFooter, type GoalCardProps } from './GoalCardFooter';
 
 export const GoalCard = memo(function GoalCard({ goal, onBreakDown }: GoalCardProps) {
   const { today } = useToday();
+  const lineCount = useScaledLineCount();
   const isActive = goal.status === 'active';
   const overline = formatGoalOverline(goal, today);
   const percent = formatGoalPercent(goal);
@@ -52,7 +54,11 @@ export const GoalCard = memo(function GoalCard({ goal, onBreakDown }: GoalCardPr
           <GoalBadge goal={goal} />
         </View>
         <View style={styles.titleRow}>
-          <Text variant="headline" numberOfLines={2} style={[styles.title, styles.shrinkingText]}>
+          <Text
+            variant="headline"
+            numberOfLines={2 * lineCount}
+            style={[styles.title, styles.shrinkingText]}
+          >
             {goal.title}
           </Text>
           <Text variant="headline" style={styles.title}>

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { GoalSummary } from '@/data/repositories/goalSummaries';
 import { translate } from '@/i18n/translate';
 import { useSetGoalStatus } from '@/queries/goals';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { GoalFocusButton } from '../../focus/buttons/GoalFocusButton';
 import { TaskFocusButton } from '../../focus/buttons/TaskFocusButton';
@@ -21,6 +22,7 @@ export interface GoalCardProps {
 /** Offers the next step of an active goal: marking it achieved, its next action, or breaking it down. */
 export function GoalCardFooter({ goal, onBreakDown }: GoalCardProps) {
   const setGoalStatus = useSetGoalStatus();
+  const lineCount = useScaledLineCount();
   const { nextAction } = goal;
 
   if (goal.pace.status === 'reached') {
@@ -63,7 +65,7 @@ export function GoalCardFooter({ goal, onBreakDown }: GoalCardProps) {
         onPress={() => router.navigate(`/task/${nextAction.id}`)}
         style={styles.mainControl}
       >
-        <Text color="textSecondary" numberOfLines={2} style={styles.actionText}>
+        <Text color="textSecondary" numberOfLines={2 * lineCount} style={styles.actionText}>
           {translate('goals.card.next')}{' '}
           <Text weight="semibold" style={styles.actionText}>
             {nextAction.title}

@@ -6,12 +6,12 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/forms/FormError';
 import { FormTextField } from '@/components/forms/TextField';
-import { SPACE } from '@/components/theme/tokens';
 import { translate } from '@/i18n/translate';
 
 import { toNewTaskParams } from '../editor/newTaskParams';
 import { QuickAddChips } from './QuickAddChips';
 import { useQuickAddForm, type TaskDefaults } from './useQuickAddForm';
+import { ButtonPair } from '../../focus/ButtonPair';
 
 interface QuickAddFormProps {
   defaults: TaskDefaults;
@@ -34,7 +34,7 @@ export function QuickAddForm({ defaults, onHasTextChange, onClose }: QuickAddFor
   return (
     <>
       {confirmation !== null && (
-        <View style={styles.row}>
+        <View style={styles.confirmation}>
           <Badge icon="checkmark-circle" label={confirmation} />
         </View>
       )}
@@ -51,24 +51,16 @@ export function QuickAddForm({ defaults, onHasTextChange, onClose }: QuickAddFor
       />
       <QuickAddChips quickAdd={quickAdd} />
       <FormError control={form.control} />
-      <View style={styles.row}>
+      <ButtonPair>
         <Button
           variant="secondary"
           label={translate('tasks.quickAdd.moreDetails')}
           onPress={openEditor}
-          style={styles.button}
         />
-        <Button
-          label={translate('tasks.quickAdd.submit')}
-          onPress={submitForm}
-          style={styles.button}
-        />
-      </View>
+        <Button label={translate('tasks.quickAdd.submit')} onPress={submitForm} />
+      </ButtonPair>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1 },
-});
+const styles = StyleSheet.create({ confirmation: { flexDirection: 'row' } });
