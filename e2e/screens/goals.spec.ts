@@ -42,6 +42,8 @@ test('goals with history', async ({ openDevice }) => {
   await captureScreen(page, 'goal-behind');
   await pressButton(page, 'Back');
 
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await captureScreen(page, 'goals-no-results');
   await pressButton(page, 'Achieved, 1');
   await captureScreen(page, 'goals-achieved');
   await getGoalCard(page, 'Bookkeeping course').click();

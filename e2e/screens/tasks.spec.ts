@@ -37,6 +37,8 @@ test('first task', async ({ openDevice }) => {
   await pressButton(page, 'More details');
   await pressButton(page, 'Save');
   await captureScreen(page, 'task-new-error');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Go through a draft. '.repeat(11));
+  await captureWithText(page, 'at most 200', 'task-long-title-error');
   await page.goto('/task/unknown');
   await expect(page.getByText('This task is no longer here')).toBeVisible();
   await captureScreen(page, 'task-missing');
