@@ -14,6 +14,9 @@ test('focus from ready to break', async ({ openDevice }) => {
   await pressButton(page, 'Focus');
   await pressButton(page, 'Task, None');
   await captureWithText(page, 'No task', 'focus-task-picker');
+  await page.getByRole('searchbox').fill('passport');
+  await captureWithText(page, '“passport”', 'focus-task-picker-no-results');
+  await page.getByRole('searchbox').fill('methods');
   await page.getByRole('radio', { name: 'Write the methods section' }).click();
   await captureWithText(page, 'Morning pages', 'focus-ready');
 
@@ -55,8 +58,15 @@ test('focus paused, its options and the session bar', async ({ openDevice }) => 
   await captureWithText(page, 'In focus', 'focus-session-bar');
   await pressButton(page, 'Start focus on Call the bank');
   await captureWithText(page, 'Keep going', 'focus-finish-first');
-  await pressButton(page, 'Finish and start');
+  await pressButton(page, 'Keep going');
+  await skipTime(page, 23 * 3_600);
+  await pressButton(page, 'Start focus on Call the bank');
+  await captureWithText(page, 'Keep all and start', 'focus-finish-first-overtime');
+  await pressButton(page, 'Cut to 50 min and start');
   await captureWithText(page, 'Link a goal', 'focus-no-goal');
+  await pressButton(page, 'Link a goal');
+  await captureWithText(page, '50 min of 1 h', 'focus-goal-picker');
+  await page.getByRole('radio', { name: 'Thesis draft' }).click();
   await pressButton(page, 'Finish');
   await captureWithText(page, 'Under a minute', 'focus-under-a-minute');
 });
@@ -126,6 +136,14 @@ test('presets and Saved Starts', async ({ openDevice }) => {
   await captureWithText(page, 'Touch and hold', 'saved-starts');
   await page.getByRole('button', { name: /^Morning pages/ }).click();
   await captureWithText(page, 'Edit Saved Start', 'saved-start-edit');
+
+  await page.getByRole('dialog').getByRole('radio', { name: 'Reading' }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit presets');
+  await pressButton(page, 'Reading, 25 min');
+  await pressButton(page, 'Delete preset');
+  await captureWithText(page, 'uses it', 'preset-in-use');
 });
 
 test('history and the session editor', async ({ openDevice }) => {

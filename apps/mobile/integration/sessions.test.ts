@@ -1,10 +1,13 @@
 import { startTestServer } from '@longarc/server/test/testServer';
 import { describe, expect, it, vi } from 'vitest';
+import { trimToPlannedLength } from '@longarc/core/sessions/overtime';
+import { getSessionPeriod } from '@longarc/core/sessions/pastSessions';
 
 import {
   acknowledgeAutoFinish,
   findUnacknowledgedAutoFinish,
 } from '@/data/repositories/autoFinishedSessions';
+import { updateSession } from '@/data/repositories/sessionEdits';
 
 import { listSessions, runActionAt, setDeviceTime, startSessionAt } from './sessionActions';
 import { signInTwoDevices } from './testDevice';
@@ -72,6 +75,26 @@ describe('a start while another device has a session', () => {
 
     expect(await listSessions(phone)).toMatchObject([
       { focusedSec: 1_200, autoFinished: false },
+      { state: 'running' },
+    ]);
+  });
+
+  it('keeps a trim of that session that ends it before its last pause', async () => {
+    const { phone, tablet } = await startOnPhone();
+    await runActionAt(phone, '15:00', 'pause');
+    await phone.syncNow();
+
+    await startSessionAt(tablet, '16:00', async (session) => {
+      const period = trimToPlannedLength(getSessionPeriod(session), 25);
+      await tablet.store.write((transaction) =>
+        updateSession(transaction, { id: session.id, period }),
+      );
+      return true;
+    });
+    await syncInOrder(tablet, phone);
+
+    expect(await listSessions(phone)).toMatchObject([
+      { focusedSec: 1_500, autoFinished: false },
       { state: 'running' },
     ]);
   });

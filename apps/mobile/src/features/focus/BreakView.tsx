@@ -27,17 +27,12 @@ import { useCompletionHaptic } from './useCompletionHaptic';
 export function BreakView({ currentBreak }: { currentBreak: Break }) {
   const { data: nextSetup } = useSessionSetup({ repeatsLastSession: true });
   const startSession = useStartSession();
-  const endBreak = useEndBreak();
 
   return (
     <ScrollContent
       footer={
         <ButtonPair>
-          <Button
-            variant="secondary"
-            label={translate('focus.break.end')}
-            onPress={() => endBreak.mutate()}
-          />
+          <EndBreakButton currentBreak={currentBreak} />
           <Button
             icon="play"
             label={translate('focus.break.startNext')}
@@ -49,6 +44,18 @@ export function BreakView({ currentBreak }: { currentBreak: Break }) {
       <BreakTimer currentBreak={currentBreak} />
       <View style={styles.details}>{nextSetup && <NextSession setup={nextSetup} />}</View>
     </ScrollContent>
+  );
+}
+
+function EndBreakButton({ currentBreak }: { currentBreak: Break }) {
+  const endBreak = useEndBreak();
+  const isOver = useBreakRemainingSec(currentBreak) === 0;
+  return (
+    <Button
+      variant="secondary"
+      label={translate(isOver ? 'focus.break.over.end' : 'focus.break.running.end')}
+      onPress={() => endBreak.mutate()}
+    />
   );
 }
 

@@ -25,6 +25,7 @@ export function OvertimeOffer({ period, plannedMin, onKeep, onChange }: Overtime
   const { timeZone } = useToday();
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const overtimeSec = calculateOvertimeSec({ ...createEndedTiming(period), plannedMin });
+  const trimmedPeriod = trimToPlannedLength(period, plannedMin);
 
   return (
     <>
@@ -36,7 +37,7 @@ export function OvertimeOffer({ period, plannedMin, onKeep, onChange }: Overtime
           { label: translate('history.overtime.keep'), onPress: onKeep },
           {
             label: translate('history.overtime.trim', { length: formatMinutes(plannedMin) }),
-            onPress: () => onChange(trimToPlannedLength(period, plannedMin)),
+            onPress: () => onChange(trimmedPeriod),
           },
           { label: translate('history.overtime.setEnd'), onPress: () => setIsTimeSheetOpen(true) },
         ]}
@@ -44,7 +45,7 @@ export function OvertimeOffer({ period, plannedMin, onKeep, onChange }: Overtime
       {isTimeSheetOpen && (
         <TimeSheet
           title={translate('history.editor.ended')}
-          value={getZonedTime(period.endedAt, timeZone)}
+          value={getZonedTime(trimmedPeriod.endedAt, timeZone)}
           onSelect={(time) => onChange(setPeriodEnd(period, time, timeZone))}
           onClose={() => setIsTimeSheetOpen(false)}
         />

@@ -69,6 +69,7 @@ export function PresetFormSheet({
         control={control}
         name="name"
         label={translate('presets.name')}
+        autoFocus={!preset}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('durationMin')}

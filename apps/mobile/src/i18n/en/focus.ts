@@ -13,9 +13,8 @@ export const focus = {
   lengthTitle: 'Length of this session',
   until: 'Until %{time}',
   endsAt: 'Ends at %{time}',
-  startedAt: 'started at %{time}',
+  startedAt: 'Started %{date} at %{time}',
   startedOn: 'Started on %{date}',
-  running: 'Running',
   paused: 'Paused',
   ended: 'Finished',
   overtime: 'Overtime counts too',
@@ -51,6 +50,7 @@ export const focus = {
     energy: 'How is your energy?',
     notePlaceholder: 'Add a note',
     markTaskDone: 'Mark the task as done',
+    markOccurrenceDone: 'Mark as done for today',
     remaining: {
       one: '%{length} to go, just one more like this',
       other: '%{length} to go, about %{count} more like this',
@@ -64,24 +64,28 @@ export const focus = {
   },
   break: {
     start: '%{length} break',
-    end: 'End break',
     startNext: 'Start next',
     upNext: 'Up next',
     running: {
       title: 'Take a break',
       subtitle: 'Stand up, stretch, look out of the window.',
       caption: 'Back at %{time}',
+      end: 'End break',
     },
     over: {
       title: 'Your break is over',
       subtitle: 'Ready when you are.',
       caption: 'Ended at %{time}',
+      end: 'Pick another',
     },
   },
   finishFirst: {
     title: 'Finish your current session first?',
     message: 'Only one session can run at a time.',
+    overtimeMessage: 'It has run for %{length}. If the timer ran on without you, you can trim it.',
     confirm: 'Finish and start',
+    trim: 'Cut to %{length} and start',
+    keepAll: 'Keep all and start',
     cancel: 'Keep going',
   },
   autoFinish: {

@@ -17,6 +17,7 @@ import { findActiveSession } from '@/data/repositories/sessionSummaries';
 import { SessionEditScreen } from '../../history/SessionEditScreen';
 import { PresetsScreen } from '../../presets/PresetsScreen';
 import { FocusScreen } from '../FocusScreen';
+import { FinishFirstSheet } from '../prompts/FinishFirstSheet';
 
 // Records which texts are rendered.
 jest.mock('@/components/Text', () => ({
@@ -33,7 +34,12 @@ async function renderAt(url, rows = {}) {
     rows: { goal: [goal], task: [task], preset: [preset], savedStart: [savedStart], ...rows },
   });
   const screens = {
-    focus: FocusScreen,
+    focus: () => (
+      <>
+        <FocusScreen />
+        <FinishFirstSheet />
+      </>
+    ),
     presets: PresetsScreen,
     'session/[id]': SessionEditScreen,
   };
@@ -127,7 +133,7 @@ describe('the finish sheet', () => {
     await pressButton('Finish');
     await pressButton('Set end');
 
-    fireEvent.changeText(await screen.findByDisplayValue('09:00'), '06:45');
+    fireEvent.changeText(await screen.findByDisplayValue('06:25'), '06:45');
     await pressButton('Done');
 
     expect(await screen.findByText('45 min')).toBeOnTheScreen();
@@ -175,6 +181,29 @@ describe('the finish sheet', () => {
 
     expect(await screen.findByText('Session saved')).toBeOnTheScreen();
   });
+});
+
+it('does not offer to extend a forgotten timer', async () => {
+  await renderSession('06:00:00');
+
+  await screen.findByText('+2:35:00');
+
+  expect(screen.queryByLabelText('Add 5 minutes')).toBeNull();
+});
+
+it.each([
+  ['Cut to 25 min and start', 25 * 60],
+  ['Keep all and start', 12 * 3_600],
+])('ends a forgotten timer on a second start with "%s"', async (label, expectedSec) => {
+  const session = buildRunningSession({ startedAt: '2027-01-13T21:00:00.000Z' });
+  const app = await renderAt(`/focus?prompt=finishFirst&taskId=${task.id}`, {
+    focusSession: [session],
+  });
+
+  await pressButton(label);
+
+  await screen.findByRole('heading', { name: task.title });
+  expect((await app.findRow('focusSession', session.id)).focusedSec).toBe(expectedSec);
 });
 
 it('names the Saved Starts that use a preset before deleting it', async () => {

@@ -17,6 +17,7 @@ import { translate } from '@/i18n/translate';
 import { useStartBreak } from '@/queries/breaks';
 import { useUpdateSession } from '@/queries/sessions';
 import { useStartSession } from '@/queries/sessionStart';
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
 
 import { EnergySection } from '../../history/EnergySection';
 import { OvertimeOffer } from '../../history/OvertimeOffer';
@@ -46,6 +47,7 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
   const { id, taskId } = session;
   const updateSession = useUpdateSession();
   const startBreak = useStartBreak(onDismiss);
+  const lineCount = useScaledLineCount();
   const [isLengthConfirmed, setIsLengthConfirmed] = useState(false);
   const confirmLength = () => setIsLengthConfirmed(true);
   const needsLengthConfirmation = hasLongOvertime(session) && !isLengthConfirmed;
@@ -69,14 +71,14 @@ function CountedSessionSheet({ session, onDismiss }: FinishSheetProps) {
         title={title}
         focusedSec={session.focusedSec}
         detail={session.name}
-        maxDetailLineCount={1}
+        maxDetailLineCount={lineCount}
       />
       {needsLengthConfirmation && (
         <OvertimeOffer
           period={getSessionPeriod(session)}
           plannedMin={session.plannedMin}
           onKeep={confirmLength}
-          onChange={(period) => updateSession.mutate({ id, period })}
+          onChange={(period) => updateSession.mutate({ id, period }, { onSuccess: confirmLength })}
         />
       )}
       <GoalResultCard session={session} offersAchievement={!needsLengthConfirmation} />

@@ -16,7 +16,9 @@ export function TaskDoneRow({ taskId, color }: { taskId: string; color: string |
   return (
     <ListGroup>
       <CheckboxRow
-        title={translate('focus.result.markTaskDone')}
+        title={translate(
+          task.repeat ? 'focus.result.markOccurrenceDone' : 'focus.result.markTaskDone',
+        )}
         isChecked={isDone}
         tint={tint}
         onPress={() => {

@@ -3,8 +3,6 @@ import { isSessionActive } from '@longarc/core/sessions/timing';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { playHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/screen/NavigationBar';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -12,7 +10,6 @@ import { SPACE } from '@/components/theme/tokens';
 import type { SessionSummary } from '@/data/repositories/sessionSummaries';
 import { formatDate } from '@/i18n/dates';
 import { translate } from '@/i18n/translate';
-import { useExtendSession } from '@/queries/activeSession';
 import { useGoalProgress } from '@/queries/goalProgress';
 import { useEarlierSessionCount } from '@/queries/sessions';
 import { useToday } from '@/state/TodayContext';
@@ -25,6 +22,8 @@ import { PresetPill } from './PresetPill';
 import { SessionControls } from './SessionControls';
 import { SessionDial } from './SessionDial';
 import { SessionOptionsSheet } from './SessionOptionsSheet';
+import { LinkGoalChip } from './LinkGoalChip';
+import { ExtendChip } from './ExtendChip';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as const;
 
@@ -32,7 +31,6 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'] as con
 export function SessionView({ session }: { session: SessionSummary }) {
   const { data: goal } = useGoalProgress(session.resolvedGoalId);
   const subtitle = useSessionSubtitle(session.startedAt);
-  const extendSession = useExtendSession();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const isActive = isSessionActive(session);
 
@@ -52,22 +50,8 @@ export function SessionView({ session }: { session: SessionSummary }) {
           {isActive && <SessionAlertPrompt />}
           {goal && <LiveGoalCard session={session} goal={goal} />}
           <View style={styles.chips}>
-            <Chip
-              icon="add"
-              label={translate('focus.extend')}
-              aria-label={translate('focus.extendLabel')}
-              onPress={() => {
-                playHaptic('selection');
-                extendSession.mutate(session.id);
-              }}
-            />
-            {goal === null && (
-              <Chip
-                icon="flag-outline"
-                label={translate('focus.links.addGoal')}
-                onPress={() => setIsOptionsSheetOpen(true)}
-              />
-            )}
+            <ExtendChip session={session} />
+            {isActive && goal === null && <LinkGoalChip sessionId={session.id} />}
           </View>
         </View>
       </ScrollContent>
