@@ -14,6 +14,21 @@ test('a double tap leaves the sheet that it opens open', async ({ openDevice }) 
   await expect(page.getByText('Added “Call the bank”')).toBeVisible();
 });
 
+test('a sheet that replaces a menu closes on a tap outside it', async ({ openDevice }) => {
+  const page = await openDevice(await createUserWithGoal());
+  await openTab(page, 'Goals');
+  await page.getByRole('button', { name: /Thesis draft.*%/ }).click();
+  await pressButton(page, 'Goal options');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Break it down/ })
+    .click();
+
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 20, y: 20 } });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a toast sits at the bottom of a screen without a bar', async ({ openDevice }) => {
   const page = await openDevice(await createUserWithGoal());
   await openTab(page, 'Goals');

@@ -74,7 +74,9 @@ export function formatWeekdays(weekdays: number[]): string {
   if (digits === '1234567') return translate('common.dates.everyDay');
   if (digits === '12345') return translate('common.dates.weekdays');
   if (digits === '67') return translate('common.dates.weekends');
-  return weekdays.map((weekday) => formatWeekday(weekday, 'weekdayShort')).join(', ');
+  const names = weekdays.map((weekday) => formatWeekday(weekday, 'weekdayShort'));
+  const isLongRange = names.length > 3 && '1234567'.includes(digits);
+  return isLongRange ? [names[0], names.at(-1)].join('–') : names.join(', ');
 }
 
 /** Formats an `HH:mm` time. */

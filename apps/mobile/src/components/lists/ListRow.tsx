@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScaledLineCount } from '@/hooks/useScaledLineCount';
+
 import { ColorDot } from '../ColorDot';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -36,6 +38,17 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps) {
+  const lineCount = useScaledLineCount();
+  // Large text leaves no room for the value beside the title.
+  const isValueStacked = lineCount > 1;
+  const valueView = value !== undefined && (
+    <View style={styles.value}>
+      {valueDotColor !== undefined && <ColorDot color={valueDotColor} />}
+      <Text color="textSecondary" numberOfLines={lineCount} style={styles.valueText}>
+        {value}
+      </Text>
+    </View>
+  );
   const content = (
     <>
       {(leading ?? icon) && (
@@ -43,8 +56,8 @@ export function ListRow({
           {leading ?? (icon && <Icon name={icon} size={22} color={iconColor} />)}
         </View>
       )}
-      <View style={[styles.labels, value !== undefined && styles.labelsBesideValue]}>
-        <Text color={titleColor} numberOfLines={2}>
+      <View style={[styles.labels, valueView && !isValueStacked && styles.labelsBesideValue]}>
+        <Text color={titleColor} numberOfLines={2 * lineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -52,15 +65,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isValueStacked && valueView}
       </View>
-      {value !== undefined && (
-        <View style={styles.value}>
-          {valueDotColor !== undefined && <ColorDot color={valueDotColor} />}
-          <Text color="textSecondary" numberOfLines={1} style={styles.valueText}>
-            {value}
-          </Text>
-        </View>
-      )}
+      {!isValueStacked && valueView}
       {trailing}
       {trailing === undefined && props.onPress && (
         <View style={styles.chevron}>

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useNavigation } from 'expo-router';
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,7 +52,8 @@ export function Sheet({
   const theme = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useSheetRegistration();
+  const sheetId = useId();
+  const isCovered = useSheetRegistration(sheetId);
   const [hasOpened, setHasOpened] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + SPACE.xl;
@@ -70,7 +71,8 @@ export function Sheet({
 
   return (
     <Portal>
-      <ThemeProvider theme={theme}>
+      {/* The portal host renders a list, in which an unkeyed sheet would inherit another's state. */}
+      <ThemeProvider key={sheetId} theme={theme}>
         <Animated.View
           role="dialog"
           aria-label={title}

@@ -1,4 +1,4 @@
-import { createContext, useEffect, useId } from 'react';
+import { createContext, useEffect } from 'react';
 import { create } from 'zustand';
 
 const useSheetStack = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -6,8 +6,7 @@ const useSheetStack = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
 export const InsideSheetContext = createContext(false);
 
 /** Registers a mounted sheet, and returns whether a later one covers it. */
-export function useSheetRegistration(): boolean {
-  const sheetId = useId();
+export function useSheetRegistration(sheetId: string): boolean {
   useEffect(() => {
     useSheetStack.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
     return () =>

@@ -22,6 +22,7 @@ it.each([
 it.each([
   [[1, 3, 5], 'Mon, Wed, Fri'],
   [[1, 2, 3, 4, 5], 'Weekdays'],
+  [[1, 2, 3, 4, 5, 6], 'Mon–Sat'],
 ])('formats the weekdays %j as %s', (weekdays, expectedText) => {
   expect(formatWeekdays(weekdays)).toBe(expectedText);
 });
