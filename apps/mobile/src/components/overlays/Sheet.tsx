@@ -10,7 +10,6 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { translate } from '@/i18n/translate';
 
 import { Text } from '../Text';
-import { SCRIM_COLOR } from '../theme/colors';
 import { createStyleHook, ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { CORNER_RADIUS, SPACE } from '../theme/tokens';
 import { confirmDiscard } from './dialogs';
@@ -137,12 +136,12 @@ export function Sheet({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  scrim: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: SCRIM_COLOR },
+  scrim: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.scrim },
   sheet: {
     borderTopLeftRadius: CORNER_RADIUS.sheet,
     borderTopRightRadius: CORNER_RADIUS.sheet,
     backgroundColor: colors.background,
-    boxShadow: `0 -1px 0 ${colors.separator}`,
+    boxShadow: `0 -1px 0 ${colors.outline}80`,
   },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   footer: {

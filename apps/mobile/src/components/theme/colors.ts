@@ -16,6 +16,7 @@ export const LIGHT_COLORS = {
   warningContainer: '#FDF0D5',
   error: '#B3321F',
   errorContainer: '#FCE8E4',
+  scrim: '#040D0EA6',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -38,6 +39,7 @@ export const DARK_COLORS: Colors = {
   warningContainer: '#372B11',
   error: '#F5A091',
   errorContainer: '#3D1D18',
+  scrim: '#000000BF',
 };
 
 export const LIGHT_LIFE_AREA_COLORS: Record<LifeAreaColor, string> = {
@@ -67,5 +69,3 @@ export const GRADIENTS = {
   timerArc: ['#5FC8E0', '#8CF0C8'],
   summaryCard: ['#0F5A55', '#0B2C34'],
 } as const;
-
-export const SCRIM_COLOR = '#040D0EA6';
