@@ -19,24 +19,21 @@ export async function readInbox(db: Db, userId: string, now: Date): Promise<Inbo
     JOIN "Profile" AS invitee ON invitee.id = item."userId"
     WHERE item."userId" = ${userId}::uuid AND item.kind = 'invitation' AND NOT item.deleted`;
 
-  // Starts from the open tasks, because the notices of completed ones accumulate.
   const assignments = await db.$queryRaw<{ item: unknown }[]>`
-    WITH task AS MATERIALIZED (
-      SELECT * FROM "Task" WHERE "assigneeId" = ${userId}::uuid AND status = 'open' AND NOT deleted
-    )
     SELECT to_jsonb(item) || jsonb_build_object(
       'taskTitle', task.title,
       'projectName', project.name,
       'teamName', team.name,
       'senderName', sender."displayName"
     ) AS item
-    FROM task
-    JOIN LATERAL (SELECT * FROM "InboxItem" WHERE "refId" = task.id OFFSET 0) AS item ON true
+    FROM "InboxItem" AS item
+    JOIN "Task" AS task ON task.id = item."refId"
     JOIN "Project" AS project ON project.id = task."projectId"
     JOIN "Team" AS team ON team.id = project."teamId"
     JOIN "TeamMember" AS assignee ON assignee."teamId" = team.id AND assignee."userId" = item."userId"
     LEFT JOIN "TeamMember" AS sender ON sender."teamId" = team.id AND sender."userId" = task."assignedById"
-    WHERE item."userId" = ${userId}::uuid AND item.kind = 'assignment' AND NOT item.deleted`;
+    WHERE item."userId" = ${userId}::uuid AND item.kind = 'assignment' AND NOT item.deleted
+      AND task."assigneeId" = ${userId}::uuid AND task.status = 'open' AND NOT task.deleted`;
 
   const { items } = inboxReplySchema.parse({
     items: [...invitations, ...assignments].map(({ item }) => item),
