@@ -209,6 +209,7 @@ CREATE TABLE `task` (
 );
 
 CREATE INDEX `task_planned` ON `task` (`deleted`,`status`,`plannedDate`,`dueDate`,`assigneeId`,`order`,`id`);
+CREATE INDEX `task_open` ON `task` (`deleted`,`status`,`goalId`,`lifeAreaId`,`projectId`,`tagKeys`,`plannedDate`,`dueDate`,`assigneeId`,`order`,`id`) WHERE "task"."status" = 'open';
 CREATE INDEX `task_completed` ON `task` (`deleted`,`status`,`completedAt`);
 CREATE INDEX `task_order` ON `task` (`order`);
 CREATE INDEX `task_due` ON `task` (`deleted`,`status`,`dueDate`) WHERE "task"."dueDate" is not null;

@@ -1,5 +1,5 @@
 import type { Row } from '@longarc/core/sync/tables';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // There are no foreign keys, because a pulled page may hold a child before its parent.
@@ -122,6 +122,22 @@ export const tasks = sqliteTable(
       table.order,
       table.id,
     ),
+    // Covers the tag and life area filters, which read every open task.
+    index('task_open')
+      .on(
+        table.deleted,
+        table.status,
+        table.goalId,
+        table.lifeAreaId,
+        table.projectId,
+        table.tagKeys,
+        table.plannedDate,
+        table.dueDate,
+        table.assigneeId,
+        table.order,
+        table.id,
+      )
+      .where(sql`${table.status} = 'open'`),
     index('task_completed').on(table.deleted, table.status, table.completedAt),
     index('task_order').on(table.order),
     // Partial indexes, because many tasks leave these columns null.
